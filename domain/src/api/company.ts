@@ -1,0 +1,18 @@
+import { defineEndpoints } from './endpoint';
+import { integer, text, timeZone, uuid } from './primitives';
+import { type Infer, object } from './shape';
+
+export const companyFields = { name: text(), timeZone, warnDays: integer(0, 365) };
+
+const company = object({ id: uuid, ...companyFields });
+export type Company = Infer<typeof company>;
+
+export const companyEndpoints = defineEndpoints({
+  getCompany: {
+    method: 'GET',
+    path: '/company',
+    access: 'member',
+    summary: "Get the caller's company.",
+    output: company,
+  },
+});

@@ -1,0 +1,113 @@
+import { text } from './primitives';
+import { type Infer, object, optional, record } from './shape';
+
+export type FieldProblems = Record<string, string>;
+
+/** Every error code of the API, with its HTTP status and the text that users read. */
+const errorCatalog = {
+  wrong_credentials: { status: 401, message: 'Wrong credentials' },
+  code_invalid: { status: 401, message: 'Code invalid' },
+  code_reused: { status: 401, message: 'That code was already used. Wait for the next one.' },
+  account_disabled: { status: 401, message: 'Account disabled' },
+  temporary_password_expired: {
+    status: 401,
+    message: 'Your temporary password has expired. Ask your manager for a new one.',
+  },
+  ticket_invalid: { status: 401, message: 'That took too long. Sign in again to carry on.' },
+  session_invalid: { status: 401, message: 'Your session has ended. Sign in again.' },
+
+  wrong_role: { status: 403, message: 'Your role cannot do this.' },
+  not_found: { status: 404, message: 'This was removed, or it is no longer yours.' },
+
+  email_taken: { status: 409, message: 'Another account already uses this email address.' },
+  last_manager: { status: 409, message: 'The company needs at least one active manager.' },
+  user_has_shifts: {
+    status: 409,
+    message: "Managers have no shifts. Reassign this person's future shifts first.",
+  },
+  codes_not_mailed: {
+    status: 409,
+    message: 'This account takes its codes from an authenticator app.',
+  },
+  user_disabled: { status: 409, message: 'This employee is disabled and cannot be given shifts.' },
+  shift_overlap: { status: 409, message: 'Overlaps an existing shift' },
+  shift_cancelled: { status: 409, message: 'This shift was cancelled.' },
+  shift_ended: { status: 409, message: 'This shift has already ended.' },
+  shift_changed: {
+    status: 409,
+    message: 'This shift was changed after you opened it. Check the new details first.',
+  },
+
+  payload_too_large: { status: 413, message: 'The request is too large.' },
+  unsupported_media_type: { status: 415, message: 'Send the request as application/json.' },
+  invalid_input: { status: 422, message: 'Some fields need correcting.' },
+
+  sign_in_locked: { status: 429, message: 'Too many failed attempts. Try again in {duration}.' },
+  sign_in_blocked: {
+    status: 429,
+    message: 'Too many wrong codes. Ask your manager to unlock your account.',
+  },
+  code_just_mailed: {
+    status: 429,
+    message: 'A code is on its way. Wait a moment before asking again.',
+  },
+  rate_limited: { status: 429, message: 'Too many requests. Wait a moment and try again.' },
+
+  internal_error: { status: 500, message: 'Something went wrong on the server. Try again.' },
+  service_unavailable: { status: 503, message: 'The server is busy or restarting. Try again.' },
+  mail_unavailable: {
+    status: 503,
+    message: 'The code could not be mailed. Try again in a moment.',
+  },
+} as const;
+
+export type ErrorCode = keyof typeof errorCatalog;
+
+export const errorBody = object({
+  code: text(),
+  message: text(),
+  fields: optional(record(text(), text())),
+});
+
+export type ErrorBody = Infer<typeof errorBody>;
+
+interface ApiErrorOptions {
+  /** The input field under which a form shows the error's own message. */
+  field?: string;
+  /** A separate problem for each input field. */
+  fields?: FieldProblems;
+  /** Values for the `{placeholders}` of the message. */
+  values?: Record<string, string>;
+  /** Logged, and never sent to the client. */
+  cause?: unknown;
+}
+
+const MAX_PROBLEMS_IN_MESSAGE = 5;
+
+/** A refusal that the caller can act on. Any other error is reported as `internal_error`. */
+export class ApiError extends Error {
+  readonly code: ErrorCode;
+  readonly status: number;
+  readonly fields: FieldProblems | undefined;
+
+  constructor(code: ErrorCode, { field, fields, values = {}, cause }: ApiErrorOptions = {}) {
+    const { status, message } = errorCatalog[code];
+    super(
+      message.replace(/\{(\w+)\}/g, (placeholder, name: string) => values[name] ?? placeholder),
+      { cause },
+    );
+    // A client that shows only the message still learns the cause.
+    if (fields)
+      this.message = Object.entries(fields)
+        .slice(0, MAX_PROBLEMS_IN_MESSAGE)
+        .map(([name, problem]) => `${name}: ${problem}`)
+        .join('; ');
+    this.code = code;
+    this.status = status;
+    this.fields = field === undefined ? fields : { [field]: this.message };
+  }
+
+  toBody(): ErrorBody {
+    return { code: this.code, message: this.message, fields: this.fields };
+  }
+}

@@ -1,0 +1,15 @@
+/** Every limit on the size, range and rate of requests. Each is set above real use. */
+export const limits = {
+  jsonBodyBytes: 1_048_576,
+  /** Per session, or per address before sign-in. */
+  requestsPerMinute: 6_000,
+  lineLength: 200,
+  notesLength: 2_000,
+  tokenLength: 2_048,
+  passwordLength: 200,
+  idsPerRequest: 5_000,
+  pageSize: 5_000,
+  rangeDays: 3_660,
+  earliestYear: 1950,
+  latestYear: 2199,
+} as const;

@@ -1,0 +1,25 @@
+import { defineEndpoints } from './endpoint';
+import { dutyStatus, personalFields, userFields } from './people';
+import { timeZone } from './primitives';
+import { type Infer, object, optionalFields } from './shape';
+
+const profile = object(userFields);
+export type Profile = Infer<typeof profile>;
+
+export const profileEndpoints = defineEndpoints({
+  getProfile: {
+    method: 'GET',
+    path: '/profile',
+    access: 'member',
+    summary: "Get the caller's profile.",
+    output: profile,
+  },
+  updateProfile: {
+    method: 'PATCH',
+    path: '/profile',
+    access: 'member',
+    summary: "Edit the caller's personal details, duty status or device time zone.",
+    input: object(optionalFields({ ...personalFields, dutyStatus, timeZone })),
+    output: profile,
+  },
+});

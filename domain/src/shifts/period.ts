@@ -1,0 +1,55 @@
+import { getCalendarDate, type Instant, MILLISECONDS_PER_HOUR, toDateTime } from '../time/calendar';
+import { formatClockTime } from '../time/format';
+
+export interface Period {
+  startAt: Instant;
+  endAt: Instant;
+}
+
+const MAX_SHIFT_HOURS = 24;
+
+function getElapsedHours({ startAt, endAt }: Period): number {
+  return (Date.parse(endAt) - Date.parse(startAt)) / MILLISECONDS_PER_HOUR;
+}
+
+/** Elapsed time, so a clock change counts, rounded to a quarter of an hour. */
+export function getDurationHours(period: Period): number {
+  return Math.round(getElapsedHours(period) * 4) / 4;
+}
+
+export function hasStarted({ startAt }: Period, now: Date): boolean {
+  return Date.parse(startAt) <= now.getTime();
+}
+
+export function hasEnded({ endAt }: Period, now: Date): boolean {
+  return Date.parse(endAt) <= now.getTime();
+}
+
+export function endsOnLaterDay({ startAt, endAt }: Period, zone: string): boolean {
+  return getCalendarDate(endAt, zone) > getCalendarDate(startAt, zone);
+}
+
+/** Returns the text shown under the end field, or undefined when the period is a valid shift. */
+export function findPeriodProblem(period: Period, siteZone: string): string | undefined {
+  const elapsedHours = getElapsedHours(period);
+  if (elapsedHours <= 0) return 'The end must be after the start';
+  if (elapsedHours <= MAX_SHIFT_HOURS) return undefined;
+
+  const limit = `A shift may last at most ${MAX_SHIFT_HOURS} hours`;
+  const minutesGained =
+    toDateTime(period.startAt, siteZone).offset - toDateTime(period.endAt, siteZone).offset;
+  const isCausedByClockChange = elapsedHours - minutesGained / 60 <= MAX_SHIFT_HOURS;
+  return isCausedByClockChange
+    ? `${limit}, and the clock change makes this one ${formatHours(getDurationHours(period))}`
+    : limit;
+}
+
+/** "6.5 h" */
+export function formatHours(hours: number): string {
+  return `${hours} h`;
+}
+
+/** "18:00–02:00" */
+export function formatTimeRange({ startAt, endAt }: Period, zone: string): string {
+  return `${formatClockTime(startAt, zone)}–${formatClockTime(endAt, zone)}`;
+}

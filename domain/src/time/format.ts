@@ -1,0 +1,47 @@
+import {
+  type CalendarDate,
+  type CalendarMonth,
+  type ClockTime,
+  countDaysBetween,
+  getCalendarDate,
+  getToday,
+  type Instant,
+  toDateTime,
+} from './calendar';
+
+/** "18:00" */
+export function formatClockTime(instant: Instant, zone: string): ClockTime {
+  return toDateTime(instant, zone).toFormat('HH:mm');
+}
+
+/** "Sat 15 May" */
+export function formatDay(date: CalendarDate): string {
+  return toDateTime(date).toFormat('ccc d LLL');
+}
+
+/** "15 May 2027" */
+export function formatDate(date: CalendarDate): string {
+  return toDateTime(date).toFormat('d LLL yyyy');
+}
+
+/** "May 2027" */
+export function formatMonth(month: CalendarMonth): string {
+  return toDateTime(month).toFormat('LLLL yyyy');
+}
+
+const dayNameByOffset: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+/** "Today", "Tomorrow" or "Sat 15 May" */
+export function formatRelativeDay(date: CalendarDate, today: CalendarDate): string {
+  return dayNameByOffset[countDaysBetween(today, date)] ?? formatDay(date);
+}
+
+/** "18:00" today, "Sat 15 May 18:00" this year, otherwise "15 May 2026 18:00" */
+export function formatTimestamp(instant: Instant, now: Date, zone: string): string {
+  const date = getCalendarDate(instant, zone);
+  const today = getToday(now, zone);
+  const time = formatClockTime(instant, zone);
+  if (date === today) return time;
+  const isThisYear = toDateTime(date).year === toDateTime(today).year;
+  return `${isThisYear ? formatDay(date) : formatDate(date)} ${time}`;
+}

@@ -1,0 +1,79 @@
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
+import typescript from 'typescript-eslint';
+
+const TEST_FILES = ['*/test/**', 'e2e/**'];
+
+/** Imports run one way: dev → app, server → domain. `src/` never imports an adapter. */
+const forbiddenImports = [
+  { target: './domain/src', from: ['./server', './app', './dev'] },
+  { target: ['./server/src', './server/adapters', './server/*.ts'], from: ['./app', './dev'] },
+  { target: ['./app/src', './app/adapters', './app/*.ts'], from: ['./server', './dev'] },
+  { target: './server/src', from: ['./server/adapters', './server/test'] },
+  { target: './app/src', from: ['./app/adapters', './app/test'] },
+  { target: './app/src/ui', from: './app/src/features' },
+  { target: './app/src/data', from: ['./app/src/features', './app/src/ui'] },
+];
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    '.data',
+    'test-results',
+    '**/*.generated.ts',
+    '**/expo-env.d.ts',
+  ]),
+  expo,
+  {
+    settings: {
+      'import/resolver': { typescript: { project: 'app/tsconfig.json' } },
+      'import/ignore': ['node_modules'],
+      'import/internal-regex': '^@(scheduling)?/',
+    },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones: forbiddenImports }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc' },
+        },
+      ],
+      // TypeScript already checks these, much faster.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'max-params': ['error', 4],
+      'no-console': 'error',
+      'no-nested-ternary': 'error',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      ...Object.assign({}, ...typescript.configs.strictTypeChecked.map(({ rules }) => rules)),
+      '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ['domain/src/**', 'server/src/**', 'app/src/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name=/^Date(Time)?$/][property.name='now']",
+          message: 'Take the time from the clock port.',
+        },
+      ],
+    },
+  },
+  { files: ['dev/**', 'bench/**', 'scripts/**'], rules: { 'no-console': 'off' } },
+);

@@ -1,0 +1,23 @@
+import type { FastifyInstance } from 'fastify';
+
+import { createHttpServer } from './http/http-server';
+import { startWorker } from './jobs/worker';
+import type { Services } from './operation';
+import { loadServerSecret } from './server-secrets';
+
+/**
+ * Assembles the API and starts the job worker. The entry point adds the web app and listens.
+ * Closing the server finishes the requests and jobs under way and then closes the database.
+ */
+export async function createServer(services: Services): Promise<FastifyInstance> {
+  // Fails on a wrong APP_SECRET, which would otherwise show only as every code being invalid.
+  await loadServerSecret(services, 'app-secret-check', 'ok');
+
+  const server = await createHttpServer(services);
+  const worker = await startWorker(services);
+  server.addHook('onClose', async () => {
+    await worker.stop();
+    await services.database.close();
+  });
+  return server;
+}

@@ -1,0 +1,44 @@
+import { type Expression, type Insertable, sql, type SqlBool } from 'kysely';
+
+import type { DB } from './schema.generated';
+import type { Db } from './transaction-driver';
+
+/** Unlike `in (…)`, this is one prepared statement for any number of values, none included. */
+export function anyOf<Value>(values: readonly Value[]): Expression<Value> {
+  return sql<Value>`any(${values})`;
+}
+
+/** Matches `search` as literal text anywhere in `columns`, ignoring case and accents. */
+export function containsText(columns: string[], search: string): Expression<SqlBool> {
+  const columnText = sql`concat_ws(' ', ${sql.join(columns.map((column) => sql.ref(column)))})`;
+  return sql<SqlBool>`strpos(lower(unaccent(${columnText})),
+    lower(unaccent(${search}::text collate "und-x-icu"))) > 0`;
+}
+
+function toSnakeCase(name: string): string {
+  return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+}
+
+/**
+ * Inserts any number of rows with one parameter; a VALUES list is limited to 65,535. Every row must
+ * have the keys of the first.
+ */
+export async function insertRows<Table extends keyof DB>(
+  db: Db,
+  table: Table,
+  rows: Insertable<DB[Table]>[],
+): Promise<void> {
+  const [firstRow] = rows;
+  if (!firstRow) return;
+  const columns = sql.join(Object.keys(firstRow).map((key) => sql.ref(key)));
+  await sql`insert into ${sql.table(table)} (${columns})
+    select ${columns} from ${toRecordSet(table, rows)}`.execute(db);
+}
+
+function toRecordSet(table: keyof DB, rows: Record<string, unknown>[]) {
+  const columnNames = Object.keys(rows[0] ?? {}).map((key) => [key, toSnakeCase(key)] as const);
+  const records = rows.map((row) =>
+    Object.fromEntries(columnNames.map(([key, column]) => [column, row[key]])),
+  );
+  return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;
+}

@@ -1,0 +1,63 @@
+import { randomInt } from 'node:crypto';
+
+import { ApiError } from '@scheduling/domain/api/errors';
+import { MILLISECONDS_PER_MINUTE } from '@scheduling/domain/time/calendar';
+
+import { type Account, updateSecrets } from './accounts';
+import type { Keyring } from '../../keyring';
+import type { Services, Transaction } from '../../operation';
+import type { CodeMessage } from '../../ports';
+
+const VALID_MINUTES = 10;
+const RESEND_INTERVAL_MS = 20_000;
+
+function hashCode(keyring: Keyring, account: Account, code: string): string {
+  return keyring.hash(`${account.id}:${code}`);
+}
+
+function getCodeAgeMs({ mailedCodeSentAt }: Account, now: Date): number {
+  return mailedCodeSentAt === null ? Infinity : now.getTime() - Date.parse(mailedCodeSentAt);
+}
+
+export function wasCodeJustMailed(account: Account, now: Date): boolean {
+  return account.mailedCodeHash !== null && getCodeAgeMs(account, now) < RESEND_INTERVAL_MS;
+}
+
+/** Stores a new code in place of any earlier one. Send the result once the transaction commits. */
+export async function issueMailedCode(
+  { db, now }: Transaction,
+  keyring: Keyring,
+  account: Account,
+): Promise<CodeMessage> {
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  await updateSecrets(db, account.id, {
+    mailedCodeHash: hashCode(keyring, account, code),
+    mailedCodeSentAt: now.toISOString(),
+  });
+  return { to: account.email, code, validMinutes: VALID_MINUTES };
+}
+
+/** Call this outside a transaction, so that a slow mail server holds no database connection. */
+export async function sendMailedCode(
+  { codeSender }: Services,
+  message: CodeMessage,
+): Promise<void> {
+  if (!codeSender) throw new ApiError('mail_unavailable');
+  try {
+    await codeSender.send(message);
+  } catch (error) {
+    throw new ApiError('mail_unavailable', { cause: error });
+  }
+}
+
+export async function redeemMailedCode(
+  { db, now }: Transaction,
+  keyring: Keyring,
+  account: Account,
+  code: string,
+): Promise<'accepted' | 'wrong'> {
+  const isExpired = getCodeAgeMs(account, now) >= VALID_MINUTES * MILLISECONDS_PER_MINUTE;
+  if (isExpired || account.mailedCodeHash !== hashCode(keyring, account, code)) return 'wrong';
+  await updateSecrets(db, account.id, { mailedCodeHash: null });
+  return 'accepted';
+}

@@ -1,0 +1,28 @@
+import { revokeAccess, updateSecrets } from './accounts';
+import { issueTemporaryPassword } from './passwords';
+import type { Db } from '../../db/transaction-driver';
+import type { Transaction } from '../../operation';
+
+// Shared by managers and the operator's commands. Everything here needs the system identity.
+
+/** Returns the new temporary password. */
+export async function resetAccountPassword(
+  { db, now }: Transaction,
+  userId: string,
+): Promise<string> {
+  const { temporaryPassword, secrets } = await issueTemporaryPassword(now);
+  await updateSecrets(db, userId, secrets);
+  await db
+    .updateTable('users')
+    .set({ mustChangePassword: true })
+    .where('id', '=', userId)
+    .execute();
+  await revokeAccess(db, userId);
+  return temporaryPassword;
+}
+
+export async function resetAccountSecondFactor(db: Db, userId: string): Promise<void> {
+  await updateSecrets(db, userId, { enrollingMethod: null, encryptedTotpSecret: null });
+  await db.updateTable('users').set({ mfaMethod: null }).where('id', '=', userId).execute();
+  await revokeAccess(db, userId);
+}

@@ -1,0 +1,58 @@
+import type { NotificationContent } from '@scheduling/domain/api/notifications';
+
+import {
+  CLAIM_SECONDS,
+  claimDeliveries,
+  type Delivery,
+  type DeliveryOutcome,
+  settleDeliveries,
+} from './push-outbox';
+import { enqueueJob } from '../../jobs/enqueue-job';
+import type { Services } from '../../operation';
+
+/** A device whose session has expired may have changed hands, so it learns no details. */
+const SIGNED_OUT_CONTENT: NotificationContent = {
+  title: 'New message',
+  body: 'Sign in again to read it.',
+  data: {},
+};
+
+/** Sends every due push. Any number of workers can run this at once. */
+export async function deliverPushes(services: Services): Promise<void> {
+  const { database, clock } = services;
+  for (;;) {
+    const deliveries = await database.runAsSystem(clock.now(), claimDeliveries);
+    if (deliveries.length === 0) return;
+    const outcomes = await Promise.all(
+      deliveries.map((delivery) => sendDelivery(services, delivery)),
+    );
+    const now = clock.now();
+    await database.runAsSystem(now, (db) => settleDeliveries({ db, now }, outcomes));
+  }
+}
+
+/** The queue keeps a killed process's jobs locked for hours, so a starting one queues its own. */
+export function resumePushDelivery({ database, clock }: Services): Promise<void> {
+  return database.runAsSystem(clock.now(), async (db) => {
+    await enqueueJob(db, 'deliverPushes');
+    await enqueueJob(db, 'deliverPushes', CLAIM_SECONDS);
+  });
+}
+
+async function sendDelivery(
+  { notifier, clock, logger }: Services,
+  delivery: Delivery,
+): Promise<DeliveryOutcome> {
+  const { userId, token, title, body, data, sessionExpiresAt } = delivery;
+  const isSignedIn = Date.parse(sessionExpiresAt) > clock.now().getTime();
+  const content = isSignedIn ? { title, body, data } : SIGNED_OUT_CONTENT;
+  try {
+    const result = await notifier.send(userId, { to: token, ...content });
+    if (result.status === 'rejected')
+      logger.error({ userId, reason: result.reason }, 'Push rejected');
+    return { delivery, result };
+  } catch (error) {
+    logger.warn({ error, userId, attempt: delivery.failureCount + 1 }, 'Push failed');
+    return { delivery, result: { status: 'failed' } };
+  }
+}

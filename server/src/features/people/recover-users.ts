@@ -1,0 +1,29 @@
+import type { IssuedPassword, ManagedUser } from '@scheduling/domain/api/people';
+
+import { getUser } from './read-users';
+import { withSystemAccess } from '../../db/database';
+import type { CallerContext, Input } from '../../operation';
+import { clearAttempts } from '../auth/attempts';
+import { resetAccountPassword } from '../auth/recovery';
+
+// Each operation first reads the user as the manager, which refuses another company's.
+
+export async function unlockUser(
+  context: CallerContext,
+  input: Input<'unlockUser'>,
+): Promise<ManagedUser> {
+  const { email } = await getUser(context, input);
+  await withSystemAccess(context.db, () => clearAttempts(context.db, email));
+  return getUser(context, input);
+}
+
+export async function resetPassword(
+  context: CallerContext,
+  input: Input<'resetPassword'>,
+): Promise<IssuedPassword> {
+  const { id } = await getUser(context, input);
+  const temporaryPassword = await withSystemAccess(context.db, () =>
+    resetAccountPassword(context, id),
+  );
+  return { user: await getUser(context, input), temporaryPassword };
+}

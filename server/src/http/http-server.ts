@@ -1,0 +1,78 @@
+import { readFileSync } from 'node:fs';
+
+import cookie from '@fastify/cookie';
+import fastify, { type FastifyInstance } from 'fastify';
+
+import { contract } from '@scheduling/domain/api/contract';
+import { API_PREFIX } from '@scheduling/domain/api/endpoint';
+import { ApiError } from '@scheduling/domain/api/errors';
+import { limits } from '@scheduling/domain/api/limits';
+
+import type { Services } from '../operation';
+import { operations } from '../operations';
+import type { Settings } from '../settings';
+import { type AnyOperation, registerEndpoint } from './endpoint-route';
+import { createErrorHandler } from './error-handler';
+import { buildOpenApiDocument } from './openapi';
+import { registerRateLimit } from './rate-limit';
+import { registerSecurityHeaders } from './security-headers';
+
+function readTlsOptions({ TLS_CERT_FILE, TLS_KEY_FILE }: Settings) {
+  if (!TLS_CERT_FILE || !TLS_KEY_FILE) return {};
+  return { https: { cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) } };
+}
+
+export async function createHttpServer(services: Services): Promise<FastifyInstance> {
+  const { settings, logger } = services;
+  const handleError = createErrorHandler(services);
+  const server = fastify({
+    ...readTlsOptions(settings),
+    trustProxy: settings.TRUST_PROXY,
+    bodyLimit: limits.jsonBodyBytes,
+    frameworkErrors: handleError,
+  });
+
+  server.setErrorHandler(handleError);
+  server.addHook('onResponse', (request, reply, done) => {
+    // The route pattern, never the URL: paths and query strings hold ids and search terms.
+    const { method, routeOptions } = request;
+    const milliseconds = Math.round(reply.elapsedTime);
+    logger.info({ method, route: routeOptions.url, status: reply.statusCode, milliseconds });
+    done();
+  });
+  await registerSecurityHeaders(server, settings);
+  await server.register((api) => registerApi(api, services), { prefix: API_PREFIX });
+  return server;
+}
+
+async function registerApi(api: FastifyInstance, services: Services): Promise<void> {
+  await api.register(cookie, { hook: false });
+  await registerRateLimit(api, services);
+  acceptOnlyJson(api);
+
+  for (const [name, endpoint] of Object.entries(contract)) {
+    // `Operations` has already matched each operation's types to its endpoint.
+    const operation = operations[name as keyof typeof operations] as AnyOperation;
+    registerEndpoint(api, services, endpoint, operation);
+  }
+
+  const openApiDocument = buildOpenApiDocument(services.settings.PUBLIC_URL);
+  api.get('/openapi.json', () => openApiDocument);
+  api.all('/*', () => {
+    throw new ApiError('not_found');
+  });
+}
+
+function acceptOnlyJson(api: FastifyInstance): void {
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => {
+      // Many clients send the header on every POST, which Fastify refuses when there is no body.
+      if (body === '') done(null, undefined);
+      else void parseJson(request, body, done);
+    },
+  );
+}

@@ -1,0 +1,53 @@
+import { parseCronItems, run, type Runner, type Task } from 'graphile-worker';
+
+import { ApiError } from '@scheduling/domain/api/errors';
+
+import { deleteExpiredSignInData } from '../features/auth/delete-expired';
+import { deliverPushes, resumePushDelivery } from '../features/notifications/deliver-pushes';
+import { checkPushReceipts } from '../features/notifications/push-receipts';
+import type { Services } from '../operation';
+import type { JobName } from './enqueue-job';
+import { createWorkerLogger } from './worker-logger';
+
+interface Job {
+  run: (services: Services) => Promise<void>;
+  /** A crontab expression, in UTC. */
+  schedule: string;
+}
+
+const jobs: Record<JobName, Job> = {
+  deliverPushes: { run: deliverPushes, schedule: '* * * * *' },
+  checkPushReceipts: { run: checkPushReceipts, schedule: '*/15 * * * *' },
+  deleteExpiredSignInData: { run: deleteExpiredSignInData, schedule: '10 3 * * *' },
+};
+
+const JOB_CONCURRENCY = 3;
+
+function createTask(services: Services, name: string, job: Job): Task {
+  return async () => {
+    try {
+      await job.run(services);
+    } catch (error) {
+      // An ApiError here is an unavailable dependency, which the queue's retry outlasts.
+      if (!(error instanceof ApiError)) services.logger.error({ error, job: name }, 'Job failed');
+      throw error;
+    }
+  };
+}
+
+export async function startWorker(services: Services): Promise<Runner> {
+  const entries = Object.entries(jobs);
+  await resumePushDelivery(services);
+  return run({
+    pgPool: services.database.jobPool,
+    concurrency: JOB_CONCURRENCY,
+    noHandleSignals: true,
+    logger: createWorkerLogger(services.logger),
+    taskList: Object.fromEntries(
+      entries.map(([name, job]) => [name, createTask(services, name, job)]),
+    ),
+    parsedCronItems: parseCronItems(
+      entries.map(([task, job]) => ({ task, match: job.schedule, options: { maxAttempts: 3 } })),
+    ),
+  });
+}

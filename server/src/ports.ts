@@ -1,0 +1,47 @@
+import type { NotificationContent, PushToken } from '@scheduling/domain/api/notifications';
+
+export interface Clock {
+  now(): Date;
+}
+
+export interface PushMessage extends NotificationContent {
+  /** The device's push token. */
+  to: string;
+}
+
+export type PushResult =
+  | { status: 'accepted'; receiptId?: string }
+  /** The platform no longer knows the token. */
+  | { status: 'invalid_token' }
+  /** A refusal that a retry cannot change, such as wrong credentials. */
+  | { status: 'rejected'; reason: string };
+
+export interface Notifier {
+  /** Resolves to whether this notifier can deliver to the token. Only then is it stored. */
+  register(token: PushToken): Promise<boolean>;
+  /** Rejects on a failure that is worth retrying. */
+  send(userId: string, message: PushMessage): Promise<PushResult>;
+  /** The final results of accepted messages by receipt id. Those not yet known are left out. */
+  fetchReceipts?(receiptIds: string[]): Promise<Map<string, PushResult>>;
+}
+
+export interface CodeMessage {
+  to: string;
+  code: string;
+  validMinutes: number;
+}
+
+/** Delivers one-time codes, by mail or SMS. */
+export interface CodeSender {
+  send(message: CodeMessage): Promise<void>;
+}
+
+/** What an entry point hands in. Nothing under `src/` knows the implementations. */
+export interface Ports {
+  clock: Clock;
+  notifier: Notifier;
+  /** The key that browsers subscribe with, or null when `notifier` has no Web Push. */
+  webPushPublicKey: string | null;
+  /** Null when no mail server is configured. */
+  codeSender: CodeSender | null;
+}
