@@ -30,13 +30,17 @@ export async function updateSecrets(
   await db.updateTable('userSecrets').set(secrets).where('userId', '=', userId).execute();
 }
 
-/** Ends the user's sessions, except `keptSessionId`, and voids any sign-in under way. */
-export async function revokeAccess(db: Db, userId: string, keptSessionId?: string): Promise<void> {
+export async function invalidateTicketsAndCodes(db: Db, userId: string): Promise<void> {
   await db
     .updateTable('userSecrets')
     .set({ version: sql`version + 1`, mailedCodeHash: null })
     .where('userId', '=', userId)
     .execute();
+}
+
+/** Ends the user's sessions, except `keptSessionId`, and invalidates any sign-in in progress. */
+export async function revokeAccess(db: Db, userId: string, keptSessionId?: string): Promise<void> {
+  await invalidateTicketsAndCodes(db, userId);
   await db
     .deleteFrom('sessions')
     .where('userId', '=', userId)

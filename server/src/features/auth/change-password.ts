@@ -10,12 +10,12 @@ import type { CallerContext, Input } from '../../operation';
 
 export async function sendPasswordChangeCode(context: CallerContext): Promise<void> {
   const { services, now } = context;
-  const codeMessage = await runOwnAttempt(context, (db, account) => {
+  const issuedCode = await runOwnAttempt(context, (db, account) => {
     if (account.mfaMethod !== 'email') throw new ApiError('codes_not_mailed');
     if (wasCodeJustMailed(account, now)) throw new ApiError('code_just_mailed');
     return issueMailedCode({ db, now }, services.keyring, account);
   });
-  await sendMailedCode(services, codeMessage);
+  await sendMailedCode(services, issuedCode);
 }
 
 export function changePassword(

@@ -24,10 +24,10 @@ export async function enrolMfa(
     });
   }
 
-  const codeMessage = await startEnrolment(context, input, (db, account) =>
+  const issuedCode = await startEnrolment(context, input, (db, account) =>
     issueMailedCode({ db, now }, services.keyring, account),
   );
-  await sendMailedCode(services, codeMessage);
+  await sendMailedCode(services, issuedCode);
   return { method: 'email' };
 }
 
@@ -36,12 +36,12 @@ export async function resendSignInCode(
   { ticket }: Input<'resendSignInCode'>,
 ): Promise<void> {
   const { services, now } = context;
-  const codeMessage = await runTicketStep(context, ticket, ['enrol', 'verify'], (db, account) => {
+  const issuedCode = await runTicketStep(context, ticket, ['enrol', 'verify'], (db, account) => {
     if (getActiveMethod(account) !== 'email') throw new ApiError('codes_not_mailed');
     if (wasCodeJustMailed(account, now)) throw new ApiError('code_just_mailed');
     return issueMailedCode({ db, now }, services.keyring, account);
   });
-  await sendMailedCode(services, codeMessage);
+  await sendMailedCode(services, issuedCode);
 }
 
 function startEnrolment<Result>(

@@ -11,6 +11,11 @@ import type { CodeMessage } from '../../ports';
 const VALID_MINUTES = 10;
 const RESEND_INTERVAL_MS = 20_000;
 
+interface IssuedCode {
+  userId: string;
+  message: CodeMessage;
+}
+
 function hashCode(keyring: Keyring, account: Account, code: string): string {
   return keyring.hash(`${account.id}:${code}`);
 }
@@ -28,24 +33,28 @@ export async function issueMailedCode(
   { db, now }: Transaction,
   keyring: Keyring,
   account: Account,
-): Promise<CodeMessage> {
+): Promise<IssuedCode> {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   await updateSecrets(db, account.id, {
     mailedCodeHash: hashCode(keyring, account, code),
     mailedCodeSentAt: now.toISOString(),
   });
-  return { to: account.email, code, validMinutes: VALID_MINUTES };
+  return { userId: account.id, message: { to: account.email, code, validMinutes: VALID_MINUTES } };
 }
 
 /** Call this outside a transaction, so that a slow mail server holds no database connection. */
 export async function sendMailedCode(
-  { codeSender }: Services,
-  message: CodeMessage,
+  { codeSender, database, clock }: Services,
+  { userId, message }: IssuedCode,
 ): Promise<void> {
   if (!codeSender) throw new ApiError('mail_unavailable');
   try {
     await codeSender.send(message);
   } catch (error) {
+    // Otherwise the resend interval would refuse the retry that the error asks for.
+    await database.runAsSystem(clock.now(), (db) =>
+      updateSecrets(db, userId, { mailedCodeHash: null }),
+    );
     throw new ApiError('mail_unavailable', { cause: error });
   }
 }

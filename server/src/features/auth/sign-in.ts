@@ -15,7 +15,7 @@ export async function logIn(
   { email, password }: Input<'logIn'>,
 ): Promise<Output<'logIn'>> {
   const { services, now } = context;
-  const { account, codeMessage } = await runAttempt(context, email, async (db) => {
+  const { account, issuedCode } = await runAttempt(context, email, async (db) => {
     const account = await findAccount(db, 'email', email);
     const isPasswordCorrect = await verifyPassword(account?.passwordHash, password);
     if (!account || !isPasswordCorrect) {
@@ -23,10 +23,10 @@ export async function logIn(
     }
     assertUsable(account, now);
     if (account.mfaMethod !== 'email') return { account };
-    return { account, codeMessage: await issueMailedCode({ db, now }, services.keyring, account) };
+    return { account, issuedCode: await issueMailedCode({ db, now }, services.keyring, account) };
   });
 
-  if (codeMessage) await sendMailedCode(services, codeMessage);
+  if (issuedCode) await sendMailedCode(services, issuedCode);
   if (account.mfaMethod) {
     return {
       step: 'verify',

@@ -42,7 +42,10 @@ export function runTicketStep<Result>(
   }
   return runAttempt(context, claims.email, async (db) => {
     const account = await findAccount(db, 'id', claims.sub);
-    if (account?.version !== claims.secretsVersion) throw new ApiError('ticket_invalid');
+    // A login that races disabling can read the raised version together with the old `active`.
+    if (!account?.active || account.version !== claims.secretsVersion) {
+      throw new ApiError('ticket_invalid');
+    }
     return runStep(db, account);
   });
 }

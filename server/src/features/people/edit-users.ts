@@ -5,7 +5,7 @@ import { insertAccount } from './insert-account';
 import { getUser } from './read-users';
 import { withSystemAccess } from '../../db/database';
 import type { CallerContext, Input } from '../../operation';
-import { revokeAccess } from '../auth/accounts';
+import { invalidateTicketsAndCodes, revokeAccess } from '../auth/accounts';
 import { resetAccountSecondFactor } from '../auth/recovery';
 
 export async function createUser(
@@ -34,6 +34,9 @@ export async function updateUser(
   if (Object.keys(changes).length === 0) return user;
   if (user.role === 'employee' && changes.role === 'manager') await preparePromotion(context, user);
   if (changes.active === false) await withSystemAccess(db, () => revokeAccess(db, id));
+  if (changes.email && changes.email !== user.email) {
+    await withSystemAccess(db, () => invalidateTicketsAndCodes(db, id));
+  }
 
   await db.updateTable('users').set(changes).where('id', '=', id).execute();
   if (user.role === 'manager') await assertManagerRemains(context);
