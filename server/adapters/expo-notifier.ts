@@ -55,14 +55,25 @@ export function createExpoNotifier(accessToken: string | undefined): Required<No
       return (await expo.sendPushNotificationsAsync([...messages])).map(toPushResult);
     } catch (error) {
       if (!isPermanentFailure(error)) throw error;
+      if (error.code === 'PUSH_TOO_MANY_EXPERIENCE_IDS' && messages.length > 1) {
+        return sendHalves(messages);
+      }
       const reason = error.code ?? `HTTP ${error.statusCode}`;
       return messages.map(() => ({ status: 'rejected', reason }));
     }
   }
 
+  /** One token of another Expo project, such as a test build's, fails its whole request. */
+  async function sendHalves(messages: readonly ExpoPushMessage[]): Promise<PushResult[]> {
+    const middleIndex = Math.ceil(messages.length / 2);
+    const halves = [messages.slice(0, middleIndex), messages.slice(middleIndex)];
+    return (await Promise.all(halves.map((half) => sendThrottledBatch(half)))).flat();
+  }
+
   const throttle = pThrottle({ limit: REQUESTS_PER_SECOND, interval: 1000, strict: true });
+  const sendThrottledBatch = throttle(sendBatch);
   // Gathers the sends of one tick into requests.
-  const batcher = new DataLoader(throttle(sendBatch), {
+  const batcher = new DataLoader(sendThrottledBatch, {
     cache: false,
     maxBatchSize: Expo.pushNotificationChunkSizeLimit,
   });

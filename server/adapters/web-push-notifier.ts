@@ -1,3 +1,5 @@
+import { ECDH } from 'node:crypto';
+
 import Joi from 'joi';
 import { type Dispatcher, request } from 'undici';
 import { generateRequestDetails, type PushSubscription, type VapidKeys } from 'web-push';
@@ -12,10 +14,18 @@ const TIMEOUT_MS = 8_000;
 const PUSH_SERVICE_PATTERN =
   /^https:\/\/(fcm\.googleapis\.com|updates\.push\.services\.mozilla\.com|web\.push\.apple\.com|[a-z\d-]+\.notify\.windows\.com)\/[!-~]*$/;
 
+/** Throws unless `key` is a point on P-256. Every send to any other key would fail. */
+function validatePublicKey(key: string): string {
+  ECDH.convertKey(key, 'prime256v1', 'base64url');
+  return key;
+}
+
 const subscriptionSchema = Joi.object<PushSubscription>({
   endpoint: Joi.string().pattern(PUSH_SERVICE_PATTERN),
   keys: Joi.object({
-    p256dh: Joi.string().pattern(/^[\w-]{87}=?$/),
+    p256dh: Joi.string()
+      .pattern(/^[\w-]{87}=?$/)
+      .custom(validatePublicKey),
     auth: Joi.string().pattern(/^[\w-]{22}(==)?$/),
   }),
 }).prefs({ presence: 'required', stripUnknown: true });
