@@ -14,9 +14,13 @@ export async function confirmShifts(
   const shifts = await lockOwnShifts(context, ids).execute();
   if (shifts.length < new Set(ids).size) throw new ApiError('not_found');
 
+  // Validation lowercases the values of `ids`, but not the keys of `versions`.
+  const seenVersions = new Map(
+    Object.entries(versions).map(([id, version]) => [id.toLowerCase(), version]),
+  );
   const result: ConfirmationResult = { confirmed: [], skipped: [] };
   for (const shift of shifts) {
-    const reason = findSkipReason(shift, context.now, versions[shift.id]);
+    const reason = findSkipReason(shift, context.now, seenVersions.get(shift.id));
     if (reason) result.skipped.push({ id: shift.id, reason });
     else result.confirmed.push(shift.id);
   }
