@@ -23,6 +23,12 @@ function scrubMessage(message: string): string {
   );
 }
 
+/** The stack starts with the original message, which a library may have changed since. */
+function extractStackFrames({ stack = '', message }: Error): string {
+  const lines = stack.replace(message, '').split('\n');
+  return lines.filter((line) => line.startsWith('    at ')).join('\n');
+}
+
 /** Keeps what locates a fault, and drops the values that could identify a person. */
 export function scrubError(error: unknown): ScrubbedError {
   if (!(error instanceof Error)) return { name: typeof error, message: '', stack: '' };
@@ -30,6 +36,6 @@ export function scrubError(error: unknown): ScrubbedError {
     name: error.name,
     code: 'code' in error ? String(error.code) : undefined,
     message: scrubMessage(error.message),
-    stack: (error.stack ?? '').replace(error.message, ''),
+    stack: extractStackFrames(error),
   };
 }
