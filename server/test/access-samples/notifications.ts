@@ -1,0 +1,3 @@
+export default {
+  registerPushToken: () => ({ token: 'ExponentPushToken[sample]', platform: 'ios' }),
+};

@@ -1,0 +1,1 @@
+export default { getProfile: () => ({}), updateProfile: () => ({ phone: '+49 40 123456' }) };

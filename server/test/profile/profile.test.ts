@@ -1,0 +1,38 @@
+import { expect, it } from 'vitest';
+
+import { setUpServer } from '../support/set-up-server';
+import { createTestCompany } from '../support/test-company';
+
+const server = await setUpServer();
+
+it.each([
+  ['guardId', '7'],
+  ['role', 'manager'],
+])('rejects %s and changes nothing', async (field, value) => {
+  const { guard } = await createTestCompany(server);
+
+  const response = await guard.request('updateProfile', { phone: '040 123456', [field]: value });
+
+  expect(response).toMatchObject({
+    status: 422,
+    body: { fields: { [field]: 'This field cannot be set here' } },
+  });
+  expect(await guard.call('getProfile')).toMatchObject({
+    phone: '',
+    guardId: '0042',
+    role: 'employee',
+  });
+});
+
+it('shows the manager the duty status and when it last changed', async () => {
+  const { manager, guard } = await createTestCompany(server);
+  for (const instant of ['2027-05-10T08:00:00Z', '2027-05-10T09:00:00Z']) {
+    server.clock.set(instant);
+    await guard.call('updateProfile', { dutyStatus: 'ready' });
+  }
+
+  expect(await manager.call('getUser', { id: guard.id })).toMatchObject({
+    dutyStatus: 'ready',
+    dutyStatusSince: '2027-05-10T08:00:00+00:00',
+  });
+});
