@@ -1,0 +1,11 @@
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
+
+import { buildServer, writeServerManifest } from './build/server';
+
+const outputDirectory = path.resolve(import.meta.dirname, '../dist');
+
+await rm(outputDirectory, { recursive: true, force: true });
+await buildServer(outputDirectory);
+await writeServerManifest(outputDirectory);
+console.log(`Built ${outputDirectory}`);
