@@ -49,7 +49,7 @@ export const uuid = defineShape<string>(
   Joi.string().lowercase().guid({ separator: '-', wrapper: false }),
 );
 
-function findYearProblem({ year }: DateTime): string | undefined {
+function findYearProblem(year: number): string | undefined {
   return year < limits.earliestYear || year > limits.latestYear
     ? `Use a year from ${limits.earliestYear} to ${limits.latestYear}`
     : undefined;
@@ -58,6 +58,13 @@ function findYearProblem({ year }: DateTime): string | undefined {
 const INSTANT_PATTERN =
   /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d{1,3})?)?(Z|[+-](0\d|1[0-4]):?[0-5]\d)$/;
 
+/** Avoids luxon's ISO parser, which is slow for a check that most requests run twice. */
+function isValidInstant(value: string): boolean {
+  if (!INSTANT_PATTERN.test(value) || Number.isNaN(Date.parse(value))) return false;
+  // Date rolls 30 February over into March.
+  return new Date(value.slice(0, 10)).getUTCDate() === Number(value.slice(8, 10));
+}
+
 export const instant = refine(
   // Cut to milliseconds, so that PostgreSQL and JavaScript compare the same value.
   defineShape<Instant>(
@@ -65,19 +72,19 @@ export const instant = refine(
       .replace(/(\.\d{3})\d+/, '$1')
       .description('ISO 8601 with an offset'),
   ),
-  (value) => {
-    const dateTime = INSTANT_PATTERN.test(value) ? DateTime.fromISO(value, { zone: 'utc' }) : null;
-    return dateTime?.isValid
-      ? findYearProblem(dateTime)
-      : 'Use a date and time with an offset, such as 2027-05-15T18:00:00+02:00';
-  },
+  (value) =>
+    isValidInstant(value)
+      ? findYearProblem(new Date(value).getUTCFullYear())
+      : 'Use a date and time with an offset, such as 2027-05-15T18:00:00+02:00',
 );
 
 export const calendarDate = refine(
   defineShape<CalendarDate>(Joi.string().trim().description('YYYY-MM-DD')),
   (value) => {
     const dateTime = DateTime.fromFormat(value, 'yyyy-MM-dd', { zone: 'utc' });
-    return dateTime.isValid ? findYearProblem(dateTime) : 'Enter a real date, such as 2027-05-15';
+    return dateTime.isValid
+      ? findYearProblem(dateTime.year)
+      : 'Enter a real date, such as 2027-05-15';
   },
 );
 

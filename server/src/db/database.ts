@@ -43,18 +43,18 @@ export async function openDatabase(url: string, logger: Logger): Promise<Databas
 
   return {
     runAsCaller: (caller, now, operation) =>
-      runTransaction(callerPool, 'begin', async (db, client) => {
+      runTransaction(callerPool, 'read write', async (db, client) => {
         await setCaller(client, caller, now);
         return operation(db);
       }),
     readAsCaller: (caller, now, operation) =>
-      runTransaction(callerPool, 'begin read only', async (db, client) => {
+      runTransaction(callerPool, 'read only', async (db, client) => {
         // A failed check aborts the transaction, so the queries behind it return nothing.
         const [, result] = await Promise.all([setCaller(client, caller, now), operation(db)]);
         return result;
       }),
     runAsSystem: (now, operation) =>
-      runTransaction(systemPool, 'begin', async (db) => {
+      runTransaction(systemPool, 'read write', async (db) => {
         await sql`select set_config('app.role', 'system', true),
           set_config('app.now', ${now.toISOString()}, true)`.execute(db);
         return operation(db);
@@ -74,9 +74,22 @@ function setCaller(client: pg.ClientBase, caller: Caller, now: Date): Promise<un
   });
 }
 
+/** Sends the statements started in this turn of the event loop in one socket write. */
+function coalesceWrites({ connection: { stream } }: pg.PoolClient): void {
+  stream.cork();
+  setImmediate(() => stream.uncork());
+}
+
+/** The client can be released at once: its next transaction is pipelined behind this COMMIT. */
+function commitInBackground(client: pg.PoolClient): void {
+  coalesceWrites(client);
+  // A read-only COMMIT fails only on a lost connection, which the pool logs and discards.
+  client.query('commit').catch(() => undefined);
+}
+
 async function runTransaction<Result>(
   pool: pg.Pool,
-  beginStatement: string,
+  accessMode: 'read only' | 'read write',
   operation: (db: Db, client: pg.ClientBase) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect().catch((error: unknown) => {
@@ -84,11 +97,13 @@ async function runTransaction<Result>(
   });
   const { db, unbind } = bindDb(client);
   try {
+    coalesceWrites(client);
     const [, result] = await Promise.all([
-      client.query(beginStatement),
+      client.query(`begin ${accessMode}`),
       operation(db, client),
     ]).finally(unbind);
-    await client.query('commit');
+    if (accessMode === 'read only') commitInBackground(client);
+    else await client.query('commit');
     client.release();
     return result;
   } catch (error) {

@@ -40,7 +40,7 @@ export async function createHttpServer(services: Services): Promise<FastifyInsta
     logger.info({ method, route: routeOptions.url, status: reply.statusCode, milliseconds });
     done();
   });
-  await registerSecurityHeaders(server, settings);
+  registerSecurityHeaders(server, settings);
   await server.register((api) => registerApi(api, services), { prefix: API_PREFIX });
   return server;
 }

@@ -1,14 +1,12 @@
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 
 import type { Settings } from '../settings';
 
-export async function registerSecurityHeaders(
-  server: FastifyInstance,
-  settings: Settings,
-): Promise<void> {
+/** Calls helmet directly because @fastify/helmet rebuilds the middleware for every request. */
+export function registerSecurityHeaders(server: FastifyInstance, settings: Settings): void {
   const isHttps = settings.PUBLIC_URL.startsWith('https:');
-  await server.register(helmet, {
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -25,5 +23,8 @@ export async function registerSecurityHeaders(
     strictTransportSecurity: isHttps,
     // OpenStreetMap's tile servers refuse browser requests that name no referrer.
     referrerPolicy: { policy: 'strict-origin' },
+  });
+  server.addHook('onRequest', (request, reply, done) => {
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
 }
