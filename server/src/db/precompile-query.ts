@@ -12,8 +12,8 @@ class Placeholder {
 }
 
 /**
- * Builds and compiles a query once, on its first execution. For the most frequent requests, Kysely's
- * compilation costs about as much as PostgreSQL's execution.
+ * Builds and compiles a query once, on its first execution. Only the most frequent requests need
+ * this; the SQL text cannot depend on the values.
  */
 export function precompileQuery<Values, Row>(
   buildQuery: (db: Db, getParameter: GetParameter<Values>) => Compilable<Row>,
