@@ -46,6 +46,7 @@ export default defineConfig(
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
       'max-params': ['error', 4],
       'no-console': 'error',
       'no-nested-ternary': 'error',
@@ -59,6 +60,8 @@ export default defineConfig(
       ...Object.assign({}, ...typescript.configs.strictTypeChecked.map(({ rules }) => rules)),
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+      // Kysely's expression builder and the ports are closures that are meant to be destructured.
+      '@typescript-eslint/unbound-method': 'off',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
   },
@@ -75,5 +78,9 @@ export default defineConfig(
       ],
     },
   },
+  // Metro inlines environment variables only in the app.
+  { ignores: ['app/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },
+  // Playwright reads a fixture's dependencies from its destructured first parameter.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['dev/**', 'bench/**', 'scripts/**'], rules: { 'no-console': 'off' } },
 );

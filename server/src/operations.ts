@@ -17,12 +17,13 @@ import {
 } from './features/shifts/read-managed-shifts';
 import { getOwnShift, listOwnShifts, listUpcomingShifts } from './features/shifts/read-own-shifts';
 import { createSite, getSite, listSites, updateSite } from './features/sites/sites';
-import { getConfig, getHealth } from './features/system/system';
+import { getConfig, getHealth, listTimeZones } from './features/system/system';
 import type { Operations } from './operation';
 
 export const operations: Operations = {
   getHealth,
   getConfig,
+  listTimeZones,
 
   logIn,
   enrolMfa,

@@ -14,5 +14,6 @@ export const companyEndpoints = defineEndpoints({
     access: 'member',
     summary: "Get the caller's company.",
     output: company,
+    isCachedOffline: true,
   },
 });

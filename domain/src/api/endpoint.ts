@@ -15,6 +15,8 @@ export interface Endpoint {
   output?: Shape;
   /** The output is one page of a list; see `paging.ts`. */
   isPaged?: true;
+  /** The app keeps the last response on the device, and shows it while offline. */
+  isCachedOffline?: true;
 }
 
 export const API_PREFIX = '/api';

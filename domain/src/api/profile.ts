@@ -13,6 +13,7 @@ export const profileEndpoints = defineEndpoints({
     access: 'member',
     summary: "Get the caller's profile.",
     output: profile,
+    isCachedOffline: true,
   },
   updateProfile: {
     method: 'PATCH',

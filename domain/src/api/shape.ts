@@ -51,6 +51,11 @@ export function object<F extends Fields>(fields: F): Shape<InferFields<F>> {
   return defineShape(Joi.object(Object.fromEntries(schemas)));
 }
 
+/** An object that is trusted as it is, such as a record chosen from a list. For forms only. */
+export function anyObject<Value extends object>(): Shape<Value> {
+  return defineShape(Joi.object());
+}
+
 export function optionalFields<F extends Fields>(fields: F) {
   const entries = Object.entries(fields).map(([key, shape]) => [key, optional(shape)]);
   return Object.fromEntries(entries) as { [Key in keyof F]: Shape<Infer<F[Key]> | undefined> };

@@ -76,6 +76,7 @@ export const shiftEndpoints = defineEndpoints({
     summary: "List the caller's shifts that start in [from, to), cancelled ones included.",
     input: refineField(object({ from: instant, to: instant }), 'to', findRangeProblem),
     output: list(shift),
+    isCachedOffline: true,
   },
   listUpcomingShifts: {
     method: 'GET',
@@ -83,6 +84,7 @@ export const shiftEndpoints = defineEndpoints({
     access: 'member',
     summary: "List the caller's shifts from two days ago onwards, cancelled ones included.",
     output: list(shift),
+    isCachedOffline: true,
   },
   getOwnShift: {
     method: 'GET',

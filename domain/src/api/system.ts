@@ -1,6 +1,6 @@
 import { defineEndpoints } from './endpoint';
-import { boolean, opaqueString } from './primitives';
-import { nullable, object, oneOf } from './shape';
+import { boolean, opaqueString, timeZone } from './primitives';
+import { list, nullable, object, oneOf } from './shape';
 
 export const systemEndpoints = defineEndpoints({
   getHealth: {
@@ -20,5 +20,13 @@ export const systemEndpoints = defineEndpoints({
       isMailAvailable: boolean,
       webPushPublicKey: nullable(opaqueString),
     }),
+    isCachedOffline: true,
+  },
+  listTimeZones: {
+    method: 'GET',
+    path: '/time-zones',
+    access: 'public',
+    summary: 'List the names of the time zones, which a phone cannot enumerate itself.',
+    output: list(timeZone),
   },
 });

@@ -1,5 +1,6 @@
 import { hasEnded, hasStarted } from './period';
-import type { Shift, SkipReason } from '../api/shifts';
+import type { ConfirmationResult, Shift, SkipReason } from '../api/shifts';
+import { formatCount } from '../text/format-count';
 
 type ConfirmableShift = Pick<Shift, 'state' | 'version' | 'startAt' | 'endAt'>;
 
@@ -21,4 +22,19 @@ export function findSkipReason(
   if (shift.state === 'confirmed') return undefined;
   if (shift.version !== seenVersion) return 'changed';
   return hasStarted(shift, now) ? 'started' : undefined;
+}
+
+const describeReason: Record<SkipReason, (count: number) => string> = {
+  started: (count) =>
+    `${formatCount(count, 'shift has', 'shifts have')} already started. Use its own Confirm button if you are working it.`,
+  changed: (count) =>
+    `${formatCount(count, 'shift was', 'shifts were')} changed just now. Check the new details, then confirm again.`,
+  cancelled: (count) => `${formatCount(count, 'shift was', 'shifts were')} cancelled.`,
+};
+
+export function describeSkippedShifts(skipped: ConfirmationResult['skipped']): string {
+  const reasons = skipped.map(({ reason }) => reason);
+  return [...new Set(reasons)]
+    .map((reason) => describeReason[reason](reasons.filter((other) => other === reason).length))
+    .join(' ');
 }

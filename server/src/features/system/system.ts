@@ -14,3 +14,7 @@ export function getConfig({ services }: PublicContext): Output<'getConfig'> {
     webPushPublicKey: services.webPushPublicKey,
   };
 }
+
+export function listTimeZones(): string[] {
+  return [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])];
+}

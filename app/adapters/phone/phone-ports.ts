@@ -1,0 +1,56 @@
+import { setStringAsync } from 'expo-clipboard';
+import { getCalendars } from 'expo-localization';
+import { addNetworkStateListener } from 'expo-network';
+import {
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+  WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+} from 'expo-secure-store';
+import { IANAZone } from 'luxon';
+import { Linking, Platform } from 'react-native';
+
+import type { Ports } from '@/ports';
+import { buildAppleMapsUrl, buildGeoUri } from '@scheduling/domain/sites/directions';
+
+import { phoneNotifications } from './notifications';
+import { DatePicker, TimePicker } from './pickers';
+
+const TOKEN_KEY = 'session-token';
+
+function getTimeZone(): string {
+  // The system's answer follows a change at once, but Hermes's Intl does not know every name.
+  const systemZone = getCalendars()[0].timeZone;
+  return systemZone && IANAZone.create(systemZone).isValid
+    ? systemZone
+    : Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+export function createPhonePorts(origin: string): Ports {
+  return {
+    // Without "omit", the platform's cookie jar would keep a second copy of the session token.
+    server: { origin, credentials: 'omit' },
+    clock: { now: () => new Date(), getTimeZone },
+    tokenStore: {
+      read: () => getItemAsync(TOKEN_KEY),
+      write: (token) =>
+        setItemAsync(TOKEN_KEY, token, { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY }),
+      clear: () => deleteItemAsync(TOKEN_KEY),
+    },
+    notifications: phoneNotifications,
+    onNetworkChange(listener) {
+      const subscription = addNetworkStateListener(({ isConnected }) =>
+        listener(isConnected !== false),
+      );
+      return () => subscription.remove();
+    },
+    async openDirections(site) {
+      // Not `canOpenURL`, which answers false for any scheme that the manifest does not list.
+      await Linking.openURL(Platform.OS === 'ios' ? buildAppleMapsUrl(site) : buildGeoUri(site));
+    },
+    openSettings: () => Linking.openSettings(),
+    copyText: (text) => setStringAsync(text),
+    DatePicker,
+    TimePicker,
+  };
+}

@@ -1,0 +1,26 @@
+import { useMutation, type UseMutationOptions } from '@tanstack/react-query';
+
+import type { Endpoint, EndpointInput, EndpointOutput } from '@scheduling/domain/api/endpoint';
+
+import { hasErrorCode } from './request-error';
+import { useServices } from './services';
+
+export type MutationOptions<E extends Endpoint> = Pick<
+  UseMutationOptions<EndpointOutput<E>, Error, EndpointInput<E>>,
+  'onSuccess' | 'onError'
+>;
+
+/**
+ * Writes through an endpoint, then reloads whatever is on screen, so no feature has to list what
+ * its write outdates. A conflict reloads too: it means that the screen was out of date.
+ */
+export function useApiMutation<E extends Endpoint>(endpoint: E, options?: MutationOptions<E>) {
+  const { api, queryClient } = useServices();
+  return useMutation({
+    mutationFn: (input: EndpointInput<E>) => api.call(endpoint, input),
+    async onSettled(_output, error) {
+      if (!hasErrorCode(error, 'unreachable')) await queryClient.invalidateQueries();
+    },
+    ...options,
+  });
+}

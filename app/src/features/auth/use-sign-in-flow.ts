@@ -1,0 +1,64 @@
+import { useCallback, useState } from 'react';
+
+import { createUnreachableError, hasErrorCode } from '@/data/request-error';
+import { useServices } from '@/data/services';
+import { useSessionStore } from '@/data/session-store';
+import { authEndpoints, type SignInStep } from '@scheduling/domain/api/auth';
+import type { Endpoint, EndpointInput } from '@scheduling/domain/api/endpoint';
+
+import { useRequestPermission } from '../notifications/use-notification-permission';
+
+type PendingStep = Exclude<SignInStep, { step: 'done' }>;
+
+export type SignInFlow = ReturnType<typeof useSignInFlow>;
+
+function getInitialNotice(): string | null {
+  return useSessionStore.getState().wasEndedByServer
+    ? 'Your session has ended. Sign in again.'
+    : null;
+}
+
+/** The server names each next step, so a sign-in that was left halfway resumes where it should. */
+export function useSignInFlow() {
+  const { api, session } = useServices();
+  const requestNotificationPermission = useRequestPermission();
+  const [pendingStep, setPendingStep] = useState<PendingStep | null>(null);
+  const [email, setEmail] = useState('');
+  const [notice, setNotice] = useState(getInitialNotice);
+
+  const restart = useCallback(() => setPendingStep(null), []);
+
+  function rethrowForSignIn(error: unknown): never {
+    if (hasErrorCode(error, 'ticket_invalid')) {
+      setNotice(error.message);
+      restart();
+    }
+    const isUnreachable =
+      hasErrorCode(error, 'unreachable') || hasErrorCode(error, 'service_unavailable');
+    throw isUnreachable ? createUnreachableError("Can't reach sign-in, try again") : error;
+  }
+
+  function call<E extends Endpoint>(endpoint: E, input: EndpointInput<E>) {
+    return api.call(endpoint, input).catch(rethrowForSignIn);
+  }
+
+  async function advance(nextStep: SignInStep) {
+    if (nextStep.step !== 'done') {
+      setPendingStep(nextStep);
+      return;
+    }
+    await session.start(nextStep);
+    requestNotificationPermission();
+  }
+
+  async function logIn(credentials: EndpointInput<typeof authEndpoints.logIn>) {
+    setEmail(credentials.email);
+    setNotice(null);
+    const nextStep = await call(authEndpoints.logIn, credentials);
+    // On a shared phone, the last user's session may have expired or been left while offline.
+    await session.revokePrevious().catch(rethrowForSignIn);
+    await advance(nextStep);
+  }
+
+  return { pendingStep, email, notice, logIn, call, advance, restart };
+}

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+
+import { useUserId } from '@/data/session-store';
+import { ActionButton } from '@/ui/action-button';
+import { Section } from '@/ui/card';
+import { Dialog } from '@/ui/overlay/dialog';
+import {
+  type IssuedPassword,
+  type ManagedUser,
+  peopleEndpoints,
+} from '@scheduling/domain/api/people';
+
+import { TemporaryPassword } from './temporary-password';
+
+export function AccountActions({ user }: { user: ManagedUser }) {
+  const { id, fullName } = user;
+  const [issuedPassword, setIssuedPassword] = useState<IssuedPassword>();
+  // A reset would end the manager's own session before they could read the new password.
+  if (id === useUserId()) return null;
+
+  return (
+    <Section title="Account">
+      {user.isLocked && (
+        <ActionButton
+          label="Unlock sign-in"
+          variant="primary"
+          endpoint={peopleEndpoints.unlockUser}
+          input={{ id }}
+          successMessage="Unlocked"
+        />
+      )}
+      <ActionButton
+        label="Reset password"
+        endpoint={peopleEndpoints.resetPassword}
+        input={{ id }}
+        question={{
+          title: 'Reset the password?',
+          message: `${fullName} is signed out everywhere and needs the temporary password that you get next.`,
+        }}
+        onSuccess={setIssuedPassword}
+      />
+      {user.active ? (
+        <ActionButton
+          label="Disable account"
+          variant="danger"
+          endpoint={peopleEndpoints.updateUser}
+          input={{ id, active: false }}
+          question={{
+            title: `Disable ${fullName}?`,
+            message:
+              'They are signed out and cannot be given shifts. Their future shifts, listed on this page, will count as uncovered.',
+          }}
+          successMessage="Account disabled"
+        />
+      ) : (
+        <ActionButton
+          label="Re-enable account"
+          endpoint={peopleEndpoints.updateUser}
+          input={{ id, active: true }}
+          successMessage="Account enabled"
+        />
+      )}
+      {issuedPassword && (
+        <Dialog title="Password reset" onClose={() => setIssuedPassword(undefined)}>
+          <TemporaryPassword {...issuedPassword} />
+        </Dialog>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,61 @@
+import { useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+
+import { useApiQuery } from '@/data/use-api-query';
+import { CallButton } from '@/ui/call-button';
+import { Card, Section } from '@/ui/card';
+import { Fact } from '@/ui/fact';
+import { Row } from '@/ui/layout';
+import { LinkButton } from '@/ui/navigation/link-button';
+import { Screen } from '@/ui/screen/screen';
+import { QueryBody } from '@/ui/screen/scroll-body';
+import { peopleEndpoints } from '@scheduling/domain/api/people';
+
+import { AccountActions } from './account-actions';
+import { DutyStatusSince, PersonStatus } from './person-status';
+import { PersonalFacts } from '../profile/personal-fields';
+import { PersonShiftsSection } from '../shifts/manager/person-shifts';
+
+export function PersonScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApiQuery(peopleEndpoints.getUser, { id });
+
+  return (
+    <Screen
+      title={query.data?.fullName ?? 'Employee'}
+      actions={
+        <LinkButton
+          label="Edit"
+          icon={Pencil}
+          variant="masthead"
+          href={`/manage/employee/${id}/edit`}
+        />
+      }
+    >
+      <QueryBody query={query}>
+        {(user) => (
+          <>
+            <Card>
+              <Row justify="space-between">
+                <Row fill wrap>
+                  <PersonStatus user={user} />
+                  <DutyStatusSince user={user} />
+                </Row>
+                <CallButton name={user.fullName} phone={user.phone} />
+              </Row>
+              <Fact label="Guard ID" value={user.guardId} />
+              <Fact label="Email" value={user.email} />
+            </Card>
+            <PersonShiftsSection userId={id} isActive={user.active} />
+            <Section title="Personal details">
+              <Card>
+                <PersonalFacts details={user} />
+              </Card>
+            </Section>
+            <AccountActions user={user} />
+          </>
+        )}
+      </QueryBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import LogOut from 'lucide-react-native/icons/log-out';
+import Pencil from 'lucide-react-native/icons/pencil';
+
+import { useServices } from '@/data/services';
+import { Button } from '@/ui/button';
+import { Card, RowGroup, Section } from '@/ui/card';
+import { Column } from '@/ui/layout';
+import { LinkButton } from '@/ui/navigation/link-button';
+import { LinkRow } from '@/ui/navigation/link-row';
+import { askConfirmation } from '@/ui/overlay/confirmation';
+import { Screen } from '@/ui/screen/screen';
+import { QueryBody } from '@/ui/screen/scroll-body';
+import { Text } from '@/ui/text';
+
+import { PersonalFacts } from './personal-fields';
+import { useProfile } from './use-profile';
+import { useRolePath } from '../shell/role-path';
+
+const SIGN_OUT_QUESTION = {
+  title: 'Sign out?',
+  message: 'This device will stop getting your notifications until you sign in again.',
+  confirmLabel: 'Sign out',
+};
+
+export function ProfileScreen() {
+  const { session } = useServices();
+  const query = useProfile();
+  const rolePath = useRolePath();
+
+  async function signOut() {
+    if (await askConfirmation(SIGN_OUT_QUESTION)) await session.signOut();
+  }
+
+  return (
+    <Screen
+      title="Profile"
+      subtitle={query.data?.email}
+      actions={<Button label="Sign out" icon={LogOut} variant="masthead" onPress={signOut} />}
+    >
+      <QueryBody query={query}>
+        {(profile) => (
+          <>
+            {profile.role === 'employee' && <GuardIdCard guardId={profile.guardId} />}
+            <Section title="Personal details">
+              <Card>
+                <PersonalFacts details={profile} />
+                <LinkButton
+                  label="Edit details"
+                  icon={Pencil}
+                  href={`${rolePath}/account/details`}
+                />
+              </Card>
+            </Section>
+            <Section title="Account">
+              <RowGroup>
+                <LinkRow
+                  title="Change password"
+                  icon={KeyRound}
+                  href={`${rolePath}/account/password`}
+                />
+              </RowGroup>
+            </Section>
+          </>
+        )}
+      </QueryBody>
+    </Screen>
+  );
+}
+
+function GuardIdCard({ guardId }: { guardId: string }) {
+  return (
+    <Card>
+      <Column gap="none">
+        <Text variant="overline" color="muted">
+          Guard ID
+        </Text>
+        <Text selectable variant={guardId ? 'title' : 'body'}>
+          {guardId || 'Not set'}
+        </Text>
+        <Text variant="small" color="muted">
+          Only your manager can change it.
+        </Text>
+      </Column>
+    </Card>
+  );
+}

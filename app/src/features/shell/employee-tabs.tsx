@@ -1,0 +1,22 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import House from 'lucide-react-native/icons/house';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import UserRound from 'lucide-react-native/icons/user-round';
+
+import { TabNavigator } from '@/ui/navigation/tab-navigator';
+
+import { useOpenShifts } from '../shifts/employee/shift-queries';
+
+export function EmployeeTabs() {
+  const { openShifts } = useOpenShifts();
+  return (
+    <TabNavigator
+      tabs={[
+        { name: 'index', label: 'Dashboard', icon: House },
+        { name: 'open-shifts', label: 'Open shifts', icon: ListChecks, count: openShifts?.length },
+        { name: 'month', label: 'Month', icon: CalendarDays },
+        { name: 'profile', label: 'Profile', icon: UserRound },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import UserRound from 'lucide-react-native/icons/user-round';
+import Users from 'lucide-react-native/icons/users';
+
+import { RowGroup } from '@/ui/card';
+import { ListRow } from '@/ui/list-row';
+import { useIsWideWindow } from '@/ui/navigation/placement';
+import { MORE_TAB_NAME, type Tab } from '@/ui/navigation/tab';
+import { TabNavigator } from '@/ui/navigation/tab-navigator';
+import { Screen } from '@/ui/screen/screen';
+import { ScrollBody } from '@/ui/screen/scroll-body';
+
+const managerTabs: Tab[] = [
+  { name: 'index', label: 'Shifts', icon: CalendarClock },
+  { name: 'employees', label: 'Employees', icon: Users },
+  { name: 'sites', label: 'Sites', icon: MapPin, isSecondary: true },
+  { name: 'profile', label: 'Profile', icon: UserRound, isSecondary: true },
+  { name: MORE_TAB_NAME, label: 'More', icon: Ellipsis },
+];
+
+export function ManagerTabs() {
+  return <TabNavigator tabs={managerTabs} hasSideRail={useIsWideWindow()} />;
+}
+
+/** The tabs that a phone's tab bar has no room for. */
+export function MoreScreen() {
+  const secondaryTabs = managerTabs.filter((tab) => tab.isSecondary);
+  return (
+    <Screen title="More">
+      <ScrollBody>
+        <RowGroup>
+          {secondaryTabs.map(({ name, label, icon }) => (
+            <ListRow
+              key={name}
+              title={label}
+              icon={icon}
+              onPress={() => router.navigate(`/manage/${name}`)}
+            />
+          ))}
+        </RowGroup>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import Coffee from 'lucide-react-native/icons/coffee';
+
+import { useDeviceTime } from '@/data/device-time';
+import { RowGroup, Section } from '@/ui/card';
+import { EmptyState } from '@/ui/empty-state';
+import { Screen } from '@/ui/screen/screen';
+import { QueryBody } from '@/ui/screen/scroll-body';
+import type { Shift } from '@scheduling/domain/api/shifts';
+import { findNextShift, selectTodayShifts } from '@scheduling/domain/shifts/schedule';
+import { formatDay } from '@scheduling/domain/time/format';
+
+import { ShiftCard } from './shift-card';
+import { useUpcomingShifts } from './shift-queries';
+import { ShiftRow } from './shift-row';
+import { NotificationHint } from '../../notifications/notification-hint';
+import { DutyToggle } from '../../profile/duty-status';
+
+export function DashboardScreen() {
+  const { today } = useDeviceTime();
+  const query = useUpcomingShifts();
+  return (
+    <Screen title="Dashboard" subtitle={formatDay(today)} toolbar={<DutyToggle />}>
+      <QueryBody query={query}>
+        {(shifts) => (
+          <>
+            <TodayShifts shifts={shifts} />
+            <NotificationHint />
+          </>
+        )}
+      </QueryBody>
+    </Screen>
+  );
+}
+
+function TodayShifts({ shifts }: { shifts: Shift[] }) {
+  const { now, zone } = useDeviceTime();
+  const todayShifts = selectTodayShifts(shifts, now, zone);
+  const laterShifts = shifts.filter((shift) => !todayShifts.includes(shift));
+  const nextShift = findNextShift(laterShifts, now);
+
+  return (
+    <>
+      {todayShifts.length === 0 && <EmptyState icon={Coffee} title="No shifts today" />}
+      {todayShifts.map((shift) => (
+        <ShiftCard key={shift.id} shift={shift} />
+      ))}
+      {nextShift && (
+        <Section title="Next shift">
+          <RowGroup>
+            <ShiftRow shift={nextShift} />
+          </RowGroup>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { useLocalSearchParams } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+
+import { useDeviceTime } from '@/data/device-time';
+import { usePagedQuery } from '@/data/use-paged-query';
+import { RowGroup, Section } from '@/ui/card';
+import { EmptyState } from '@/ui/empty-state';
+import { LinkRow } from '@/ui/navigation/link-row';
+import { Notice } from '@/ui/notice';
+import { QueryList } from '@/ui/screen/query-list';
+import { Screen } from '@/ui/screen/screen';
+import { shiftEndpoints } from '@scheduling/domain/api/shifts';
+import { hasEnded } from '@scheduling/domain/shifts/period';
+import { addDays, getDayRange } from '@scheduling/domain/time/calendar';
+
+import { ManagedShiftRow } from './managed-shift-row';
+
+const PREVIEW_COUNT = 3;
+
+function useFutureShifts(userId: string) {
+  const { now, today, zone } = useDeviceTime();
+  // From yesterday, to include a night shift that is still running.
+  const { from } = getDayRange(addDays(today, -1), zone);
+  const query = usePagedQuery(shiftEndpoints.listManagedShifts, { from, userId });
+  return {
+    query,
+    shifts: query.data?.filter((shift) => shift.state !== 'cancelled' && !hasEnded(shift, now)),
+  };
+}
+
+export function PersonShiftsSection({ userId, isActive }: { userId: string; isActive: boolean }) {
+  const { shifts } = useFutureShifts(userId);
+  if (!shifts?.length) return null;
+  return (
+    <Section title="Future shifts">
+      {!isActive && (
+        <Notice
+          tone="critical"
+          message="Nobody covers these shifts now. Reassign or cancel them."
+        />
+      )}
+      <RowGroup>
+        {shifts.slice(0, PREVIEW_COUNT).map((shift) => (
+          <ManagedShiftRow key={shift.id} shift={shift} showsPerson={false} />
+        ))}
+        {shifts.length > PREVIEW_COUNT && (
+          <LinkRow title="All future shifts" href={`/manage/employee/${userId}/shifts`} />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
+
+export function PersonShiftsScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { query, shifts } = useFutureShifts(id);
+  return (
+    <Screen title="Future shifts" subtitle={shifts?.[0]?.user.fullName}>
+      <QueryList
+        query={query}
+        items={shifts}
+        renderItem={(shift) => <ManagedShiftRow shift={shift} showsPerson={false} />}
+        emptyState={<EmptyState icon={CalendarClock} title="No future shifts" />}
+      />
+    </Screen>
+  );
+}

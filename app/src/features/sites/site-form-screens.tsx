@@ -1,0 +1,41 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { useApiQuery } from '@/data/use-api-query';
+import { FormBody } from '@/ui/form/form-body';
+import { useSaveAndClose } from '@/ui/form/use-save-and-close';
+import { Screen } from '@/ui/screen/screen';
+import { WhenLoaded } from '@/ui/screen/scroll-body';
+import { type Site, siteEndpoints } from '@scheduling/domain/api/sites';
+
+import { SiteFields, useSiteForm } from './site-form';
+
+export function NewSiteScreen() {
+  const form = useSiteForm(undefined, useSaveAndClose(siteEndpoints.createSite, 'Site created'));
+  return (
+    <Screen title="New site">
+      <FormBody form={form} submitLabel="Create site">
+        <SiteFields form={form} />
+      </FormBody>
+    </Screen>
+  );
+}
+
+export function EditSiteScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApiQuery(siteEndpoints.getSite, { id });
+  return (
+    <Screen title="Edit site">
+      <WhenLoaded query={query}>{(site) => <EditSiteForm site={site} />}</WhenLoaded>
+    </Screen>
+  );
+}
+
+function EditSiteForm({ site }: { site: Site }) {
+  const updateSite = useSaveAndClose(siteEndpoints.updateSite, 'Site saved');
+  const form = useSiteForm(site, (input) => updateSite({ id: site.id, ...input }));
+  return (
+    <FormBody form={form} submitLabel="Save">
+      <SiteFields form={form} />
+    </FormBody>
+  );
+}

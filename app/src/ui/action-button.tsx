@@ -1,0 +1,50 @@
+import { describeError } from '@/data/request-error';
+import { useApiMutation } from '@/data/use-api-mutation';
+import type { Endpoint, EndpointInput, EndpointOutput } from '@scheduling/domain/api/endpoint';
+
+import { type ButtonProps, OnlineButton } from './button';
+import { askConfirmation, type Question } from './overlay/confirmation';
+import { showToast } from './overlay/toast';
+
+interface ActionButtonProps<E extends Endpoint> extends Omit<ButtonProps, 'onPress' | 'isPending'> {
+  endpoint: E;
+  input: EndpointInput<E>;
+  /** Asked first. Its confirm button repeats `label`. */
+  question?: Pick<Question, 'title' | 'message'>;
+  successMessage?: string;
+  onSuccess?: (output: EndpointOutput<E>) => void;
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast(describeError(error));
+}
+
+/** A write that needs no form: one press sends `input`, and a refusal appears as a toast. */
+export function ActionButton<E extends Endpoint>({
+  endpoint,
+  input,
+  question,
+  successMessage,
+  onSuccess,
+  ...button
+}: ActionButtonProps<E>) {
+  const mutation = useApiMutation(endpoint, {
+    onSuccess(output) {
+      if (successMessage) showToast(successMessage);
+      onSuccess?.(output);
+    },
+    onError: showErrorToast,
+  });
+
+  async function runAction() {
+    const isDestructive = button.variant === 'danger';
+    if (
+      question &&
+      !(await askConfirmation({ ...question, confirmLabel: button.label, isDestructive }))
+    )
+      return;
+    mutation.mutate(input);
+  }
+
+  return <OnlineButton {...button} isPending={mutation.isPending} onPress={runAction} />;
+}

@@ -1,0 +1,60 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { type FieldValues, useFormState } from 'react-hook-form';
+
+import { Notice } from '../notice';
+import { SubmitButton } from './submit-button';
+import type { ShapeForm } from './use-shape-form';
+import { askConfirmation } from '../overlay/confirmation';
+import { ScreenFooter } from '../screen/screen';
+import { ScrollBody } from '../screen/scroll-body';
+
+const DISCARD_QUESTION = {
+  title: 'Discard changes?',
+  message: 'What you entered has not been saved.',
+  confirmLabel: 'Discard',
+  dismissLabel: 'Keep editing',
+  isDestructive: true,
+};
+
+interface FormBodyProps<Values extends FieldValues> extends PropsWithChildren {
+  form: ShapeForm<Values>;
+  submitLabel: string;
+  /** Pinned above the submit button. */
+  footer?: ReactNode;
+}
+
+/** A screen's form: scrolling fields, a pinned submit button, and a question before input is lost. */
+export function FormBody<Values extends FieldValues>({
+  form,
+  submitLabel,
+  footer,
+  children,
+}: FormBodyProps<Values>) {
+  const navigation = useNavigation();
+  const { isDirty, isSubmitting, isSubmitSuccessful, errors } = useFormState({
+    control: form.control,
+  });
+  // The field itself may have scrolled out of view.
+  const hasFieldProblem = Object.keys(errors).some((name) => name !== 'root');
+
+  usePreventRemove(isDirty && !isSubmitting && !isSubmitSuccessful, ({ data }) => {
+    void askConfirmation(DISCARD_QUESTION).then((isConfirmed) => {
+      if (isConfirmed) navigation.dispatch(data.action);
+    });
+  });
+
+  return (
+    <>
+      <ScrollBody>{children}</ScrollBody>
+      <ScreenFooter>
+        {footer}
+        {hasFieldProblem && (
+          <Notice tone="muted" message="Not saved yet. Check the fields marked above." />
+        )}
+        <SubmitButton form={form} label={submitLabel} />
+      </ScreenFooter>
+    </>
+  );
+}

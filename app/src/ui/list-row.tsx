@@ -1,0 +1,95 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { createContext, type PropsWithChildren, type ReactNode, use } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type Glyph, Icon } from './icon';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { spacing, TOUCH_TARGET, useColors } from './theme';
+import { Touchable } from './touchable';
+
+const HasActionsContext = createContext(false);
+
+export interface ListRowProps {
+  title: ReactNode;
+  subtitle?: string;
+  icon?: Glyph;
+  leading?: ReactNode;
+  /** Stands at the right, and moves under the text when the row is narrow. */
+  trailing?: ReactNode;
+  /** Further lines under the subtitle. */
+  children?: ReactNode;
+  onPress?: () => void;
+  isSelected?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  children,
+  onPress,
+  isSelected,
+}: ListRowProps) {
+  const colors = useColors();
+  const hasActions = use(HasActionsContext);
+  const content = (
+    <>
+      {icon && <Icon glyph={icon} />}
+      {leading}
+      <Row fill wrap gap="xs">
+        <Column gap="none" style={styles.text}>
+          {typeof title === 'string' ? <Text variant="strong">{title}</Text> : title}
+          {subtitle ? (
+            <Text variant="small" color="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+          {children}
+        </Column>
+        {trailing}
+      </Row>
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      onPress={() => onPress()}
+      style={[styles.row, isSelected && { backgroundColor: colors.accentTint }]}
+    >
+      {content}
+      {!hasActions && <Icon glyph={ChevronRight} size={18} />}
+    </Touchable>
+  );
+}
+
+/** Puts buttons beside a row and not inside it: screen readers cannot reach nested controls. */
+export function RowWithActions({ actions, children }: PropsWithChildren<{ actions: ReactNode }>) {
+  return (
+    <Row gap="none" justify="flex-end" wrap>
+      <View style={styles.rowBesideActions}>
+        <HasActionsContext value>{children}</HasActionsContext>
+      </View>
+      <Row wrap style={styles.actions}>
+        {actions}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  rowBesideActions: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
+  actions: { paddingRight: spacing.md, paddingVertical: spacing.sm },
+});

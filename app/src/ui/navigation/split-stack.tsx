@@ -1,0 +1,61 @@
+import { Stack } from 'expo-router';
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useColors } from '../theme';
+import { PlacementContext, placements, useIsWideWindow } from './placement';
+
+type StackLayoutProps = Parameters<NonNullable<ComponentProps<typeof Stack>['layout']>>[0];
+
+interface SplitStackProps {
+  /** The routes whose panel takes most of the window. */
+  wideRouteNames?: string[];
+}
+
+/** A stack on a phone. In a wide window its first screen stays, and the others open beside it. */
+export function SplitStack({ wideRouteNames }: SplitStackProps) {
+  const isWide = useIsWideWindow();
+  return (
+    <Stack
+      screenOptions={{ headerShown: false }}
+      layout={(props) =>
+        isWide ? <Panes {...props} wideRouteNames={wideRouteNames} /> : <>{props.children}</>
+      }
+    />
+  );
+}
+
+function Panes({ state, descriptors, wideRouteNames = [] }: StackLayoutProps & SplitStackProps) {
+  const colors = useColors();
+  const [mainRoute, ...panelRoutes] = state.routes;
+
+  return (
+    <View style={styles.panes}>
+      <View style={styles.main}>{mainRoute && descriptors[mainRoute.key]?.render()}</View>
+      {panelRoutes.map((route, index) => (
+        <View
+          key={route.key}
+          role="complementary"
+          style={[
+            styles.panel,
+            { borderColor: colors.border },
+            wideRouteNames.includes(route.name) && styles.widePanel,
+            route !== panelRoutes.at(-1) && styles.covered,
+          ]}
+        >
+          <PlacementContext value={index === 0 ? placements.firstInPanel : placements.pushed}>
+            {descriptors[route.key]?.render()}
+          </PlacementContext>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  main: { flex: 1 },
+  panel: { width: '36%', minWidth: 360, maxWidth: 540, borderLeftWidth: 1 },
+  widePanel: { width: '56%', maxWidth: '56%' },
+  covered: { display: 'none' },
+});

@@ -1,0 +1,36 @@
+import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
+import type { PropsWithChildren } from 'react';
+import {
+  MD3DarkTheme,
+  MD3LightTheme,
+  ThemeProvider as PaperThemeProvider,
+} from 'react-native-paper';
+
+import { RADIUS, useColors, useIsDark } from './theme';
+
+/** Hands the app's colours to Paper and to the navigators, so neither shows its defaults. */
+export function ThemeProvider({ children }: PropsWithChildren) {
+  const colors = useColors();
+  const [paperBase, navigationBase] = useIsDark()
+    ? [MD3DarkTheme, DarkTheme]
+    : [MD3LightTheme, DefaultTheme];
+
+  const paperColors = {
+    ...paperBase.colors,
+    primary: colors.accent,
+    onSurface: colors.text,
+    surfaceVariant: colors.mutedTint,
+    inverseSurface: colors.text,
+    inverseOnSurface: colors.surface,
+    inversePrimary: colors.accentTint,
+  };
+  const navigationColors = { ...navigationBase.colors, background: colors.background };
+
+  return (
+    <PaperThemeProvider theme={{ ...paperBase, roundness: RADIUS, colors: paperColors }}>
+      <NavigationThemeProvider value={{ ...navigationBase, colors: navigationColors }}>
+        {children}
+      </NavigationThemeProvider>
+    </PaperThemeProvider>
+  );
+}

@@ -1,0 +1,32 @@
+import { createCompany } from '@scheduling/server/src/features/company/create-company';
+import type { Services } from '@scheduling/server/src/operation';
+
+import { demoAccounts } from './accounts';
+import { seedPeople } from './people';
+import { seedShifts } from './shifts';
+
+/** Fills an empty database with a company dated around today, in this machine's time zone. */
+export function seedDemoCompany(services: Services): Promise<void> {
+  const now = services.clock.now();
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+
+  return services.database.runAsSystem(now, async (db) => {
+    // The demo's passwords are public, so it never joins a database that holds any company.
+    if (await db.selectFrom('companies').select('id').limit(1).executeTakeFirst()) return;
+
+    const { fullName: managerName, email: managerEmail } = demoAccounts.manager;
+    const { companyId, userId } = await createCompany(
+      { db, now },
+      { name: 'Hanse Security', timeZone, managerName, managerEmail },
+    );
+    const context = {
+      db,
+      now,
+      services,
+      caller: { companyId, userId, role: 'manager', sessionId: '' },
+    } as const;
+
+    const guardIds = await seedPeople(context);
+    await seedShifts(context, guardIds, timeZone);
+  });
+}

@@ -1,0 +1,44 @@
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+
+import { build } from 'esbuild';
+
+import { APP_DIRECTORY, runExpo } from './run-expo';
+
+const COMPRESSIBLE_FILE = /\.(html|m?js|json|webmanifest|svg|ttf|wasm)$/;
+
+export async function buildWebApp(outputDirectory: string): Promise<void> {
+  await exportWebApp(outputDirectory);
+  await buildServiceWorker(outputDirectory);
+  await precompressFiles(outputDirectory);
+}
+
+async function exportWebApp(outputDirectory: string): Promise<void> {
+  await runExpo(['export', '--platform', 'web', '--output-dir', outputDirectory]);
+}
+
+async function buildServiceWorker(outputDirectory: string): Promise<void> {
+  await build({
+    entryPoints: [path.join(APP_DIRECTORY, 'service-worker/main.ts')],
+    outfile: path.join(outputDirectory, 'service-worker.js'),
+    bundle: true,
+    minify: true,
+  });
+}
+
+/** The server sends these as they are, so it can afford the slowest and smallest setting. */
+async function precompressFiles(directory: string): Promise<void> {
+  const fileNames = await readdir(directory, { recursive: true });
+  const files = fileNames
+    .filter((name) => COMPRESSIBLE_FILE.test(name))
+    .map((name) => path.join(directory, name));
+  await Promise.all(
+    files.map(async (file) => {
+      const content = await readFile(file);
+      await writeFile(`${file}.br`, await promisify(brotliCompress)(content));
+      await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }));
+    }),
+  );
+}
