@@ -1,8 +1,10 @@
 import { parseArgs } from 'node:util';
 
 import httpProxy from '@fastify/http-proxy';
+import fastifyStatic from '@fastify/static';
 import closeWithGrace from 'close-with-grace';
 
+import { createDiskFileStore } from '@scheduling/server/adapters/disk-file-store';
 import { createSmtpCodeSender } from '@scheduling/server/adapters/smtp-code-sender';
 import { systemClock } from '@scheduling/server/adapters/system-clock';
 import { createServer } from '@scheduling/server/src/create-server';
@@ -35,6 +37,7 @@ await runEntryPoint(async () => {
     database: await openDatabase(settings.DATABASE_URL, logger),
     keyring: createKeyring(settings.APP_SECRET),
     clock: systemClock,
+    files: createDiskFileStore(settings.FILES_DIR),
     notifier,
     webPushPublicKey: null,
     codeSender: SMTP_URL && MAIL_FROM ? createSmtpCodeSender(SMTP_URL, MAIL_FROM) : mailbox,
@@ -47,6 +50,11 @@ await runEntryPoint(async () => {
   const server = await createServer(services);
   serveMessages(server);
   serveSignInHelp(server, mailbox.messages);
+  // The production build copies these files.
+  await server.register(fastifyStatic, {
+    prefix: '/pdfjs/',
+    root: new URL('.', import.meta.resolve('pdfjs-dist/package.json')),
+  });
   // One origin for API and app, as in production.
   await server.register(httpProxy, {
     upstream: metro.origin,

@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import closeWithGrace from 'close-with-grace';
 import { generateVAPIDKeys, type VapidKeys } from 'web-push';
 
+import { createDiskFileStore } from './adapters/disk-file-store';
 import { createExpoNotifier } from './adapters/expo-notifier';
 import { createPlatformNotifier } from './adapters/platform-notifier';
 import { createSmtpCodeSender } from './adapters/smtp-code-sender';
@@ -41,6 +42,7 @@ async function createServices(settings: Settings): Promise<Services> {
   const { SMTP_URL, MAIL_FROM } = settings;
   return {
     ...core,
+    files: createDiskFileStore(settings.FILES_DIR),
     notifier: createPlatformNotifier(
       createExpoNotifier(settings.EXPO_ACCESS_TOKEN),
       createWebPushNotifier({ keys, publicUrl: settings.PUBLIC_URL }),

@@ -3,6 +3,8 @@ import type { ComponentType } from 'react';
 import type { NotificationData, PushToken } from '@scheduling/domain/api/notifications';
 import type { Site } from '@scheduling/domain/api/sites';
 
+import type { Camera, DeviceFiles, PdfViewProps } from './file-ports';
+
 export type Unsubscribe = () => void;
 
 export interface Clock {
@@ -54,6 +56,10 @@ export interface Ports {
   /** Null where an app cannot open its own settings. */
   openSettings: (() => Promise<void>) | null;
   copyText: (text: string) => Promise<unknown>;
+  createUuid: () => string;
+  files: DeviceFiles;
+  camera: Camera;
+  PdfView: ComponentType<PdfViewProps>;
   DatePicker: ComponentType<PickerProps>;
   TimePicker: ComponentType<PickerProps>;
 }

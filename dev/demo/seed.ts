@@ -2,6 +2,7 @@ import { createCompany } from '@scheduling/server/src/features/company/create-co
 import type { Services } from '@scheduling/server/src/operation';
 
 import { demoAccounts } from './accounts';
+import { seedCredentials } from './credentials';
 import { seedPeople } from './people';
 import { seedShifts } from './shifts';
 
@@ -27,6 +28,7 @@ export function seedDemoCompany(services: Services): Promise<void> {
     } as const;
 
     const guardIds = await seedPeople(context);
+    await seedCredentials(context, guardIds);
     await seedShifts(context, guardIds, timeZone);
   });
 }

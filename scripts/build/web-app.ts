@@ -1,4 +1,5 @@
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { cp, readdir, readFile, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
@@ -12,11 +13,31 @@ const COMPRESSIBLE_FILE = /\.(html|m?js|json|webmanifest|svg|ttf|wasm)$/;
 export async function buildWebApp(outputDirectory: string): Promise<void> {
   await exportWebApp(outputDirectory);
   await buildServiceWorker(outputDirectory);
+  await copyPdfViewer(outputDirectory);
   await precompressFiles(outputDirectory);
 }
 
 async function exportWebApp(outputDirectory: string): Promise<void> {
   await runExpo(['export', '--platform', 'web', '--output-dir', outputDirectory]);
+}
+
+/** pdf.js loads its own worker, fonts and decoders by URL, so it is served as it is published. */
+async function copyPdfViewer(outputDirectory: string): Promise<void> {
+  const packageDirectory = path.dirname(
+    createRequire(import.meta.url).resolve('pdfjs-dist/package.json'),
+  );
+  const parts = [
+    'legacy/build/pdf.min.mjs',
+    'legacy/build/pdf.worker.min.mjs',
+    'cmaps',
+    'standard_fonts',
+    'wasm',
+  ];
+  for (const part of parts) {
+    await cp(path.join(packageDirectory, part), path.join(outputDirectory, 'pdfjs', part), {
+      recursive: true,
+    });
+  }
 }
 
 async function buildServiceWorker(outputDirectory: string): Promise<void> {

@@ -1,3 +1,5 @@
+import type { Readable } from 'node:stream';
+
 import type { Contract } from '@scheduling/domain/api/contract';
 import type { EndpointInput, EndpointOutput } from '@scheduling/domain/api/endpoint';
 
@@ -28,6 +30,20 @@ export interface CallerContext extends Transaction {
   services: Services;
 }
 
+/** What an upload receives. It opens short transactions, so that slow bytes hold no connection. */
+export interface UploadContext extends Omit<CallerContext, 'db'> {
+  body: AsyncIterable<Buffer>;
+  runTransaction: <Result>(
+    operation: (context: CallerContext) => Promise<Result>,
+  ) => Promise<Result>;
+}
+
+export interface Download {
+  fileName: string;
+  mimeType: string;
+  content: Readable | Buffer | string;
+}
+
 /** What a public operation receives. It opens its own transactions. */
 export interface PublicContext {
   now: Date;
@@ -43,15 +59,19 @@ export interface PublicContext {
 export type Input<Name extends keyof Contract> = EndpointInput<Contract[Name]>;
 export type Output<Name extends keyof Contract> = EndpointOutput<Contract[Name]>;
 
-type Result<Name extends keyof Contract> =
-  Output<Name> extends undefined
+type Context<E> = E extends { access: 'public' }
+  ? PublicContext
+  : E extends { maxUploadBytes: number }
+    ? UploadContext
+    : CallerContext;
+
+type Result<Name extends keyof Contract> = Contract[Name] extends { isDownload: true }
+  ? Promise<Download>
+  : Output<Name> extends undefined
     ? Promise<void>
     : Output<Name> | Promise<Output<Name> | SerializedJson<Output<Name>>>;
 
 /** One operation for each endpoint of the contract. A missing or mistyped one does not compile. */
 export type Operations = {
-  [Name in keyof Contract]: (
-    context: Contract[Name]['access'] extends 'public' ? PublicContext : CallerContext,
-    input: Input<Name>,
-  ) => Result<Name>;
+  [Name in keyof Contract]: (context: Context<Contract[Name]>, input: Input<Name>) => Result<Name>;
 };

@@ -1,13 +1,35 @@
+import { countPendingReviews } from './features/attention/pending-reviews';
 import { changePassword, sendPasswordChangeCode } from './features/auth/change-password';
 import { enrolMfa, resendSignInCode } from './features/auth/enrol';
 import { logOut, refreshSession } from './features/auth/sessions';
 import { logIn, setFirstPassword, verifyMfa } from './features/auth/sign-in';
-import { getCompany } from './features/company/company';
+import { getCompany, updateCompany } from './features/company/company';
+import { listExpiringCredentials } from './features/credentials/expiring-credentials';
+import { downloadDocumentFile, uploadDocumentFile } from './features/documents/document-files';
+import { createDocument, deleteDocument } from './features/documents/edit-documents';
+import {
+  getManagedDocument,
+  listManagedDocuments,
+  listOwnDocuments,
+} from './features/documents/read-documents';
+import { reviewDocument } from './features/documents/review-document';
 import { registerPushToken } from './features/notifications/push-tokens';
 import { createUser, updateUser } from './features/people/edit-users';
 import { getUser, listUsers } from './features/people/read-users';
 import { resetPassword, unlockUser } from './features/people/recover-users';
+import {
+  completeDeletionRequest,
+  listDeletionRequests,
+  requestDeletion,
+} from './features/privacy/deletion-requests';
 import { getProfile, updateProfile } from './features/profile/profile';
+import {
+  addQualification,
+  updateQualification,
+  withdrawQualification,
+} from './features/qualifications/edit-qualifications';
+import { listQualificationNames } from './features/qualifications/qualification-names';
+import { listQualifications } from './features/qualifications/read-qualifications';
 import { confirmShift, confirmShifts } from './features/shifts/confirm-shifts';
 import { cancelShift, createShift, updateShift } from './features/shifts/edit-shifts';
 import {
@@ -36,6 +58,7 @@ export const operations: Operations = {
   logOut,
 
   getCompany,
+  updateCompany,
 
   getProfile,
   updateProfile,
@@ -65,4 +88,27 @@ export const operations: Operations = {
   cancelShift,
 
   registerPushToken,
+
+  countPendingReviews,
+
+  listExpiringCredentials,
+
+  uploadDocumentFile,
+  createDocument,
+  listOwnDocuments,
+  downloadDocumentFile,
+  deleteDocument,
+  listManagedDocuments,
+  getManagedDocument,
+  reviewDocument,
+
+  requestDeletion,
+  listDeletionRequests,
+  completeDeletionRequest,
+
+  listQualificationNames,
+  listQualifications,
+  addQualification,
+  updateQualification,
+  withdrawQualification,
 };

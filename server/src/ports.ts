@@ -1,3 +1,5 @@
+import type { Readable } from 'node:stream';
+
 import type { NotificationContent, PushToken } from '@scheduling/domain/api/notifications';
 
 export interface Clock {
@@ -36,9 +38,20 @@ export interface CodeSender {
   send(message: CodeMessage): Promise<void>;
 }
 
+/** Private storage. A write or move is durable once it resolves. */
+export interface FileStore {
+  /** Resolves to the size in bytes. */
+  write(key: string, content: Buffer | AsyncIterable<Buffer>): Promise<number>;
+  read(key: string): Promise<Readable>;
+  move(fromKey: string, toKey: string): Promise<void>;
+  /** Succeeds when there is no such file. */
+  delete(key: string): Promise<void>;
+}
+
 /** What an entry point hands in. Nothing under `src/` knows the implementations. */
 export interface Ports {
   clock: Clock;
+  files: FileStore;
   notifier: Notifier;
   /** The key that browsers subscribe with, or null when `notifier` has no Web Push. */
   webPushPublicKey: string | null;

@@ -1,7 +1,10 @@
 import type { Ports } from '@/ports';
 import { buildAppleMapsUrl, buildGoogleMapsUrl } from '@scheduling/domain/sites/directions';
 
+import { browserCamera } from './camera';
+import { browserFiles } from './files';
 import { browserNotifications } from './notifications';
+import { PdfView } from './pdf-view';
 import { DatePicker, TimePicker } from './pickers';
 
 export const browserPorts: Ports = {
@@ -36,6 +39,10 @@ export const browserPorts: Ports = {
   },
   openSettings: null,
   copyText: (text) => navigator.clipboard.writeText(text),
+  createUuid: () => crypto.randomUUID(),
+  files: browserFiles,
+  camera: browserCamera,
+  PdfView,
   DatePicker,
   TimePicker,
 };

@@ -1,4 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
+import { randomUUID } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
 import { addNetworkStateListener } from 'expo-network';
 import {
@@ -13,7 +14,10 @@ import { Linking, Platform } from 'react-native';
 import type { Ports } from '@/ports';
 import { buildAppleMapsUrl, buildGeoUri } from '@scheduling/domain/sites/directions';
 
+import { phoneCamera } from './camera';
+import { phoneFiles } from './files';
 import { phoneNotifications } from './notifications';
+import { PdfView } from './pdf-view';
 import { DatePicker, TimePicker } from './pickers';
 
 const TOKEN_KEY = 'session-token';
@@ -50,6 +54,10 @@ export function createPhonePorts(origin: string): Ports {
     },
     openSettings: () => Linking.openSettings(),
     copyText: (text) => setStringAsync(text),
+    createUuid: randomUUID,
+    files: phoneFiles,
+    camera: phoneCamera,
+    PdfView,
     DatePicker,
     TimePicker,
   };

@@ -40,7 +40,7 @@ export function createSessionController(ports: Ports, queryClient: QueryClient) 
   async function eraseUserData(): Promise<void> {
     queryClient.clear();
     clearOfflineCache();
-    await Promise.allSettled([ports.notifications.dismissAll()]);
+    await Promise.allSettled([ports.notifications.dismissAll(), ports.files.releaseAll()]);
   }
 
   async function runRefresh(): Promise<void> {

@@ -5,14 +5,10 @@ import { buildRequest } from '@scheduling/domain/api/request';
 
 import type { Ports } from '../ports';
 import { setOnline } from './connection-store';
+import type { RawResponse } from './raw-response';
 import { createUnreachableError, RequestError } from './request-error';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
-
-export interface RawResponse {
-  status: number;
-  body: string;
-}
 
 export function buildAuthorization(token: string | null): Record<string, string> {
   return token ? { authorization: `Bearer ${token}` } : {};

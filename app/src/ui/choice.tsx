@@ -12,6 +12,10 @@ export interface Option<Value> {
   label: string;
 }
 
+export function toOptions<Value extends string>(labels: Record<Value, string>): Option<Value>[] {
+  return Object.entries<string>(labels).map(([value, label]) => ({ value: value as Value, label }));
+}
+
 interface ChipProps {
   role: 'radio' | 'checkbox';
   label: string;

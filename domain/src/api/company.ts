@@ -1,6 +1,6 @@
 import { defineEndpoints } from './endpoint';
 import { integer, text, timeZone, uuid } from './primitives';
-import { type Infer, object } from './shape';
+import { type Infer, object, optionalFields } from './shape';
 
 export const companyFields = { name: text(), timeZone, warnDays: integer(0, 365) };
 
@@ -15,5 +15,13 @@ export const companyEndpoints = defineEndpoints({
     summary: "Get the caller's company.",
     output: company,
     isCachedOffline: true,
+  },
+  updateCompany: {
+    method: 'PATCH',
+    path: '/company',
+    access: 'manager',
+    summary: "Edit the company's settings.",
+    input: object(optionalFields(companyFields)),
+    output: company,
   },
 });

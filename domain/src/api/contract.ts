@@ -1,13 +1,18 @@
+import { attentionEndpoints } from './attention';
 import { authEndpoints } from './auth';
 import { companyEndpoints } from './company';
+import { credentialEndpoints } from './credentials';
+import { documentEndpoints } from './documents';
 import { notificationEndpoints } from './notifications';
 import { peopleEndpoints } from './people';
+import { privacyEndpoints } from './privacy';
 import { profileEndpoints } from './profile';
+import { qualificationEndpoints } from './qualifications';
 import { shiftEndpoints } from './shifts';
 import { siteEndpoints } from './sites';
 import { systemEndpoints } from './system';
 
-/** Every endpoint by operation name. The server must supply a handler for each. */
+/** Every endpoint by operation name. The server must supply an operation for each. */
 export const contract = {
   ...systemEndpoints,
   ...authEndpoints,
@@ -17,6 +22,11 @@ export const contract = {
   ...siteEndpoints,
   ...shiftEndpoints,
   ...notificationEndpoints,
+  ...attentionEndpoints,
+  ...credentialEndpoints,
+  ...documentEndpoints,
+  ...privacyEndpoints,
+  ...qualificationEndpoints,
 };
 
 export type Contract = typeof contract;

@@ -9,12 +9,16 @@ export interface Endpoint {
   path: string;
   access: Access;
   summary: string;
-  /** The query string of a GET, otherwise the JSON body. */
+  /** The query string of a GET or an upload, otherwise the JSON body. */
   input?: Shape<object>;
   /** The JSON response. An endpoint without one answers 204. */
   output?: Shape;
   /** The output is one page of a list; see `paging.ts`. */
   isPaged?: true;
+  /** Set when the request body is a file. */
+  maxUploadBytes?: number;
+  /** The response is a file. */
+  isDownload?: true;
   /** The app keeps the last response on the device, and shows it while offline. */
   isCachedOffline?: true;
 }
@@ -43,6 +47,10 @@ export type EndpointOutput<E extends Endpoint> = E extends { output: infer Outpu
     ? Page<Infer<Output>>
     : Infer<Output>
   : undefined;
+
+export function hasQueryInput(endpoint: Endpoint): boolean {
+  return endpoint.method === 'GET' || endpoint.maxUploadBytes !== undefined;
+}
 
 export function listPathParameters(endpoint: Endpoint): string[] {
   return (endpoint.path.match(/\{\w+\}/g) ?? []).map((placeholder) => placeholder.slice(1, -1));

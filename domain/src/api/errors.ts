@@ -38,6 +38,24 @@ const errorCatalog = {
     message: 'This shift was changed after you opened it. Check the new details first.',
   },
 
+  already_decided: { status: 409, message: 'This has already been decided.' },
+  document_exists: { status: 409, message: 'This document already has its file.' },
+  document_approved: { status: 409, message: 'An approved document cannot be deleted.' },
+  file_missing: { status: 409, message: 'Upload the file first.' },
+
+  file_too_large: { status: 413, message: 'The file is too large. The limit is {limit}.' },
+  photo_too_large: {
+    status: 413,
+    message: 'The photo has too many pixels. Take it at a lower resolution.',
+  },
+  file_type_unsupported: { status: 415, message: 'This file is neither a PDF nor a JPEG photo.' },
+  file_empty: { status: 422, message: 'The file is empty.' },
+  file_incomplete: { status: 422, message: 'Only part of the file arrived. Send it again.' },
+  photo_damaged: {
+    status: 422,
+    message: 'The photo is damaged or incomplete. Choose another one.',
+  },
+
   payload_too_large: { status: 413, message: 'The request is too large.' },
   unsupported_media_type: { status: 415, message: 'Send the request as application/json.' },
   invalid_input: { status: 422, message: 'Some fields need correcting.' },
@@ -55,6 +73,10 @@ const errorCatalog = {
 
   internal_error: { status: 500, message: 'Something went wrong on the server. Try again.' },
   service_unavailable: { status: 503, message: 'The server is busy or restarting. Try again.' },
+  storage_unavailable: {
+    status: 503,
+    message: 'The server cannot reach its files. Try again later.',
+  },
   mail_unavailable: {
     status: 503,
     message: 'The code could not be mailed. Try again in a moment.',
@@ -110,4 +132,9 @@ export class ApiError extends Error {
   toBody(): ErrorBody {
     return { code: this.code, message: this.message, fields: this.fields };
   }
+}
+
+/** Turns the result of a `find…Problem` rule into a 422 under `field`. */
+export function assertNoProblem(field: string, problem: string | undefined): void {
+  if (problem !== undefined) throw new ApiError('invalid_input', { fields: { [field]: problem } });
 }

@@ -3,6 +3,10 @@ export const limits = {
   jsonBodyBytes: 1_048_576,
   /** Per session, or per address before sign-in. */
   requestsPerMinute: 6_000,
+  documentBytes: 10_485_760,
+  photoPixels: 64_000_000,
+  /** A larger photo is scaled down to this, not refused. */
+  photoEdgePixels: 2_000,
   lineLength: 200,
   notesLength: 2_000,
   tokenLength: 2_048,

@@ -8,6 +8,8 @@ export type PushToken = Infer<typeof pushToken>;
 /** Names the record that a tap on the notification opens. */
 export interface NotificationData {
   shiftId?: string;
+  documentId?: string;
+  qualificationId?: string;
 }
 
 export interface NotificationContent {

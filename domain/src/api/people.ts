@@ -47,6 +47,7 @@ export const userFields = {
   mfaMethod: nullable(mfaMethod),
   active: boolean,
   mustChangePassword: boolean,
+  deletionRequestedAt: nullable(instant),
   createdAt: instant,
 };
 

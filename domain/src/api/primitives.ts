@@ -26,6 +26,8 @@ export function text(options: TextOptions = {}): Shape<string> {
   );
 }
 
+export const reason = text({ maxLength: 500, multiline: true });
+
 /** A string that the server made, such as a token, a cursor or a URL. */
 export const opaqueString = defineShape<string>(
   Joi.string()

@@ -1,9 +1,10 @@
 import { defineEndpoints } from './endpoint';
 import { dutyStatus, personalFields, userFields } from './people';
 import { timeZone } from './primitives';
-import { type Infer, object, optionalFields } from './shape';
+import { qualification } from './qualifications';
+import { type Infer, list, object, optionalFields } from './shape';
 
-const profile = object(userFields);
+const profile = object({ ...userFields, qualifications: list(qualification) });
 export type Profile = Infer<typeof profile>;
 
 export const profileEndpoints = defineEndpoints({

@@ -1,4 +1,4 @@
-import { API_PREFIX, type Endpoint, listPathParameters } from './endpoint';
+import { API_PREFIX, type Endpoint, hasQueryInput, listPathParameters } from './endpoint';
 
 export interface HttpRequest {
   method: Endpoint['method'];
@@ -19,7 +19,8 @@ export function buildRequest(endpoint: Endpoint, input: object): HttpRequest {
     else if (value !== undefined) fields.push([name, value]);
   }
 
-  if (method !== 'GET') return { method, url, body: endpoint.input && Object.fromEntries(fields) };
+  if (!hasQueryInput(endpoint))
+    return { method, url, body: endpoint.input && Object.fromEntries(fields) };
   const query = fields.map(([name, value]) => `${name}=${encodeValue(value)}`).join('&');
   return { method, url: query ? `${url}?${query}` : url };
 }

@@ -32,6 +32,11 @@ export function optional<Value>(shape: Shape<Value>): Shape<Value | undefined> {
   return { schema: shape.schema.optional() };
 }
 
+/** Also reads what an empty form field sends as absent. */
+export function optionalOrEmpty<Value>(shape: Shape<Value>): Shape<Value | undefined> {
+  return { schema: shape.schema.optional().empty(Joi.valid('', null)) };
+}
+
 export function nullable<Value>(shape: Shape<Value>): Shape<Value | null> {
   return { schema: shape.schema.allow(null) };
 }
@@ -49,6 +54,15 @@ export function list<Item>(item: Shape<Item>, maxLength?: number): Shape<Item[]>
 export function object<F extends Fields>(fields: F): Shape<InferFields<F>> {
   const schemas = Object.entries(fields).map(([key, shape]) => [key, shape.schema] as const);
   return defineShape(Joi.object(Object.fromEntries(schemas)));
+}
+
+export function extend<Base extends object, F extends Fields>(
+  base: Shape<Base>,
+  fields: F,
+): Shape<Flatten<Base & InferFields<F>>> {
+  return {
+    schema: (base.schema as Joi.ObjectSchema).concat(object(fields).schema as Joi.ObjectSchema),
+  };
 }
 
 /** An object that is trusted as it is, such as a record chosen from a list. For forms only. */

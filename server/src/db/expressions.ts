@@ -1,6 +1,12 @@
-import { type Expression, type Insertable, sql, type SqlBool } from 'kysely';
+import {
+  type Expression,
+  type Insertable,
+  type SelectQueryBuilder,
+  sql,
+  type SqlBool,
+} from 'kysely';
 
-import type { DB } from './schema.generated';
+import type { DB } from './schema';
 import type { Db } from './transaction-driver';
 
 /** Unlike `in (…)`, this is one prepared statement for any number of values, none included. */
@@ -41,4 +47,21 @@ function toRecordSet(table: keyof DB, rows: Record<string, unknown>[]) {
     Object.fromEntries(columnNames.map(([key, column]) => [column, row[key]])),
   );
   return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(records)})`;
+}
+
+/** Inlines an enum value. Under row-level security, a parameter would rule out a partial index. */
+export function matchesEnum(column: string, value: string): Expression<SqlBool> {
+  return sql<SqlBool>`${sql.ref(column)} = ${sql.lit(value)}`;
+}
+
+export async function countRows<Database, Table extends keyof Database>(
+  query: SelectQueryBuilder<Database, Table, object>,
+): Promise<number> {
+  const { rowCount } = await query
+    .clearSelect()
+    .clearOrderBy()
+    .select(sql`count(*)::integer`.as('rowCount'))
+    .$castTo<{ rowCount: number }>()
+    .executeTakeFirstOrThrow();
+  return rowCount;
 }

@@ -11,7 +11,7 @@ import {
 } from 'kysely';
 import type pg from 'pg';
 
-import type { DB } from './schema.generated';
+import type { DB } from './schema';
 
 /** A query builder bound to one open transaction. */
 export type Db = Kysely<DB>;

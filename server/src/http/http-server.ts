@@ -4,7 +4,7 @@ import cookie from '@fastify/cookie';
 import fastify, { type FastifyInstance } from 'fastify';
 
 import { contract } from '@scheduling/domain/api/contract';
-import { API_PREFIX } from '@scheduling/domain/api/endpoint';
+import { API_PREFIX, type Endpoint } from '@scheduling/domain/api/endpoint';
 import { ApiError } from '@scheduling/domain/api/errors';
 import { limits } from '@scheduling/domain/api/limits';
 
@@ -15,6 +15,7 @@ import { type AnyOperation, registerEndpoint } from './endpoint-route';
 import { createErrorHandler } from './error-handler';
 import { buildOpenApiDocument } from './openapi';
 import { registerRateLimit } from './rate-limit';
+import { acceptAnyFile, acceptOnlyJson } from './read-input';
 import { registerSecurityHeaders } from './security-headers';
 
 function readTlsOptions({ TLS_CERT_FILE, TLS_KEY_FILE }: Settings) {
@@ -48,12 +49,17 @@ export async function createHttpServer(services: Services): Promise<FastifyInsta
 async function registerApi(api: FastifyInstance, services: Services): Promise<void> {
   await api.register(cookie, { hook: false });
   await registerRateLimit(api, services);
-  acceptOnlyJson(api);
 
-  for (const [name, endpoint] of Object.entries(contract)) {
+  for (const [name, endpoint] of Object.entries<Endpoint>(contract)) {
     // `Operations` has already matched each operation's types to its endpoint.
     const operation = operations[name as keyof typeof operations] as AnyOperation;
-    registerEndpoint(api, services, endpoint, operation);
+    // Fastify sets body parsers per scope.
+    await api.register((scope, _options, done) => {
+      if (endpoint.maxUploadBytes) acceptAnyFile(scope);
+      else acceptOnlyJson(scope);
+      registerEndpoint(scope, services, endpoint, operation);
+      done();
+    });
   }
 
   const openApiDocument = buildOpenApiDocument(services.settings.PUBLIC_URL);
@@ -61,18 +67,4 @@ async function registerApi(api: FastifyInstance, services: Services): Promise<vo
   api.all('/*', () => {
     throw new ApiError('not_found');
   });
-}
-
-function acceptOnlyJson(api: FastifyInstance): void {
-  const parseJson = api.getDefaultJsonParser('error', 'error');
-  api.removeAllContentTypeParsers();
-  api.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, body, done) => {
-      // Many clients send the header on every POST, which Fastify refuses when there is no body.
-      if (body === '') done(null, undefined);
-      else void parseJson(request, body, done);
-    },
-  );
 }

@@ -1,5 +1,10 @@
 import { contract } from '@scheduling/domain/api/contract';
-import { API_PREFIX, type Endpoint, listPathParameters } from '@scheduling/domain/api/endpoint';
+import {
+  API_PREFIX,
+  type Endpoint,
+  hasQueryInput,
+  listPathParameters,
+} from '@scheduling/domain/api/endpoint';
 import { errorBody } from '@scheduling/domain/api/errors';
 import { NEXT_CURSOR_HEADER } from '@scheduling/domain/api/paging';
 import { uuid } from '@scheduling/domain/api/primitives';
@@ -17,6 +22,8 @@ const accessDescriptions: Record<Endpoint['access'], string> = {
   manager: 'For managers.',
 };
 
+const FILE_CONTENT = { 'application/octet-stream': {} };
+
 const pagingHeaders = {
   [NEXT_CURSOR_HEADER]: {
     description: 'Present when more items follow. Pass it as `cursor` to get them.',
@@ -33,7 +40,7 @@ function describeContent(shape: Shape) {
 }
 
 function describeParameters(endpoint: Endpoint) {
-  const query = endpoint.method === 'GET' && endpoint.input ? toJsonSchema(endpoint.input) : {};
+  const query = hasQueryInput(endpoint) && endpoint.input ? toJsonSchema(endpoint.input) : {};
   return [
     ...listPathParameters(endpoint).map((name) => ({
       name,
@@ -50,11 +57,14 @@ function describeParameters(endpoint: Endpoint) {
   ];
 }
 
-function describeRequestBody({ method, input }: Endpoint) {
+function describeRequestBody({ method, input, maxUploadBytes }: Endpoint) {
+  if (maxUploadBytes)
+    return { description: `A file of at most ${maxUploadBytes} bytes`, content: FILE_CONTENT };
   return method !== 'GET' && input ? { content: describeContent(input) } : undefined;
 }
 
-function describeSuccess({ output, isPaged }: Endpoint) {
+function describeSuccess({ output, isPaged, isDownload }: Endpoint) {
+  if (isDownload) return { 200: { description: 'The file', content: FILE_CONTENT } };
   if (!output) return { 204: { description: 'Done' } };
   const headers = isPaged ? pagingHeaders : undefined;
   return { 200: { description: 'OK', headers, content: describeContent(output) } };

@@ -15,6 +15,10 @@ export function registerSecurityHeaders(server: FastifyInstance, settings: Setti
         objectSrc: ["'none'"],
         frameAncestors: ["'none'"],
         formAction: ["'self'"],
+        // pdf.js decodes scanned pages with WebAssembly.
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        // A chosen file is read back from its object URL.
+        connectSrc: ["'self'", 'blob:'],
         // react-native-web writes its style sheet at runtime.
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'data:', 'blob:', new URL(settings.MAP_TILE_URL).origin],

@@ -3,7 +3,12 @@ import { sql } from 'kysely';
 import type { Db } from '../db/transaction-driver';
 
 /** Jobs carry no payload: each looks up what is due, so a lost or doubled job does no harm. */
-export type JobName = 'deliverPushes' | 'checkPushReceipts' | 'deleteExpiredSignInData';
+export type JobName =
+  | 'deliverPushes'
+  | 'checkPushReceipts'
+  | 'deleteExpiredSignInData'
+  | 'deleteUnattachedFiles'
+  | 'sendExpiryWarnings';
 
 /** The job runs only if the transaction commits. */
 export async function enqueueJob(db: Db, name: JobName, delaySeconds = 0): Promise<void> {

@@ -3,6 +3,8 @@ import { parseCronItems, run, type Runner, type Task } from 'graphile-worker';
 import { ApiError } from '@scheduling/domain/api/errors';
 
 import { deleteExpiredSignInData } from '../features/auth/delete-expired';
+import { sendExpiryWarnings } from '../features/credentials/expiry-warnings';
+import { deleteUnattachedFiles } from '../features/documents/unattached-files';
 import { deliverPushes, resumePushDelivery } from '../features/notifications/deliver-pushes';
 import { checkPushReceipts } from '../features/notifications/push-receipts';
 import type { Services } from '../operation';
@@ -18,6 +20,8 @@ interface Job {
 const jobs: Record<JobName, Job> = {
   deliverPushes: { run: deliverPushes, schedule: '* * * * *' },
   checkPushReceipts: { run: checkPushReceipts, schedule: '*/15 * * * *' },
+  sendExpiryWarnings: { run: sendExpiryWarnings, schedule: '*/5 * * * *' },
+  deleteUnattachedFiles: { run: deleteUnattachedFiles, schedule: '20 * * * *' },
   deleteExpiredSignInData: { run: deleteExpiredSignInData, schedule: '10 3 * * *' },
 };
 

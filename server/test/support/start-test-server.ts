@@ -9,6 +9,7 @@ import { dropDatabase, ensureDatabase } from '@scheduling/dev/server/local-postg
 
 import { createApiClient } from './api-client';
 import { createRecordingCodeSender, createRecordingNotifier, createTestClock } from './stand-ins';
+import { createDiskFileStore } from '../../adapters/disk-file-store';
 import { createServer } from '../../src/create-server';
 import { openDatabase } from '../../src/db/database';
 import { readCaller } from '../../src/features/auth/sessions';
@@ -44,6 +45,7 @@ export async function startTestServer({ templateName, ports, webDirectory }: Tes
     database: await openDatabase(settings.DATABASE_URL, logger),
     keyring: createKeyring(settings.APP_SECRET),
     clock: createTestClock(),
+    files: createDiskFileStore(settings.FILES_DIR),
     notifier: createRecordingNotifier(),
     webPushPublicKey: null,
     codeSender: createRecordingCodeSender(),

@@ -10,6 +10,7 @@ import { LinkButton } from '@/ui/navigation/link-button';
 import { LinkRow } from '@/ui/navigation/link-row';
 import { QueryList } from '@/ui/screen/query-list';
 import { Screen } from '@/ui/screen/screen';
+import { Text } from '@/ui/text';
 import { peopleEndpoints } from '@scheduling/domain/api/people';
 
 import { DutyStatusSince, PersonStatus } from './person-status';

@@ -13,6 +13,8 @@ import { peopleEndpoints } from '@scheduling/domain/api/people';
 
 import { AccountActions } from './account-actions';
 import { DutyStatusSince, PersonStatus } from './person-status';
+import { PersonDocuments } from '../documents/manager/person-documents';
+import { PersonQualifications } from '../qualifications/person-qualifications';
 import { PersonalFacts } from '../profile/personal-fields';
 import { PersonShiftsSection } from '../shifts/manager/person-shifts';
 
@@ -47,6 +49,8 @@ export function PersonScreen() {
               <Fact label="Email" value={user.email} />
             </Card>
             <PersonShiftsSection userId={id} isActive={user.active} />
+            <PersonQualifications userId={id} />
+            <PersonDocuments userId={id} />
             <Section title="Personal details">
               <Card>
                 <PersonalFacts details={user} />

@@ -15,6 +15,8 @@ import { Text } from '@/ui/text';
 
 import { PersonalFacts } from './personal-fields';
 import { useProfile } from './use-profile';
+import { PrivacySection } from '../privacy/privacy-section';
+import { OwnQualifications } from '../qualifications/own-qualifications';
 import { useRolePath } from '../shell/role-path';
 
 const SIGN_OUT_QUESTION = {
@@ -42,6 +44,9 @@ export function ProfileScreen() {
         {(profile) => (
           <>
             {profile.role === 'employee' && <GuardIdCard guardId={profile.guardId} />}
+            {profile.role === 'employee' && (
+              <OwnQualifications qualifications={profile.qualifications} />
+            )}
             <Section title="Personal details">
               <Card>
                 <PersonalFacts details={profile} />
@@ -61,6 +66,7 @@ export function ProfileScreen() {
                 />
               </RowGroup>
             </Section>
+            <PrivacySection deletionRequestedAt={profile.deletionRequestedAt} />
           </>
         )}
       </QueryBody>

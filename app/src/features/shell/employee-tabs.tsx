@@ -1,4 +1,5 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import FileText from 'lucide-react-native/icons/file-text';
 import House from 'lucide-react-native/icons/house';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -15,6 +16,7 @@ export function EmployeeTabs() {
         { name: 'index', label: 'Dashboard', icon: House },
         { name: 'open-shifts', label: 'Open shifts', icon: ListChecks, count: openShifts?.length },
         { name: 'month', label: 'Month', icon: CalendarDays },
+        { name: 'documents', label: 'Documents', icon: FileText },
         { name: 'profile', label: 'Profile', icon: UserRound },
       ]}
     />

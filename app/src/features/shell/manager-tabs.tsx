@@ -1,7 +1,10 @@
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import FileCheck from 'lucide-react-native/icons/file-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Settings from 'lucide-react-native/icons/settings';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
 
@@ -13,16 +16,23 @@ import { TabNavigator } from '@/ui/navigation/tab-navigator';
 import { Screen } from '@/ui/screen/screen';
 import { ScrollBody } from '@/ui/screen/scroll-body';
 
+import { usePendingReviewCount } from '../attention/use-pending-review-count';
+
 const managerTabs: Tab[] = [
   { name: 'index', label: 'Shifts', icon: CalendarClock },
   { name: 'employees', label: 'Employees', icon: Users },
+  { name: 'review', label: 'Review', icon: FileCheck },
   { name: 'sites', label: 'Sites', icon: MapPin, isSecondary: true },
+  { name: 'expiring', label: 'Expiring', icon: ShieldAlert, isSecondary: true },
+  { name: 'settings', label: 'Settings', icon: Settings, isSecondary: true },
   { name: 'profile', label: 'Profile', icon: UserRound, isSecondary: true },
   { name: MORE_TAB_NAME, label: 'More', icon: Ellipsis },
 ];
 
 export function ManagerTabs() {
-  return <TabNavigator tabs={managerTabs} hasSideRail={useIsWideWindow()} />;
+  const count = usePendingReviewCount();
+  const tabs = managerTabs.map((tab) => (tab.name === 'review' ? { ...tab, count } : tab));
+  return <TabNavigator tabs={tabs} hasSideRail={useIsWideWindow()} />;
 }
 
 /** The tabs that a phone's tab bar has no room for. */

@@ -23,5 +23,5 @@ export function SignedInLayout() {
     [],
   );
 
-  return <SplitStack />;
+  return <SplitStack wideRouteNames={['document/[id]']} />;
 }

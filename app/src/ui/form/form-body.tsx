@@ -21,6 +21,8 @@ const DISCARD_QUESTION = {
 interface FormBodyProps<Values extends FieldValues> extends PropsWithChildren {
   form: ShapeForm<Values>;
   submitLabel: string;
+  /** The user has entered something that the form does not hold, such as a file. */
+  hasOtherInput?: boolean;
   /** Pinned above the submit button. */
   footer?: ReactNode;
 }
@@ -29,6 +31,7 @@ interface FormBodyProps<Values extends FieldValues> extends PropsWithChildren {
 export function FormBody<Values extends FieldValues>({
   form,
   submitLabel,
+  hasOtherInput = false,
   footer,
   children,
 }: FormBodyProps<Values>) {
@@ -39,11 +42,14 @@ export function FormBody<Values extends FieldValues>({
   // The field itself may have scrolled out of view.
   const hasFieldProblem = Object.keys(errors).some((name) => name !== 'root');
 
-  usePreventRemove(isDirty && !isSubmitting && !isSubmitSuccessful, ({ data }) => {
-    void askConfirmation(DISCARD_QUESTION).then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(data.action);
-    });
-  });
+  usePreventRemove(
+    (isDirty || hasOtherInput) && !isSubmitting && !isSubmitSuccessful,
+    ({ data }) => {
+      void askConfirmation(DISCARD_QUESTION).then((isConfirmed) => {
+        if (isConfirmed) navigation.dispatch(data.action);
+      });
+    },
+  );
 
   return (
     <>

@@ -1,6 +1,8 @@
 import type { Company } from '@scheduling/domain/api/company';
 
-import type { CallerContext } from '../../operation';
+import { type CalendarDate, getToday } from '@scheduling/domain/time/calendar';
+
+import type { CallerContext, Input } from '../../operation';
 
 export function getCompany({ db, caller }: CallerContext): Promise<Company> {
   return db
@@ -8,4 +10,22 @@ export function getCompany({ db, caller }: CallerContext): Promise<Company> {
     .selectAll()
     .where('id', '=', caller.companyId)
     .executeTakeFirstOrThrow();
+}
+
+export async function getCompanyToday(context: CallerContext): Promise<CalendarDate> {
+  return getToday(context.now, (await getCompany(context)).timeZone);
+}
+
+export async function updateCompany(
+  context: CallerContext,
+  changes: Input<'updateCompany'>,
+): Promise<Company> {
+  if (Object.keys(changes).length > 0) {
+    await context.db
+      .updateTable('companies')
+      .set(changes)
+      .where('id', '=', context.caller.companyId)
+      .execute();
+  }
+  return getCompany(context);
 }

@@ -1,13 +1,18 @@
 import type { Profile } from '@scheduling/domain/api/profile';
 
 import type { CallerContext, Input } from '../../operation';
+import { listOwnQualifications } from '../qualifications/read-qualifications';
 
-export function getProfile({ db, caller }: CallerContext): Promise<Profile> {
-  return db
-    .selectFrom('users')
-    .selectAll()
-    .where('id', '=', caller.userId)
-    .executeTakeFirstOrThrow();
+export async function getProfile(context: CallerContext): Promise<Profile> {
+  const [user, qualifications] = await Promise.all([
+    context.db
+      .selectFrom('users')
+      .selectAll()
+      .where('id', '=', context.caller.userId)
+      .executeTakeFirstOrThrow(),
+    listOwnQualifications(context),
+  ]);
+  return { ...user, qualifications };
 }
 
 export async function updateProfile(

@@ -1,7 +1,7 @@
 import { type ExpressionBuilder } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 
-import type { DB } from '../../db/schema.generated';
+import type { DB } from '../../db/schema';
 import type { Db } from '../../db/transaction-driver';
 
 export function buildSiteJson({ ref }: ExpressionBuilder<DB, 'sites'>) {

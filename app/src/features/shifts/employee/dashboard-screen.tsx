@@ -12,6 +12,7 @@ import { formatDay } from '@scheduling/domain/time/format';
 import { ShiftCard } from './shift-card';
 import { useUpcomingShifts } from './shift-queries';
 import { ShiftRow } from './shift-row';
+import { ExpiryBanner } from '../../documents/employee/expiry-banner';
 import { NotificationHint } from '../../notifications/notification-hint';
 import { DutyToggle } from '../../profile/duty-status';
 
@@ -23,6 +24,7 @@ export function DashboardScreen() {
       <QueryBody query={query}>
         {(shifts) => (
           <>
+            <ExpiryBanner />
             <TodayShifts shifts={shifts} />
             <NotificationHint />
           </>

@@ -1,0 +1,4 @@
+export interface RawResponse {
+  status: number;
+  body: string;
+}

@@ -1,0 +1,51 @@
+import { type Company, companyEndpoints } from '@scheduling/domain/api/company';
+import { useApiMutation } from '@/data/use-api-mutation';
+import { FormBody } from '@/ui/form/form-body';
+import { NumberField } from '@/ui/form/number-field';
+import { SelectField } from '@/ui/form/select-field';
+import { TextField } from '@/ui/form/text-field';
+import { useShapeForm } from '@/ui/form/use-shape-form';
+import { showToast } from '@/ui/overlay/toast';
+import { Screen } from '@/ui/screen/screen';
+import { WhenLoaded } from '@/ui/screen/scroll-body';
+
+import { TimeZoneOptions } from './time-zone-options';
+import { useCompany } from './use-company';
+
+export function SettingsScreen() {
+  const query = useCompany();
+  return (
+    <Screen title="Settings">
+      {/* A new key restarts the form from what another manager has saved meanwhile. */}
+      <WhenLoaded query={query}>
+        {(company) => <SettingsForm key={JSON.stringify(company)} company={company} />}
+      </WhenLoaded>
+    </Screen>
+  );
+}
+
+function SettingsForm({ company: { id, ...settings } }: { company: Company }) {
+  const updateCompany = useApiMutation(companyEndpoints.updateCompany, {
+    onSuccess: () => showToast('Settings saved'),
+  });
+  const form = useShapeForm({
+    shape: companyEndpoints.updateCompany.input,
+    defaultValues: settings,
+    onSubmit: (input) => updateCompany.mutateAsync(input),
+  });
+
+  return (
+    <FormBody form={form} submitLabel="Save">
+      <TextField form={form} name="name" label="Company name" />
+      <SelectField
+        form={form}
+        name="timeZone"
+        label="Time zone"
+        hint="A site can have its own."
+        OptionList={TimeZoneOptions}
+        getText={(zone: string) => zone}
+      />
+      <NumberField form={form} name="warnDays" label="Days of warning before an expiry" />
+    </FormBody>
+  );
+}

@@ -1,0 +1,34 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+
+import { credentialEndpoints } from '@scheduling/domain/api/credentials';
+import { describeExpiry } from '@scheduling/domain/credentials/expiry';
+import { useDeviceTime } from '@/data/device-time';
+import { usePagedQuery } from '@/data/use-paged-query';
+import { EmptyState } from '@/ui/empty-state';
+import { LinkRow } from '@/ui/navigation/link-row';
+import { QueryList } from '@/ui/screen/query-list';
+import { Screen } from '@/ui/screen/screen';
+
+import { TrafficLightBadge } from './traffic-light';
+
+export function ExpiringScreen() {
+  const { today } = useDeviceTime();
+  const query = usePagedQuery(credentialEndpoints.listExpiringCredentials, {});
+  return (
+    <Screen title="Expiring" subtitle="Qualifications and documents">
+      <QueryList
+        query={query}
+        items={query.data}
+        renderItem={({ id, kind, userId, userName, name, ...expiry }) => (
+          <LinkRow
+            href={kind === 'document' ? `/manage/document/${id}` : `/manage/employee/${userId}`}
+            title={`${userName}: ${name}`}
+            subtitle={`${kind === 'document' ? 'Document' : 'Qualification'} · ${describeExpiry(expiry, today)}`}
+            trailing={<TrafficLightBadge expiry={expiry} />}
+          />
+        )}
+        emptyState={<EmptyState icon={ShieldCheck} title="Nothing is about to expire" />}
+      />
+    </Screen>
+  );
+}

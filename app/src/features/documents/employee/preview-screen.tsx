@@ -1,0 +1,92 @@
+import { useLocalSearchParams } from 'expo-router';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import SearchX from 'lucide-react-native/icons/search-x';
+
+import { type Document, documentEndpoints } from '@scheduling/domain/api/documents';
+import { needsRenewal } from '@scheduling/domain/documents/urgency';
+import { useDeviceTime } from '@/data/device-time';
+import { ActionButton } from '@/ui/action-button';
+import { EmptyState } from '@/ui/empty-state';
+import { Row } from '@/ui/layout';
+import { LinkButton } from '@/ui/navigation/link-button';
+import { goBack } from '@/ui/navigation/navigate';
+import { Notice } from '@/ui/notice';
+import { Screen, ScreenFooter } from '@/ui/screen/screen';
+import { WhenLoaded } from '@/ui/screen/scroll-body';
+
+import { DocumentFacts } from '../document-facts';
+import { DocumentViewer } from '../viewer/document-viewer';
+import { useOwnDocuments } from './use-own-documents';
+
+export function PreviewScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useOwnDocuments();
+  const document = query.data?.find((candidate) => candidate.id === id);
+
+  return (
+    <Screen title={document?.title ?? 'Document'}>
+      <WhenLoaded query={query}>
+        {(documents) =>
+          document ? (
+            <>
+              <DocumentViewer document={document} />
+              <PreviewFooter
+                document={document}
+                isBeingRenewed={documents.some(
+                  ({ replacesId, review }) => replacesId === id && review === 'pending',
+                )}
+              />
+            </>
+          ) : (
+            <EmptyState icon={SearchX} title="This document was deleted" />
+          )
+        }
+      </WhenLoaded>
+    </Screen>
+  );
+}
+
+function PreviewFooter({
+  document,
+  isBeingRenewed,
+}: {
+  document: Document;
+  isBeingRenewed: boolean;
+}) {
+  const { id, title, review, replacedAt } = document;
+  const { today } = useDeviceTime();
+  const isRejected = review === 'rejected' && replacedAt === null;
+
+  return (
+    <ScreenFooter>
+      <DocumentFacts document={document} />
+      {isBeingRenewed && <Notice tone="accent" message="Your new version is in review." />}
+      <Row wrap>
+        {(isRejected || needsRenewal(document, today)) && !isBeingRenewed && (
+          <LinkButton
+            label={isRejected ? 'Upload again' : 'Renew'}
+            icon={RefreshCw}
+            variant="primary"
+            fill
+            href={`/document/new?basedOn=${id}`}
+          />
+        )}
+        {review !== 'approved' && (
+          <ActionButton
+            label="Delete"
+            variant="danger"
+            fill
+            endpoint={documentEndpoints.deleteDocument}
+            input={{ id }}
+            question={{
+              title: 'Delete this document?',
+              message: `${title} and its file will be deleted for good.`,
+            }}
+            successMessage="Document deleted"
+            onSuccess={goBack}
+          />
+        )}
+      </Row>
+    </ScreenFooter>
+  );
+}

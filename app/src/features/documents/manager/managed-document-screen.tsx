@@ -1,0 +1,60 @@
+import { useLocalSearchParams } from 'expo-router';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { documentEndpoints, type ManagedDocument } from '@scheduling/domain/api/documents';
+import { useApiQuery } from '@/data/use-api-query';
+import { Card } from '@/ui/card';
+import { Row } from '@/ui/layout';
+import { Screen } from '@/ui/screen/screen';
+import { ScrollBody, WhenLoaded } from '@/ui/screen/scroll-body';
+
+import { DocumentFacts } from '../document-facts';
+import { DocumentViewer } from '../viewer/document-viewer';
+import { ReviewForm } from './review-form';
+
+const SIDE_BY_SIDE_WINDOW_WIDTH = 1200;
+
+export function ManagedDocumentScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApiQuery(documentEndpoints.getManagedDocument, { id });
+  return (
+    <Screen title={query.data?.title ?? 'Document'} subtitle={query.data?.userName}>
+      <WhenLoaded query={query}>
+        {(document) => <FileWithDetails key={document.id} document={document} />}
+      </WhenLoaded>
+    </Screen>
+  );
+}
+
+function FileWithDetails({ document }: { document: ManagedDocument }) {
+  const isSideBySide = useWindowDimensions().width >= SIDE_BY_SIDE_WINDOW_WIDTH;
+  const details = (
+    <>
+      <DocumentFacts document={document} />
+      {document.review === 'pending' && <ReviewForm document={document} />}
+    </>
+  );
+
+  if (isSideBySide) {
+    return (
+      <Row fill gap="none" align="stretch">
+        <DocumentViewer document={document} />
+        <View style={styles.details}>
+          <ScrollBody>{details}</ScrollBody>
+        </View>
+      </Row>
+    );
+  }
+  return (
+    <ScrollBody>
+      <Card isFlush>
+        <View style={styles.viewer}>
+          <DocumentViewer document={document} />
+        </View>
+      </Card>
+      {details}
+    </ScrollBody>
+  );
+}
+
+const styles = StyleSheet.create({ details: { width: 300 }, viewer: { height: 400 } });

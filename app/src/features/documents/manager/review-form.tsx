@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { documentEndpoints, type ManagedDocument } from '@scheduling/domain/api/documents';
+import { useApiMutation } from '@/data/use-api-mutation';
+import { usePagedQuery } from '@/data/use-paged-query';
+import { OnlineButton } from '@/ui/button';
+import { DateField } from '@/ui/form/date-time-fields';
+import { ReasonDialog } from '@/ui/form/reason-dialog';
+import { SubmitButton } from '@/ui/form/submit-button';
+import { useShapeForm } from '@/ui/form/use-shape-form';
+import { goBack } from '@/ui/navigation/navigate';
+import { showToast } from '@/ui/overlay/toast';
+
+import { QualificationNameField } from '../../qualifications/qualification-name-field';
+
+export function ReviewForm({ document }: { document: ManagedDocument }) {
+  const { id, issuedOn, expiresOn } = document;
+  const [isRejecting, setIsRejecting] = useState(false);
+  const { data: queue } = usePagedQuery(documentEndpoints.listManagedDocuments, {
+    review: 'pending',
+  });
+
+  const review = useApiMutation(documentEndpoints.reviewDocument, {
+    onSuccess(reviewed) {
+      showToast(`${reviewed.title} ${reviewed.review}`);
+      const nextDocument = queue?.find((pending) => pending.id !== id);
+      if (nextDocument) router.replace(`/manage/document/${nextDocument.id}`);
+      else goBack();
+    },
+  });
+  const form = useShapeForm({
+    shape: documentEndpoints.reviewDocument.input,
+    defaultValues: { review: 'approved', issuedOn, expiresOn, qualificationName: '' },
+    onSubmit: (input) => review.mutateAsync({ id, ...input }),
+  });
+
+  return (
+    <>
+      <DateField form={form} name="issuedOn" label="Issue date" isOptional />
+      <DateField form={form} name="expiresOn" label="Expiry date" isOptional />
+      {document.type === 'certificate' && (
+        <QualificationNameField
+          form={form}
+          name="qualificationName"
+          label="Record as qualification"
+          hint="Optional. It takes the dates above."
+        />
+      )}
+      <SubmitButton form={form} label="Approve" />
+      <OnlineButton label="Reject" variant="danger" onPress={() => setIsRejecting(true)} />
+      {isRejecting && (
+        <ReasonDialog
+          title="Reject this document?"
+          hint={`${document.userName} is told this reason.`}
+          submitLabel="Reject document"
+          onSubmit={(rejectReason) => review.mutateAsync({ id, review: 'rejected', rejectReason })}
+          onClose={() => setIsRejecting(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { type Document, documentEndpoints } from '@scheduling/domain/api/documents';
+import { useServices } from '@/data/services';
+import { Button } from '@/ui/button';
+import { toOptions } from '@/ui/choice';
+import { ChoiceField } from '@/ui/form/choice-field';
+import { DateField } from '@/ui/form/date-time-fields';
+import { FormBody } from '@/ui/form/form-body';
+import { TextField } from '@/ui/form/text-field';
+import { useSaveAndClose } from '@/ui/form/use-save-and-close';
+import { FormError, useShapeForm } from '@/ui/form/use-shape-form';
+import { Column, Row } from '@/ui/layout';
+import { Progress } from '@/ui/progress';
+import { Screen } from '@/ui/screen/screen';
+import { WhenLoaded } from '@/ui/screen/scroll-body';
+
+import { documentTypeLabels } from '../document-badges';
+import { useOwnDocuments } from '../employee/use-own-documents';
+import { FileField } from './file-field';
+import { useDocumentUpload } from './use-document-upload';
+import { useFileChoice } from './use-file-choice';
+
+export function UploadScreen() {
+  const { basedOn } = useLocalSearchParams<{ basedOn?: string }>();
+  const query = useOwnDocuments();
+  return (
+    <Screen title="Upload document">
+      <WhenLoaded query={query}>
+        {(documents) => <UploadForm previous={documents.find(({ id }) => id === basedOn)} />}
+      </WhenLoaded>
+    </Screen>
+  );
+}
+
+/** A second try at a rejected renewal replaces the document that the first one was meant to. */
+function getReplacedId(previous: Document | undefined): string | undefined {
+  return previous?.review === 'rejected' ? (previous.replacesId ?? previous.id) : previous?.id;
+}
+
+function UploadForm({ previous }: { previous: Document | undefined }) {
+  // Every retry uses this id, so it can never make a second document.
+  const [id] = useState(useServices().createUuid);
+  const choice = useFileChoice();
+  const upload = useDocumentUpload();
+  const createDocument = useSaveAndClose(
+    documentEndpoints.createDocument,
+    'Document sent for review',
+  );
+
+  const form = useShapeForm({
+    shape: documentEndpoints.createDocument.input,
+    defaultValues: {
+      id,
+      type: previous?.type ?? 'certificate',
+      title: previous?.title ?? '',
+      issuedOn: null,
+      expiresOn: null,
+      replacesId: getReplacedId(previous),
+    },
+    async onSubmit(input) {
+      if (!choice.file) throw new FormError({ file: 'Add a photo or a PDF first.' });
+      await upload.sendFile(id, choice.file);
+      await createDocument(input);
+    },
+  });
+  const canRetry = form.formState.errors.root !== undefined && upload.hasStarted;
+
+  const progress = upload.progress !== null && (
+    <Row>
+      <Column fill>
+        <Progress label="Uploading" fraction={upload.progress} />
+      </Column>
+      <Button label="Cancel" variant="plain" onPress={upload.cancel} />
+    </Row>
+  );
+
+  return (
+    <FormBody
+      form={form}
+      submitLabel={canRetry ? 'Retry upload' : 'Upload'}
+      hasOtherInput={choice.file !== undefined}
+      footer={progress}
+    >
+      <FileField choice={choice} />
+      <ChoiceField form={form} name="type" label="Type" options={toOptions(documentTypeLabels)} />
+      <TextField form={form} name="title" label="Title" />
+      <DateField form={form} name="issuedOn" label="Issue date" isOptional />
+      <DateField form={form} name="expiresOn" label="Expiry date" isOptional />
+    </FormBody>
+  );
+}

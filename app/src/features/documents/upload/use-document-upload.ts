@@ -1,0 +1,44 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { documentEndpoints } from '@scheduling/domain/api/documents';
+import { hasErrorCode } from '@/data/request-error';
+import { useServices } from '@/data/services';
+import { uploadFile } from '@/data/transfers';
+import type { LocalFile } from '@/file-ports';
+import { FormError } from '@/ui/form/use-shape-form';
+
+/** Sends a document's file with progress. Leaving the screen cancels it. */
+export function useDocumentUpload() {
+  const services = useServices();
+  const [progress, setProgress] = useState<number | null>(null);
+  const [hasStarted, setHasStarted] = useState(false);
+  const controller = useRef<AbortController>(null);
+  const storedFile = useRef<LocalFile>(null);
+
+  useEffect(() => () => controller.current?.abort(), []);
+
+  async function sendFile(id: string, file: LocalFile): Promise<void> {
+    if (storedFile.current === file) return;
+    controller.current = new AbortController();
+    const { signal } = controller.current;
+    setHasStarted(true);
+    setProgress(0);
+    try {
+      await uploadFile(
+        services,
+        documentEndpoints.uploadDocumentFile,
+        { id },
+        { file, signal, onProgress: setProgress },
+      );
+      storedFile.current = file;
+    } catch (error) {
+      if (signal.aborted) throw new FormError({ file: 'Upload cancelled. Nothing was saved.' });
+      // An earlier try created the document, and only its answer was lost.
+      if (!hasErrorCode(error, 'document_exists')) throw error;
+    } finally {
+      setProgress(null);
+    }
+  }
+
+  return { progress, hasStarted, sendFile, cancel: () => controller.current?.abort() };
+}

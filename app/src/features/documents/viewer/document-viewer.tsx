@@ -1,0 +1,29 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+
+import type { Document } from '@scheduling/domain/api/documents';
+import { describeError } from '@/data/request-error';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Column } from '@/ui/layout';
+import { Spinner } from '@/ui/screen/query-status';
+
+import { ImageViewer } from './image-viewer';
+import { PdfViewer } from './pdf-viewer';
+import { useDocumentFile } from './use-document-file';
+
+export function DocumentViewer({ document }: { document: Document }) {
+  const { file, error, retry } = useDocumentFile(document);
+  const Viewer = document.mimeType === 'application/pdf' ? PdfViewer : ImageViewer;
+
+  return (
+    <Column fill gap="none">
+      {file && <Viewer key={file.uri} uri={file.uri} />}
+      {!file && !error && <Spinner />}
+      {error !== undefined && (
+        <EmptyState icon={CloudOff} title="Could not load the file" message={describeError(error)}>
+          <Button label="Retry" onPress={retry} />
+        </EmptyState>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,33 @@
+import { privacyEndpoints } from '@scheduling/domain/api/privacy';
+import { getCalendarDate, type Instant } from '@scheduling/domain/time/calendar';
+import { formatDate } from '@scheduling/domain/time/format';
+import { useDeviceTime } from '@/data/device-time';
+import { ActionButton } from '@/ui/action-button';
+import { Section } from '@/ui/card';
+import { Notice } from '@/ui/notice';
+
+export function PrivacySection({ deletionRequestedAt }: { deletionRequestedAt: Instant | null }) {
+  const { zone } = useDeviceTime();
+  return (
+    <Section title="Your data">
+      {deletionRequestedAt ? (
+        <Notice
+          tone="accent"
+          message={`Deletion requested on ${formatDate(getCalendarDate(deletionRequestedAt, zone))}. Your company will follow up with you.`}
+        />
+      ) : (
+        <ActionButton
+          label="Request data deletion"
+          variant="danger"
+          endpoint={privacyEndpoints.requestDeletion}
+          input={{}}
+          question={{
+            title: 'Request deletion of your data?',
+            message:
+              'Your company is asked to delete your account, personal details and documents.',
+          }}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,33 @@
+import type { Document } from '../api/documents';
+import { getTrafficLight } from '../credentials/expiry';
+import type { CalendarDate } from '../time/calendar';
+
+type RankedDocument = Pick<Document, 'review' | 'replacedAt' | 'expiresOn' | 'warnDays'>;
+
+const STANDINGS_BY_URGENCY = ['expired', 'rejected', 'expiring', 'valid', 'replaced'] as const;
+
+/** A rejected or replaced document no longer counts, whatever its expiry date. */
+export function getStanding(
+  document: RankedDocument,
+  today: CalendarDate,
+): (typeof STANDINGS_BY_URGENCY)[number] {
+  if (document.replacedAt !== null) return 'replaced';
+  return document.review === 'rejected' ? 'rejected' : getTrafficLight(document, today);
+}
+
+export function needsRenewal(document: RankedDocument, today: CalendarDate): boolean {
+  return ['expired', 'expiring'].includes(getStanding(document, today));
+}
+
+export function sortByUrgency<Item extends RankedDocument>(
+  documents: Item[],
+  today: CalendarDate,
+): Item[] {
+  const getRank = (document: Item) => STANDINGS_BY_URGENCY.indexOf(getStanding(document, today));
+  const getExpiryTime = ({ expiresOn }: Item) =>
+    expiresOn ? Date.parse(expiresOn) : Number.MAX_SAFE_INTEGER;
+  return [...documents].sort(
+    (first, second) =>
+      getRank(first) - getRank(second) || getExpiryTime(first) - getExpiryTime(second),
+  );
+}

@@ -1,0 +1,23 @@
+import { countRows, matchesEnum } from '../../db/expressions';
+import type { CallerContext, Output } from '../../operation';
+
+export async function countPendingReviews({
+  db,
+  caller: { companyId },
+}: CallerContext): Promise<Output<'countPendingReviews'>> {
+  const [documents, deletionRequests] = await Promise.all([
+    countRows(
+      db
+        .selectFrom('documents')
+        .where('companyId', '=', companyId)
+        .where(matchesEnum('review', 'pending')),
+    ),
+    countRows(
+      db
+        .selectFrom('deletionRequests')
+        .where('companyId', '=', companyId)
+        .where(matchesEnum('state', 'open')),
+    ),
+  ]);
+  return { documents, deletionRequests };
+}

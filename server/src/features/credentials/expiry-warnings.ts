@@ -1,0 +1,90 @@
+import { sql } from 'kysely';
+
+import type { AddressedNotification } from '@scheduling/domain/api/notifications';
+import { describeExpiry } from '@scheduling/domain/credentials/expiry';
+import {
+  FINAL_WARNING_DAYS,
+  getWarningDate,
+  isWarningDue,
+} from '@scheduling/domain/credentials/warnings';
+import { type CalendarDate, countDaysBetween } from '@scheduling/domain/time/calendar';
+
+import { anyOf, insertRows } from '../../db/expressions';
+import type { Services, Transaction } from '../../operation';
+import { notifyUsers } from '../notifications/notify-users';
+
+type Credential = Awaited<ReturnType<typeof listNearExpiry>>[number];
+
+/** Runs every few minutes, because 08:00 comes at another time in each zone and servers go down. */
+export function sendExpiryWarnings({
+  database,
+  clock,
+}: Pick<Services, 'database' | 'clock'>): Promise<void> {
+  const now = clock.now();
+  return database.runAsSystem(now, async (db) => {
+    // A second process waits here, and then finds these warnings recorded.
+    await sql`select pg_advisory_xact_lock(hashtext('expiry-warnings'))`.execute(db);
+    const warnings = selectDueWarnings(await listNearExpiry({ db, now }), now);
+
+    await db
+      .deleteFrom('expiryWarnings')
+      .where('credentialId', '=', anyOf(warnings.map(({ id }) => id)))
+      .execute();
+    await insertRows(
+      db,
+      'expiryWarnings',
+      warnings.map(({ id, expiresOn, daysLeft }) => ({ credentialId: id, expiresOn, daysLeft })),
+    );
+    await notifyUsers({ db, now }, warnings.map(buildWarning), { isBulk: true });
+  });
+}
+
+function listNearExpiry({ db, now }: Transaction) {
+  // One day more than in UTC covers the zones that are ahead of it.
+  const lastDate = sql<string>`${now.toISOString()}::date + 1 + greatest(credential.warn_days, ${FINAL_WARNING_DAYS})`;
+  return db
+    .selectFrom('datedCredentials as credential')
+    .innerJoin('users', 'users.id', 'credential.userId')
+    .innerJoin('companies', 'companies.id', 'users.companyId')
+    .leftJoin('expiryWarnings as warning', (join) =>
+      join
+        .onRef('warning.credentialId', '=', 'credential.id')
+        .onRef('warning.expiresOn', '=', 'credential.expiresOn'),
+    )
+    .selectAll('credential')
+    .select(({ fn }) => [
+      'warning.daysLeft as warnedDaysLeft',
+      fn.coalesce('users.timeZone', 'companies.timeZone').as('zone'),
+    ])
+    .where('active', '=', true)
+    .where('credential.expiresOn', '<=', lastDate)
+    .where((eb) => eb('warning.daysLeft', 'is', null).or('warning.daysLeft', '>=', 0))
+    .execute();
+}
+
+function selectDueWarnings(credentials: Credential[], now: Date) {
+  const zones = new Set(credentials.map(({ zone }) => zone));
+  const dateByZone = new Map([...zones].map((zone) => [zone, getWarningDate(now, zone)]));
+  return credentials.flatMap((credential) => {
+    const today = dateByZone.get(credential.zone);
+    if (!today) return [];
+    const warning = {
+      ...credential,
+      today,
+      daysLeft: countDaysBetween(today, credential.expiresOn),
+    };
+    return isWarningDue(warning) ? [warning] : [];
+  });
+}
+
+function buildWarning(
+  warning: Credential & { today: CalendarDate; daysLeft: number },
+): AddressedNotification {
+  const { id, kind, userId, name, today, daysLeft } = warning;
+  return {
+    userId,
+    title: daysLeft < 0 ? `${name} has expired` : `${name} expires soon`,
+    body: describeExpiry(warning, today),
+    data: kind === 'document' ? { documentId: id } : { qualificationId: id },
+  };
+}

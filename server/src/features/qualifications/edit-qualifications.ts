@@ -1,0 +1,74 @@
+import { assertNoProblem } from '@scheduling/domain/api/errors';
+import type { Qualification } from '@scheduling/domain/api/qualifications';
+import { findValidityProblem } from '@scheduling/domain/qualifications/validity';
+
+import type { CallerContext, Input } from '../../operation';
+import { getCompanyToday } from '../company/company';
+import { getUser } from '../people/read-users';
+import { registerQualificationName } from './qualification-names';
+import { getQualification } from './read-qualifications';
+
+export async function addQualification(
+  context: CallerContext,
+  input: Input<'addQualification'>,
+): Promise<Qualification> {
+  const { db, now, caller } = context;
+  const { id: userId, name, warnDays, ...dates } = input;
+  const { companyId } = await getUser(context, { id: userId });
+  assertNoProblem('validUntil', findValidityProblem(dates));
+
+  const storedName = await registerQualificationName(context, name, warnDays);
+  const { id } = await db
+    .insertInto('qualifications')
+    .values({
+      ...dates,
+      companyId,
+      userId,
+      name: storedName,
+      recordedBy: caller.userId,
+      recordedAt: now.toISOString(),
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return getQualification(context, id);
+}
+
+export async function updateQualification(
+  context: CallerContext,
+  { id, warnDays, ...changes }: Input<'updateQualification'>,
+): Promise<Qualification> {
+  const { name, grantedOn, validUntil } = { ...(await getQualification(context, id)), ...changes };
+  assertNoProblem('validUntil', findValidityProblem({ grantedOn, validUntil }));
+
+  const storedName = await registerQualificationName(context, name, warnDays);
+  await context.db
+    .updateTable('qualifications')
+    .set({ name: storedName, grantedOn, validUntil })
+    .where('id', '=', id)
+    .execute();
+  return getQualification(context, id);
+}
+
+export async function withdrawQualification(
+  context: CallerContext,
+  input: Input<'withdrawQualification'>,
+): Promise<Qualification> {
+  const { id, userId, name } = await getQualification(context, input.id);
+  const withdrawnOn = input.withdrawnOn ?? (await getCompanyToday(context));
+  // The row that this one renewed may not have expired yet, and must not keep the person qualified.
+  await context.db
+    .updateTable('qualifications')
+    .set({ withdrawnOn })
+    .where((eb) => eb.and({ userId, name }))
+    .where((eb) =>
+      eb.or([
+        eb('id', '=', id),
+        eb.and([
+          eb('withdrawnOn', 'is', null),
+          eb.or([eb('validUntil', 'is', null), eb('validUntil', '>=', withdrawnOn)]),
+        ]),
+      ]),
+    )
+    .execute();
+  return getQualification(context, id);
+}

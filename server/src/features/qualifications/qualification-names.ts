@@ -1,0 +1,45 @@
+import { getNameKey } from '@scheduling/domain/qualifications/validity';
+
+import type { CallerContext } from '../../operation';
+
+export async function listQualificationNames({ db, caller }: CallerContext): Promise<string[]> {
+  const rows = await db
+    .selectFrom('qualificationNames')
+    .select('name')
+    .where('companyId', '=', caller.companyId)
+    // A mistyped name stops being suggested once nothing uses it.
+    .where(
+      'name',
+      'in',
+      db.selectFrom('qualifications').select('name').where('companyId', '=', caller.companyId),
+    )
+    .orderBy('nameKey')
+    .execute();
+  return rows.map(({ name }) => name);
+}
+
+/** Returns the company's spelling of `name`. A name that is new to the company is stored as typed. */
+export async function registerQualificationName(
+  { db, caller }: CallerContext,
+  name: string,
+  warnDays?: number,
+): Promise<string> {
+  const key = { companyId: caller.companyId, nameKey: getNameKey(name) };
+  await db
+    .insertInto('qualificationNames')
+    .values({ ...key, name })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  if (warnDays !== undefined)
+    await db
+      .updateTable('qualificationNames')
+      .set({ warnDays })
+      .where((eb) => eb.and(key))
+      .execute();
+  const stored = await db
+    .selectFrom('qualificationNames')
+    .select('name')
+    .where((eb) => eb.and(key))
+    .executeTakeFirstOrThrow();
+  return stored.name;
+}

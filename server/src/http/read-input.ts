@@ -1,0 +1,43 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+
+import { type Endpoint, hasQueryInput } from '@scheduling/domain/api/endpoint';
+import { ApiError } from '@scheduling/domain/api/errors';
+import { uuid } from '@scheduling/domain/api/primitives';
+import { object } from '@scheduling/domain/api/shape';
+import { validate } from '@scheduling/domain/api/validate';
+
+const emptyInput = object({});
+
+export function readInput(endpoint: Endpoint, request: FastifyRequest): object {
+  const pathParameters: Record<string, string> = {};
+  for (const [name, value] of Object.entries(request.params as object)) {
+    const id = validate(uuid, value);
+    if (!id.isValid) throw new ApiError('not_found');
+    pathParameters[name] = id.value;
+  }
+
+  const fields = hasQueryInput(endpoint) ? request.query : request.body;
+  const input = validate(endpoint.input ?? emptyInput, fields ?? {});
+  if (!input.isValid) throw new ApiError('invalid_input', { fields: input.problems });
+  return { ...input.value, ...pathParameters };
+}
+
+export function acceptOnlyJson(scope: FastifyInstance): void {
+  const parseJson = scope.getDefaultJsonParser('error', 'error');
+  scope.removeAllContentTypeParsers();
+  scope.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => {
+      // Many clients send the header on every POST, which Fastify refuses when there is no body.
+      if (body === '') done(null, undefined);
+      else void parseJson(request, body, done);
+    },
+  );
+}
+
+/** Leaves the body unread, whatever type it claims: the operation judges it by its bytes. */
+export function acceptAnyFile(scope: FastifyInstance): void {
+  scope.removeAllContentTypeParsers();
+  scope.addContentTypeParser('*', (_request, _body, done) => done(null));
+}
