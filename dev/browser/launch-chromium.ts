@@ -20,6 +20,7 @@ export function launchChromium(): Promise<Browser> {
     args: [
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
       '--no-proxy-server',
+      '--use-fake-device-for-media-stream',
     ],
   });
 }

@@ -1,1 +1,1 @@
-export default { getCompany: () => ({}) };
+export default { getCompany: () => ({}), updateCompany: () => ({ warnDays: 60 }) };

@@ -1,1 +1,1 @@
-export default { getHealth: () => ({}), getConfig: () => ({}) };
+export default { getHealth: () => ({}), getConfig: () => ({}), listTimeZones: () => ({}) };

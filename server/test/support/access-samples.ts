@@ -9,7 +9,8 @@ const sampleTables = import.meta.glob('../access-samples/*.ts', { eager: true, i
  * A valid input for each operation. A sample is `(company, server, caller) => input`, or has:
  * - `buildInput`: that function;
  * - `getCaller`: `(company, server) => caller`, by default the guard or, if required, the manager;
- * - `isSharedWithColleagues`: true when any guard of the company may send the same input.
+ * - `isSharedWithColleagues`: true when any guard of the company may send the same input;
+ * - `hasNewId`: true when the input's id is made by the client and names no stored record.
  */
 export const accessSamples = Object.assign({}, ...Object.values(sampleTables));
 
@@ -22,6 +23,7 @@ export async function prepareSample(server: TestServer, operationName: string) {
     getCaller = ({ manager, guard }) =>
       contract[operationName].access === 'manager' ? manager : guard,
     isSharedWithColleagues = false,
+    hasNewId = false,
   } = typeof entry === 'function' ? { buildInput: entry } : entry;
 
   const testCompany = await createTestCompany(server);
@@ -32,5 +34,6 @@ export async function prepareSample(server: TestServer, operationName: string) {
     caller,
     input: await buildInput(company, server, caller),
     isSharedWithColleagues,
+    hasNewId,
   };
 }

@@ -5,8 +5,8 @@ import { buildRequest } from '@scheduling/domain/api/request';
 export function createApiClient(origin: string, token?: string) {
   const authorization = token ? { authorization: `Bearer ${token}` } : {};
 
-  /** Resolves to the response, whatever its status. */
-  async function request(name: keyof Contract, input = {}, headers = {}) {
+  /** Resolves to the response, whatever its status. `fileContent` is an upload's bytes or stream. */
+  async function request(name: keyof Contract, { fileContent, ...input } = {}, headers = {}) {
     const { method, url, body } = buildRequest(contract[name], input);
     const response = await fetch(origin + url, {
       method,
@@ -15,7 +15,8 @@ export function createApiClient(origin: string, token?: string) {
         ...(body && { 'content-type': 'application/json' }),
         ...headers,
       },
-      body: body && JSON.stringify(body),
+      body: fileContent ?? (body && JSON.stringify(body)),
+      duplex: 'half',
     });
     const bytes = Buffer.from(await response.arrayBuffer());
     const isJson = response.headers.get('content-type')?.startsWith('application/json');

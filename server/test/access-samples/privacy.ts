@@ -1,0 +1,8 @@
+export default {
+  requestDeletion: () => ({}),
+  async listDeletionRequests({ guard }) {
+    await guard.call('requestDeletion');
+    return {};
+  },
+  completeDeletionRequest: async ({ guard }) => ({ id: (await guard.call('requestDeletion')).id }),
+};
