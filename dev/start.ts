@@ -40,6 +40,7 @@ await runEntryPoint(async () => {
     files: createDiskFileStore(settings.FILES_DIR),
     notifier,
     webPushPublicKey: null,
+    errorReporter: null,
     codeSender: SMTP_URL && MAIL_FROM ? createSmtpCodeSender(SMTP_URL, MAIL_FROM) : mailbox,
   };
 

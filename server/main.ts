@@ -6,11 +6,13 @@ import { generateVAPIDKeys, type VapidKeys } from 'web-push';
 import { createDiskFileStore } from './adapters/disk-file-store';
 import { createExpoNotifier } from './adapters/expo-notifier';
 import { createPlatformNotifier } from './adapters/platform-notifier';
+import { createRaygunReporter } from './adapters/raygun-reporter';
 import { createSmtpCodeSender } from './adapters/smtp-code-sender';
 import { systemClock } from './adapters/system-clock';
 import { createWebPushNotifier } from './adapters/web-push-notifier';
 import { createServer } from './src/create-server';
 import { openDatabase } from './src/db/database';
+import { reportServerError } from './src/features/crashes/report-error';
 import { chooseListenHost } from './src/http/listen-host';
 import { serveWebApp } from './src/http/web-app';
 import { createKeyring } from './src/keyring';
@@ -39,7 +41,7 @@ async function createServices(settings: Settings): Promise<Services> {
     JSON.stringify(generateVAPIDKeys()),
   );
   const keys = JSON.parse(storedKeys) as VapidKeys;
-  const { SMTP_URL, MAIL_FROM } = settings;
+  const { SMTP_URL, MAIL_FROM, RAYGUN_API_KEY } = settings;
   return {
     ...core,
     files: createDiskFileStore(settings.FILES_DIR),
@@ -48,6 +50,7 @@ async function createServices(settings: Settings): Promise<Services> {
       createWebPushNotifier({ keys, publicUrl: settings.PUBLIC_URL }),
     ),
     webPushPublicKey: keys.publicKey,
+    errorReporter: RAYGUN_API_KEY ? createRaygunReporter({ apiKey: RAYGUN_API_KEY }) : null,
     codeSender: SMTP_URL && MAIL_FROM ? createSmtpCodeSender(SMTP_URL, MAIL_FROM) : null,
   };
 }
@@ -60,7 +63,7 @@ await runEntryPoint(async () => {
   await serveWebApp(server, fileURLToPath(new URL('web', import.meta.url)));
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err: error }) => {
-    if (error) services.logger.fatal({ error }, 'Uncaught error');
+    if (error) reportServerError(services, error, 'process');
     await server.close();
   });
   const address = await server.listen({ host, port: settings.PORT });

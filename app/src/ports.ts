@@ -51,6 +51,10 @@ export interface Ports {
   tokenStore: TokenStore;
   notifications: DeviceNotifications;
   onNetworkChange: (listener: (isConnected: boolean) => void) => Unsubscribe;
+  /** A fatal error ends the app only after `listener` has settled. */
+  onUncaughtError: (listener: (error: unknown) => Promise<void>) => void;
+  /** Starts the app afresh, on its first screen. */
+  restartApp: () => void;
   /** Rejects when no map app opens. */
   openDirections: (site: Site) => Promise<void>;
   /** Null where an app cannot open its own settings. */

@@ -17,7 +17,7 @@ export async function createServer(services: Services): Promise<FastifyInstance>
   const worker = await startWorker(services);
   server.addHook('onClose', async () => {
     await worker.stop();
-    await services.database.close();
+    await Promise.all([services.database.close(), services.errorReporter?.flush()]);
   });
   return server;
 }

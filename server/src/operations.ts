@@ -4,6 +4,7 @@ import { enrolMfa, resendSignInCode } from './features/auth/enrol';
 import { logOut, refreshSession } from './features/auth/sessions';
 import { logIn, setFirstPassword, verifyMfa } from './features/auth/sign-in';
 import { getCompany, updateCompany } from './features/company/company';
+import { reportCrash } from './features/crashes/report-error';
 import { listExpiringCredentials } from './features/credentials/expiring-credentials';
 import { downloadDocumentFile, uploadDocumentFile } from './features/documents/document-files';
 import { createDocument, deleteDocument } from './features/documents/edit-documents';
@@ -13,6 +14,11 @@ import {
   listOwnDocuments,
 } from './features/documents/read-documents';
 import { reviewDocument } from './features/documents/review-document';
+import {
+  countUnreadNotifications,
+  listNotifications,
+  markNotificationsRead,
+} from './features/notifications/inbox';
 import { registerPushToken } from './features/notifications/push-tokens';
 import { createUser, updateUser } from './features/people/edit-users';
 import { getUser, listUsers } from './features/people/read-users';
@@ -88,6 +94,9 @@ export const operations: Operations = {
   cancelShift,
 
   registerPushToken,
+  listNotifications,
+  countUnreadNotifications,
+  markNotificationsRead,
 
   countPendingReviews,
 
@@ -111,4 +120,6 @@ export const operations: Operations = {
   addQualification,
   updateQualification,
   withdrawQualification,
+
+  reportCrash,
 };

@@ -48,6 +48,20 @@ export interface FileStore {
   delete(key: string): Promise<void>;
 }
 
+/** Holds nothing that a user typed: no message, no request, and the user's id alone. */
+export interface ErrorReport {
+  source: string;
+  name: string;
+  frames: { fileName: string; methodName: string; lineNumber: number; columnNumber: number }[];
+  userId?: string;
+}
+
+export interface ErrorReporter {
+  /** Sends in the background and never throws. */
+  report(report: ErrorReport): void;
+  flush(): Promise<void>;
+}
+
 /** What an entry point hands in. Nothing under `src/` knows the implementations. */
 export interface Ports {
   clock: Clock;
@@ -57,4 +71,5 @@ export interface Ports {
   webPushPublicKey: string | null;
   /** Null when no mail server is configured. */
   codeSender: CodeSender | null;
+  errorReporter: ErrorReporter | null;
 }

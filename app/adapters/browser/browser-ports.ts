@@ -29,6 +29,14 @@ export const browserPorts: Ports = {
     }
     return () => controller.abort();
   },
+  onUncaughtError(listener) {
+    window.addEventListener('error', ({ error }) => void Promise.allSettled([listener(error)]));
+    window.addEventListener(
+      'unhandledrejection',
+      ({ reason }) => void Promise.allSettled([listener(reason)]),
+    );
+  },
+  restartApp: () => location.assign('/'),
   openDirections(site) {
     const isIos = /iPhone|iPad/.test(navigator.userAgent);
     // With the "noopener" feature the result is always null, which would hide a blocked pop-up.

@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
@@ -19,6 +20,7 @@ import { phoneFiles } from './files';
 import { phoneNotifications } from './notifications';
 import { PdfView } from './pdf-view';
 import { DatePicker, TimePicker } from './pickers';
+import { onUncaughtError } from './uncaught-errors';
 
 const TOKEN_KEY = 'session-token';
 
@@ -48,6 +50,8 @@ export function createPhonePorts(origin: string): Ports {
       );
       return () => subscription.remove();
     },
+    onUncaughtError,
+    restartApp: () => void reloadAppAsync(),
     async openDirections(site) {
       // Not `canOpenURL`, which answers false for any scheme that the manifest does not list.
       await Linking.openURL(Platform.OS === 'ios' ? buildAppleMapsUrl(site) : buildGeoUri(site));

@@ -1,6 +1,7 @@
 import { attentionEndpoints } from './attention';
 import { authEndpoints } from './auth';
 import { companyEndpoints } from './company';
+import { crashEndpoints } from './crashes';
 import { credentialEndpoints } from './credentials';
 import { documentEndpoints } from './documents';
 import { notificationEndpoints } from './notifications';
@@ -27,6 +28,7 @@ export const contract = {
   ...documentEndpoints,
   ...privacyEndpoints,
   ...qualificationEndpoints,
+  ...crashEndpoints,
 };
 
 export type Contract = typeof contract;

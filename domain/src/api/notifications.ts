@@ -1,22 +1,41 @@
 import { defineEndpoints } from './endpoint';
-import { opaqueString } from './primitives';
-import { type Infer, object, oneOf } from './shape';
+import { limits } from './limits';
+import { pagingFields } from './paging';
+import { instant, integer, opaqueString, text, uuid } from './primitives';
+import {
+  extend,
+  type Infer,
+  list,
+  nullable,
+  object,
+  oneOf,
+  optional,
+  optionalFields,
+} from './shape';
 
 const pushToken = object({ token: opaqueString, platform: oneOf('ios', 'android', 'web') });
 export type PushToken = Infer<typeof pushToken>;
 
 /** Names the record that a tap on the notification opens. */
-export interface NotificationData {
-  shiftId?: string;
-  documentId?: string;
-  qualificationId?: string;
-}
+const notificationData = object(
+  optionalFields({
+    shiftId: uuid,
+    documentId: uuid,
+    qualificationId: uuid,
+    tab: oneOf('open-shifts', 'review'),
+  }),
+);
+export type NotificationData = Infer<typeof notificationData>;
 
-export interface NotificationContent {
-  title: string;
-  body: string;
-  data: NotificationData;
-}
+const notificationContent = object({ title: text(), body: text(), data: notificationData });
+export type NotificationContent = Infer<typeof notificationContent>;
+
+const inboxNotification = extend(notificationContent, {
+  id: uuid,
+  createdAt: instant,
+  readAt: nullable(instant),
+});
+export type InboxNotification = Infer<typeof inboxNotification>;
 
 export interface AddressedNotification extends NotificationContent {
   userId: string;
@@ -35,5 +54,28 @@ export const notificationEndpoints = defineEndpoints({
     access: 'member',
     summary: "Send the caller's notifications to this device, and no longer anyone else's.",
     input: pushToken,
+  },
+  listNotifications: {
+    method: 'GET',
+    path: '/notifications',
+    access: 'member',
+    summary: "List the caller's messages, newest first.",
+    input: object(pagingFields),
+    output: list(inboxNotification),
+    isPaged: true,
+  },
+  countUnreadNotifications: {
+    method: 'GET',
+    path: '/notifications/unread',
+    access: 'member',
+    summary: "Count the caller's unread messages.",
+    output: object({ count: integer() }),
+  },
+  markNotificationsRead: {
+    method: 'POST',
+    path: '/notifications/read',
+    access: 'member',
+    summary: "Mark some of the caller's messages as read, by default all.",
+    input: object({ ids: optional(list(uuid, limits.idsPerRequest)) }),
   },
 });

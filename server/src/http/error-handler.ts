@@ -2,7 +2,9 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { ApiError } from '@scheduling/domain/api/errors';
 
+import { reportServerError } from '../features/crashes/report-error';
 import type { Services } from '../operation';
+import { readBearerCaller } from './credentials';
 
 /** Words Fastify's own refusals, such as malformed JSON, like those of the operations. */
 function toApiError(error: FastifyError | ApiError): ApiError {
@@ -15,12 +17,19 @@ function toApiError(error: FastifyError | ApiError): ApiError {
   return new ApiError('invalid_input', { fields: { body: 'Must be complete and valid JSON' } });
 }
 
-export function createErrorHandler({ logger }: Services) {
+export function createErrorHandler(services: Services) {
+  const { logger, keyring } = services;
   return (error: FastifyError | ApiError, request: FastifyRequest, reply: FastifyReply): void => {
     const apiError = toApiError(error);
     const route = request.routeOptions.url;
-    if (apiError.code === 'internal_error') logger.error({ error, route }, 'Request failed');
-    else if (apiError.cause)
+    if (apiError.code === 'internal_error') {
+      reportServerError(
+        services,
+        error,
+        `${request.method} ${route ?? ''}`,
+        readBearerCaller(keyring, request)?.userId,
+      );
+    } else if (apiError.cause)
       logger.warn({ error: apiError.cause, route }, 'Dependency unavailable');
     void reply.status(apiError.status).type('application/json').send(apiError.toBody());
   };

@@ -3,6 +3,7 @@ import { parseCronItems, run, type Runner, type Task } from 'graphile-worker';
 import { ApiError } from '@scheduling/domain/api/errors';
 
 import { deleteExpiredSignInData } from '../features/auth/delete-expired';
+import { reportServerError } from '../features/crashes/report-error';
 import { sendExpiryWarnings } from '../features/credentials/expiry-warnings';
 import { deleteUnattachedFiles } from '../features/documents/unattached-files';
 import { deliverPushes, resumePushDelivery } from '../features/notifications/deliver-pushes';
@@ -33,7 +34,7 @@ function createTask(services: Services, name: string, job: Job): Task {
       await job.run(services);
     } catch (error) {
       // An ApiError here is an unavailable dependency, which the queue's retry outlasts.
-      if (!(error instanceof ApiError)) services.logger.error({ error, job: name }, 'Job failed');
+      if (!(error instanceof ApiError)) reportServerError(services, error, name);
       throw error;
     }
   };

@@ -1,22 +1,20 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useServices } from '@/data/services';
-import { useRole } from '@/data/session-store';
 import { notificationEndpoints } from '@scheduling/domain/api/notifications';
 
-import { getNotificationHref } from './notification-href';
+import { useRolePath } from '../shell/role-path';
+import { openNotification } from './open-notification';
 
 /** A push refreshes the open screen, and a tap on it opens what it is about. */
 export function useNotificationEvents(): void {
   const { api, notifications, queryClient } = useServices();
-  const role = useRole();
+  const rolePath = useRolePath();
 
   useEffect(() => {
-    if (!role) return undefined;
     const unsubscribers = [
       notifications.onReceive(() => void queryClient.invalidateQueries()),
-      notifications.onOpen((data) => router.navigate(getNotificationHref(data, role))),
+      notifications.onOpen((data) => openNotification(data, rolePath)),
       notifications.onTokenChange((pushToken) => {
         api
           .call(notificationEndpoints.registerPushToken, pushToken)
@@ -24,5 +22,5 @@ export function useNotificationEvents(): void {
       }),
     ];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-  }, [api, notifications, queryClient, role]);
+  }, [api, notifications, queryClient, rolePath]);
 }

@@ -4,12 +4,17 @@ import House from 'lucide-react-native/icons/house';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import UserRound from 'lucide-react-native/icons/user-round';
 
+import { getMonthOfDate } from '@scheduling/domain/time/calendar';
+import { useDeviceTime } from '@/data/device-time';
 import { TabNavigator } from '@/ui/navigation/tab-navigator';
 
-import { useOpenShifts } from '../shifts/employee/shift-queries';
+import { useMonthShifts, useOpenShifts } from '../shifts/employee/shift-queries';
 
 export function EmployeeTabs() {
   const { openShifts } = useOpenShifts();
+  // Loaded before its tab is first opened, so that the month is there offline.
+  useMonthShifts(getMonthOfDate(useDeviceTime().today));
+
   return (
     <TabNavigator
       tabs={[

@@ -4,6 +4,7 @@ import { SplitStack } from '@/ui/navigation/split-stack';
 import { dismissConfirmation } from '@/ui/overlay/confirmation';
 import { hideToast } from '@/ui/overlay/toast';
 
+import { useSendCrashes } from '../crashes/use-send-crashes';
 import { useNotificationEvents } from '../notifications/use-notification-events';
 import { usePushRegistration } from '../notifications/use-push-registration';
 import { useReportTimeZone } from '../profile/use-report-time-zone';
@@ -13,6 +14,7 @@ export function SignedInLayout() {
   usePushRegistration();
   useNotificationEvents();
   useReportTimeZone();
+  useSendCrashes();
 
   // Overlays can name people and sites, which the device's next user must not see.
   useEffect(

@@ -8,6 +8,12 @@ export function goBack(): void {
   else router.replace('/');
 }
 
+/** Closes the screens above the tabs. Navigating would stack a second set of tabs on them. */
+export function openTab(href: Href): void {
+  if (router.canDismiss()) router.dismissTo(href);
+  else router.navigate(href);
+}
+
 /** Returns a function that opens a detail screen. From a tab, it replaces the side panel's content. */
 export function useOpenDetail(): (href: Href) => void {
   const { isTab } = use(PlacementContext);

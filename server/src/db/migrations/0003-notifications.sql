@@ -17,9 +17,16 @@ create table notifications (
   title text not null,
   body text not null,
   data jsonb not null,
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  read_at timestamptz
 );
+create index on notifications (user_id, created_at, id);
 call protect_table('notifications');
+create policy own_read on notifications for select using (user_id = (select caller_id()));
+create policy own_update on notifications for update using (user_id = (select caller_id()));
+create trigger restrict_employee_update before update on notifications
+  for each row when (caller_role() = 'employee')
+  execute function restrict_employee_update('read_at');
 
 -- The outbox: one row per notification and device, deleted once the push service has answered.
 create table push_deliveries (

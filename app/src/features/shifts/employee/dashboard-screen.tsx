@@ -13,6 +13,7 @@ import { ShiftCard } from './shift-card';
 import { useUpcomingShifts } from './shift-queries';
 import { ShiftRow } from './shift-row';
 import { ExpiryBanner } from '../../documents/employee/expiry-banner';
+import { InboxButton } from '../../notifications/inbox-button';
 import { NotificationHint } from '../../notifications/notification-hint';
 import { DutyToggle } from '../../profile/duty-status';
 
@@ -20,7 +21,12 @@ export function DashboardScreen() {
   const { today } = useDeviceTime();
   const query = useUpcomingShifts();
   return (
-    <Screen title="Dashboard" subtitle={formatDay(today)} toolbar={<DutyToggle />}>
+    <Screen
+      title="Dashboard"
+      subtitle={formatDay(today)}
+      actions={<InboxButton />}
+      toolbar={<DutyToggle />}
+    >
       <QueryBody query={query}>
         {(shifts) => (
           <>

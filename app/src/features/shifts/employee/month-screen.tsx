@@ -3,7 +3,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState } from 'react';
 
 import { useDeviceTime } from '@/data/device-time';
-import { useApiQuery } from '@/data/use-api-query';
 import { Card, RowGroup, Section } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/layout';
@@ -12,7 +11,6 @@ import { QueryList } from '@/ui/screen/query-list';
 import { Screen } from '@/ui/screen/screen';
 import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
-import { shiftEndpoints } from '@scheduling/domain/api/shifts';
 import { formatHours } from '@scheduling/domain/shifts/period';
 import {
   type MonthSummary,
@@ -20,16 +18,17 @@ import {
   summarizeMonth,
 } from '@scheduling/domain/shifts/schedule';
 import { formatCount } from '@scheduling/domain/text/format-count';
-import { addMonths, getMonthOfDate, getMonthRange } from '@scheduling/domain/time/calendar';
+import { addMonths, getMonthOfDate } from '@scheduling/domain/time/calendar';
 import { formatMonth } from '@scheduling/domain/time/format';
 
+import { useMonthShifts } from './shift-queries';
 import { ShiftRow } from './shift-row';
 
 export function MonthScreen() {
   const { today, zone } = useDeviceTime();
   const [monthOffset, setMonthOffset] = useState(0);
   const month = addMonths(getMonthOfDate(today), monthOffset);
-  const query = useApiQuery(shiftEndpoints.listOwnShifts, getMonthRange(month, zone));
+  const query = useMonthShifts(month);
   const summary = query.data && summarizeMonth(query.data, zone);
 
   return (

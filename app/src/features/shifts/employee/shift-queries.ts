@@ -4,10 +4,15 @@ import { useApiQuery } from '@/data/use-api-query';
 import type { QueryState } from '@/ui/screen/query-status';
 import { type Shift, shiftEndpoints } from '@scheduling/domain/api/shifts';
 import { isOpenShift } from '@scheduling/domain/shifts/confirmation';
+import { type CalendarMonth, getMonthRange } from '@scheduling/domain/time/calendar';
 
 /** Every shift ahead, so that "today" can be worked out on the device on any later day. */
 export function useUpcomingShifts() {
   return useApiQuery(shiftEndpoints.listUpcomingShifts, {});
+}
+
+export function useMonthShifts(month: CalendarMonth) {
+  return useApiQuery(shiftEndpoints.listOwnShifts, getMonthRange(month, useDeviceTime().zone));
 }
 
 export function useOpenShifts() {

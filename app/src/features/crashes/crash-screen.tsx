@@ -1,0 +1,34 @@
+import { type ErrorBoundaryProps, SplashScreen } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { holdCrash } from '@/data/crash-store';
+import { useServices } from '@/data/services';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { useColors } from '@/ui/theme';
+
+export function CrashScreen({ error }: ErrorBoundaryProps) {
+  const colors = useColors();
+  const { restartApp } = useServices();
+
+  useEffect(() => {
+    SplashScreen.hide();
+    void holdCrash(error);
+  }, [error]);
+
+  return (
+    <View style={[styles.screen, { backgroundColor: colors.background }]}>
+      <EmptyState
+        icon={TriangleAlert}
+        title="This screen stopped working"
+        message="Nothing that you saved is lost."
+      >
+        <Button label="Back to the start" variant="primary" onPress={restartApp} />
+      </EmptyState>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1, justifyContent: 'center' } });

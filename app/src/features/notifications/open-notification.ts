@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+
+import type { NotificationData } from '@scheduling/domain/api/notifications';
+import { openTab } from '@/ui/navigation/navigate';
+
+const detailRouteByKey = { shiftId: 'shift', documentId: 'document' } as const;
+
+export function openNotification(data: NotificationData, rolePath: string): void {
+  for (const [key, route] of Object.entries(detailRouteByKey)) {
+    const id = data[key as keyof typeof detailRouteByKey];
+    if (!id) continue;
+    router.push(`${rolePath}/${route}/${encodeURIComponent(id)}`, { withAnchor: true });
+    return;
+  }
+  openTab(`${rolePath}/${encodeURIComponent(data.qualificationId ? 'profile' : (data.tab ?? ''))}`);
+}
