@@ -5,6 +5,12 @@ import { email, text } from '@scheduling/domain/api/primitives';
 import { object } from '@scheduling/domain/api/shape';
 
 import { systemClock } from './adapters/system-clock';
+import {
+  runErase,
+  runResetPassword,
+  runResetSecondFactor,
+  runUnlock,
+} from './src/admin/account-commands';
 import { createAction } from './src/admin/create-action';
 import { createCompany } from './src/features/company/create-company';
 import { runEntryPoint } from './src/startup-error';
@@ -33,5 +39,20 @@ program
       return `Temporary password: ${temporaryPassword}`;
     }),
   );
+
+const accountCommands = [
+  ['reset-password', 'issue a temporary password and end all sessions', runResetPassword],
+  ['reset-second-factor', 'remove the second factor and end all sessions', runResetSecondFactor],
+  ['unlock', 'lift a sign-in lock', runUnlock],
+  ['erase', "erase a person's data and files for good; past shifts stay without a name", runErase],
+] as const;
+
+for (const [name, description, runCommand] of accountCommands) {
+  program
+    .command(name)
+    .description(description)
+    .requiredOption('--email <email>', "the account's sign-in")
+    .action(createAction(systemClock, object({ email }), runCommand));
+}
 
 await runEntryPoint(() => program.parseAsync());

@@ -35,6 +35,12 @@ export interface DeviceFiles {
   releaseAll(): Promise<void>;
 }
 
+export interface Sharing {
+  /** Hands the file to the user: a download in a browser, the share sheet on a phone. */
+  saveFile: (file: LocalFile) => Promise<void>;
+  printHtml: (html: string) => Promise<void>;
+}
+
 export interface CameraHandle {
   /** Resolves to the photo's URI. */
   takePhoto(): Promise<string>;

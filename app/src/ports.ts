@@ -3,7 +3,7 @@ import type { ComponentType } from 'react';
 import type { NotificationData, PushToken } from '@scheduling/domain/api/notifications';
 import type { Site } from '@scheduling/domain/api/sites';
 
-import type { Camera, DeviceFiles, PdfViewProps } from './file-ports';
+import type { Camera, DeviceFiles, PdfViewProps, Sharing } from './file-ports';
 
 export type Unsubscribe = () => void;
 
@@ -62,6 +62,7 @@ export interface Ports {
   copyText: (text: string) => Promise<unknown>;
   createUuid: () => string;
   files: DeviceFiles;
+  sharing: Sharing;
   camera: Camera;
   PdfView: ComponentType<PdfViewProps>;
   DatePicker: ComponentType<PickerProps>;

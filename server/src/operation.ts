@@ -49,6 +49,7 @@ export interface PublicContext {
   now: Date;
   services: Services;
   client: {
+    deviceName: string;
     /** The bearer token, or else the browser's session cookie. */
     readSessionToken(): string | undefined;
     setSessionCookie(token: string, expiresAt: Date): void;

@@ -1,6 +1,8 @@
 import { countPendingReviews } from './features/attention/pending-reviews';
 import { changePassword, sendPasswordChangeCode } from './features/auth/change-password';
 import { enrolMfa, resendSignInCode } from './features/auth/enrol';
+import { recoverPassword, requestPasswordRecovery } from './features/auth/forgot-password';
+import { endOwnSession, listOwnSessions } from './features/auth/own-sessions';
 import { logOut, refreshSession } from './features/auth/sessions';
 import { logIn, setFirstPassword, verifyMfa } from './features/auth/sign-in';
 import { getCompany, updateCompany } from './features/company/company';
@@ -14,6 +16,7 @@ import {
   listOwnDocuments,
 } from './features/documents/read-documents';
 import { reviewDocument } from './features/documents/review-document';
+import { listHistory } from './features/history/read-history';
 import {
   countUnreadNotifications,
   listNotifications,
@@ -22,12 +25,13 @@ import {
 import { registerPushToken } from './features/notifications/push-tokens';
 import { createUser, updateUser } from './features/people/edit-users';
 import { getUser, listUsers } from './features/people/read-users';
-import { resetPassword, unlockUser } from './features/people/recover-users';
+import { resetPassword, resetSecondFactor, unlockUser } from './features/people/recover-users';
 import {
   completeDeletionRequest,
   listDeletionRequests,
   requestDeletion,
 } from './features/privacy/deletion-requests';
+import { exportOwnData } from './features/privacy/export-own-data';
 import { getProfile, updateProfile } from './features/profile/profile';
 import {
   addQualification,
@@ -60,6 +64,10 @@ export const operations: Operations = {
   setFirstPassword,
   sendPasswordChangeCode,
   changePassword,
+  requestPasswordRecovery,
+  recoverPassword,
+  listOwnSessions,
+  endOwnSession,
   refreshSession,
   logOut,
 
@@ -74,6 +82,7 @@ export const operations: Operations = {
   createUser,
   updateUser,
   unlockUser,
+  resetSecondFactor,
   resetPassword,
 
   listSites,
@@ -111,6 +120,7 @@ export const operations: Operations = {
   getManagedDocument,
   reviewDocument,
 
+  exportOwnData,
   requestDeletion,
   listDeletionRequests,
   completeDeletionRequest,
@@ -122,4 +132,6 @@ export const operations: Operations = {
   withdrawQualification,
 
   reportCrash,
+
+  listHistory,
 };

@@ -6,6 +6,7 @@ import { browserFiles } from './files';
 import { browserNotifications } from './notifications';
 import { PdfView } from './pdf-view';
 import { DatePicker, TimePicker } from './pickers';
+import { browserSharing } from './sharing';
 
 export const browserPorts: Ports = {
   server: { origin: '', credentials: 'same-origin' },
@@ -49,6 +50,7 @@ export const browserPorts: Ports = {
   copyText: (text) => navigator.clipboard.writeText(text),
   createUuid: () => crypto.randomUUID(),
   files: browserFiles,
+  sharing: browserSharing,
   camera: browserCamera,
   PdfView,
   DatePicker,

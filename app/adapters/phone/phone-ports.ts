@@ -20,6 +20,7 @@ import { phoneFiles } from './files';
 import { phoneNotifications } from './notifications';
 import { PdfView } from './pdf-view';
 import { DatePicker, TimePicker } from './pickers';
+import { phoneSharing } from './sharing';
 import { onUncaughtError } from './uncaught-errors';
 
 const TOKEN_KEY = 'session-token';
@@ -60,6 +61,7 @@ export function createPhonePorts(origin: string): Ports {
     copyText: (text) => setStringAsync(text),
     createUuid: randomUUID,
     files: phoneFiles,
+    sharing: phoneSharing,
     camera: phoneCamera,
     PdfView,
     DatePicker,

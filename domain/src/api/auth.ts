@@ -3,17 +3,17 @@ import Joi from 'joi';
 import { defineEndpoints } from './endpoint';
 import { limits } from './limits';
 import { mfaMethod, user } from './people';
-import { email, instant, opaqueString } from './primitives';
+import { boolean, email, instant, opaqueString, text, uuid } from './primitives';
 import { defineShape, type Infer, list, object, oneOf, refine, union } from './shape';
 import { findPasswordProblem } from '../auth/password-rules';
 
 // Not `text`: a password is never trimmed.
 const password = defineShape<string>(Joi.string().max(limits.passwordLength));
 
-export const newPassword = refine(password, findPasswordProblem);
+const newPassword = refine(password, findPasswordProblem);
 
 // Authenticator apps show and copy "012 345".
-export const mfaCode = refine(defineShape<string>(Joi.string().replace(/\s/g, '')), (value) =>
+const mfaCode = refine(defineShape<string>(Joi.string().replace(/\s/g, '')), (value) =>
   /^\d{6}$/.test(value) ? undefined : 'Enter the 6 digits',
 );
 
@@ -90,6 +90,41 @@ export const authEndpoints = defineEndpoints({
     access: 'member',
     summary: "Change the caller's password and end their other sessions.",
     input: object({ currentPassword: password, newPassword, code: mfaCode }),
+  },
+  requestPasswordRecovery: {
+    method: 'POST',
+    path: '/auth/forgot-password',
+    access: 'public',
+    summary: 'Mail a recovery code, if the account exists and uses an authenticator app.',
+    input: object({ email }),
+  },
+  recoverPassword: {
+    method: 'POST',
+    path: '/auth/recover-password',
+    access: 'public',
+    summary: "Set a new password with the mailed code and the authenticator's. Ends every session.",
+    input: object({ email, mailedCode: mfaCode, code: mfaCode, newPassword }),
+  },
+  listOwnSessions: {
+    method: 'GET',
+    path: '/auth/sessions',
+    access: 'member',
+    summary: 'List where the caller is signed in.',
+    output: list(
+      object({
+        id: uuid,
+        deviceName: text(),
+        createdAt: instant,
+        expiresAt: instant,
+        isCurrent: boolean,
+      }),
+    ),
+  },
+  endOwnSession: {
+    method: 'DELETE',
+    path: '/auth/sessions/{id}',
+    access: 'member',
+    summary: "End one of the caller's sessions.",
   },
   refreshSession: {
     method: 'POST',

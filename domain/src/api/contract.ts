@@ -4,6 +4,7 @@ import { companyEndpoints } from './company';
 import { crashEndpoints } from './crashes';
 import { credentialEndpoints } from './credentials';
 import { documentEndpoints } from './documents';
+import { historyEndpoints } from './history';
 import { notificationEndpoints } from './notifications';
 import { peopleEndpoints } from './people';
 import { privacyEndpoints } from './privacy';
@@ -29,6 +30,7 @@ export const contract = {
   ...privacyEndpoints,
   ...qualificationEndpoints,
   ...crashEndpoints,
+  ...historyEndpoints,
 };
 
 export type Contract = typeof contract;

@@ -45,6 +45,10 @@ export type Document = Infer<typeof document>;
 const managedDocument = extend(document, { userName: text() });
 export type ManagedDocument = Infer<typeof managedDocument>;
 
+export function getFileExtension(mimeType: Document['mimeType']): string {
+  return mimeType === 'application/pdf' ? 'pdf' : 'jpg';
+}
+
 interface DocumentDates {
   issuedOn?: CalendarDate | null;
   expiresOn?: CalendarDate | null;

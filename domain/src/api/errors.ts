@@ -29,6 +29,7 @@ const errorCatalog = {
     status: 409,
     message: 'This account takes its codes from an authenticator app.',
   },
+  recovery_not_offered: { status: 409, message: 'Ask your manager to reset your password.' },
   user_disabled: { status: 409, message: 'This employee is disabled and cannot be given shifts.' },
   shift_overlap: { status: 409, message: 'Overlaps an existing shift' },
   shift_cancelled: { status: 409, message: 'This shift was cancelled.' },

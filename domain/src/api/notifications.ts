@@ -39,6 +39,8 @@ export type InboxNotification = Infer<typeof inboxNotification>;
 
 export interface AddressedNotification extends NotificationContent {
   userId: string;
+  /** The other people whom the text names. */
+  namedUserIds?: string[];
 }
 
 /** The Android channel that the app creates and the server names in each push. */

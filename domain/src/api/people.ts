@@ -106,6 +106,13 @@ export const peopleEndpoints = defineEndpoints({
     summary: 'Lift a sign-in lock.',
     output: managedUser,
   },
+  resetSecondFactor: {
+    method: 'POST',
+    path: '/admin/users/{id}/reset-second-factor',
+    access: 'manager',
+    summary: "End the person's sessions and make their next sign-in enrol a new second factor.",
+    output: managedUser,
+  },
   resetPassword: {
     method: 'POST',
     path: '/admin/users/{id}/reset-password',

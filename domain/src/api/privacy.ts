@@ -10,6 +10,13 @@ const deletionRequest = object({
 });
 
 export const privacyEndpoints = defineEndpoints({
+  exportOwnData: {
+    method: 'GET',
+    path: '/profile/export',
+    access: 'member',
+    summary: "Get a ZIP of the caller's records, as JSON, and their documents' files.",
+    isDownload: true,
+  },
   requestDeletion: {
     method: 'POST',
     path: '/profile/deletion-request',

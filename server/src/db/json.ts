@@ -26,7 +26,7 @@ function getColumnName({ selection }: SelectionNode): string {
   throw new Error('selectJsonArray needs a `query` that names its columns, without selectAll()');
 }
 
-function toCamelCase(name: string): string {
+export function toCamelCase(name: string): string {
   return name.replace(/_(.)/g, (_, letter: string) => letter.toUpperCase());
 }
 

@@ -2,6 +2,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { API_PREFIX } from '@scheduling/domain/api/endpoint';
 
+import { describeDevice } from './device-name';
 import type { Caller } from '../db/database';
 import { readCaller } from '../features/auth/sessions';
 import type { Keyring } from '../keyring';
@@ -35,6 +36,9 @@ export function createClientAccess(
   }
 
   return {
+    get deviceName() {
+      return describeDevice(request.headers['user-agent']);
+    },
     readSessionToken: () =>
       readBearerToken(request) ??
       request.server.parseCookie(request.headers.cookie ?? '')[SESSION_COOKIE],

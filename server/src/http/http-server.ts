@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import fastify, { type FastifyInstance } from 'fastify';
 
@@ -13,10 +14,13 @@ import { operations } from '../operations';
 import type { Settings } from '../settings';
 import { type AnyOperation, registerEndpoint } from './endpoint-route';
 import { createErrorHandler } from './error-handler';
-import { buildOpenApiDocument } from './openapi';
+import { serveApiReference } from './api-reference';
 import { registerRateLimit } from './rate-limit';
 import { acceptAnyFile, acceptOnlyJson } from './read-input';
 import { registerSecurityHeaders } from './security-headers';
+
+/** A smaller response fits into TCP's first round trip as it is. */
+const MIN_COMPRESSED_BYTES = 14_000;
 
 function readTlsOptions({ TLS_CERT_FILE, TLS_KEY_FILE }: Settings) {
   if (!TLS_CERT_FILE || !TLS_KEY_FILE) return {};
@@ -48,6 +52,11 @@ export async function createHttpServer(services: Services): Promise<FastifyInsta
 
 async function registerApi(api: FastifyInstance, services: Services): Promise<void> {
   await api.register(cookie, { hook: false });
+  await api.register(compress, {
+    encodings: ['gzip'],
+    threshold: MIN_COMPRESSED_BYTES,
+    globalDecompression: false,
+  });
   await registerRateLimit(api, services);
 
   for (const [name, endpoint] of Object.entries<Endpoint>(contract)) {
@@ -62,8 +71,7 @@ async function registerApi(api: FastifyInstance, services: Services): Promise<vo
     });
   }
 
-  const openApiDocument = buildOpenApiDocument(services.settings.PUBLIC_URL);
-  api.get('/openapi.json', () => openApiDocument);
+  await serveApiReference(api, services.settings.PUBLIC_URL);
   api.all('/*', () => {
     throw new ApiError('not_found');
   });

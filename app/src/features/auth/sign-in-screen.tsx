@@ -7,6 +7,7 @@ import { CodeStep } from './code-step';
 import { CredentialsStep } from './credentials-step';
 import { EnrolStep } from './enrol-step';
 import { FirstPasswordStep } from './first-password-step';
+import { ForgotPasswordStep } from './forgot-password-step';
 import { SignInFrame } from './sign-in-frame';
 import { useSignInFlow } from './use-sign-in-flow';
 
@@ -14,6 +15,7 @@ const titleByStep = {
   enrol: 'Set up your second factor',
   verify: 'Enter your code',
   password: 'Choose your password',
+  forgot: 'Forgot password',
 };
 
 export function SignInScreen() {
@@ -33,6 +35,7 @@ export function SignInScreen() {
     return (
       <SignInFrame title="Sign in">
         <CredentialsStep flow={flow} />
+        <Button label="Forgot password" variant="plain" onPress={flow.startRecovery} />
       </SignInFrame>
     );
   }
@@ -47,6 +50,7 @@ export function SignInScreen() {
       {pendingStep.step === 'password' && (
         <FirstPasswordStep flow={flow} ticket={pendingStep.ticket} />
       )}
+      {pendingStep.step === 'forgot' && <ForgotPasswordStep flow={flow} />}
       <Button label="Back to sign-in" variant="plain" onPress={restart} />
     </SignInFrame>
   );

@@ -8,7 +8,7 @@ import type { Endpoint, EndpointInput } from '@scheduling/domain/api/endpoint';
 
 import { useRequestPermission } from '../notifications/use-notification-permission';
 
-type PendingStep = Exclude<SignInStep, { step: 'done' }>;
+type PendingStep = Exclude<SignInStep, { step: 'done' }> | { step: 'forgot' };
 
 export type SignInFlow = ReturnType<typeof useSignInFlow>;
 
@@ -28,11 +28,15 @@ export function useSignInFlow() {
 
   const restart = useCallback(() => setPendingStep(null), []);
 
+  const startRecovery = () => setPendingStep({ step: 'forgot' });
+
+  function restartWithNotice(message: string) {
+    setNotice(message);
+    restart();
+  }
+
   function rethrowForSignIn(error: unknown): never {
-    if (hasErrorCode(error, 'ticket_invalid')) {
-      setNotice(error.message);
-      restart();
-    }
+    if (hasErrorCode(error, 'ticket_invalid')) restartWithNotice(error.message);
     const isUnreachable =
       hasErrorCode(error, 'unreachable') || hasErrorCode(error, 'service_unavailable');
     throw isUnreachable ? createUnreachableError("Can't reach sign-in, try again") : error;
@@ -60,5 +64,15 @@ export function useSignInFlow() {
     await advance(nextStep);
   }
 
-  return { pendingStep, email, notice, logIn, call, advance, restart };
+  return {
+    pendingStep,
+    email,
+    notice,
+    logIn,
+    call,
+    advance,
+    restart,
+    restartWithNotice,
+    startRecovery,
+  };
 }

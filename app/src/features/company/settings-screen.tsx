@@ -11,6 +11,7 @@ import { WhenLoaded } from '@/ui/screen/scroll-body';
 
 import { TimeZoneOptions } from './time-zone-options';
 import { useCompany } from './use-company';
+import { HistorySection } from '../history/history-screen';
 
 export function SettingsScreen() {
   const query = useCompany();
@@ -46,6 +47,7 @@ function SettingsForm({ company: { id, ...settings } }: { company: Company }) {
         getText={(zone: string) => zone}
       />
       <NumberField form={form} name="warnDays" label="Days of warning before an expiry" />
+      <HistorySection recordId={id} />
     </FormBody>
   );
 }

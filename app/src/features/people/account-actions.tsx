@@ -39,6 +39,18 @@ export function AccountActions({ user }: { user: ManagedUser }) {
         }}
         onSuccess={setIssuedPassword}
       />
+      {user.mfaMethod && (
+        <ActionButton
+          label="Reset second factor"
+          endpoint={peopleEndpoints.resetSecondFactor}
+          input={{ id }}
+          question={{
+            title: 'Reset the second factor?',
+            message: `${fullName} is signed out everywhere and sets up a new one at the next sign-in. Make sure that it is really them asking.`,
+          }}
+          successMessage="Second factor reset"
+        />
+      )}
       {user.active ? (
         <ActionButton
           label="Disable account"

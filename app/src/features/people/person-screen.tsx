@@ -15,6 +15,7 @@ import { AccountActions } from './account-actions';
 import { DutyStatusSince, PersonStatus } from './person-status';
 import { PersonDocuments } from '../documents/manager/person-documents';
 import { PersonQualifications } from '../qualifications/person-qualifications';
+import { HistorySection } from '../history/history-screen';
 import { PersonalFacts } from '../profile/personal-fields';
 import { PersonShiftsSection } from '../shifts/manager/person-shifts';
 
@@ -56,6 +57,7 @@ export function PersonScreen() {
                 <PersonalFacts details={user} />
               </Card>
             </Section>
+            <HistorySection recordId={id} />
             <AccountActions user={user} />
           </>
         )}

@@ -4,12 +4,19 @@ import { formatDate } from '@scheduling/domain/time/format';
 import { useDeviceTime } from '@/data/device-time';
 import { ActionButton } from '@/ui/action-button';
 import { Section } from '@/ui/card';
+import { DownloadButton } from '@/ui/download-button';
 import { Notice } from '@/ui/notice';
 
 export function PrivacySection({ deletionRequestedAt }: { deletionRequestedAt: Instant | null }) {
   const { zone } = useDeviceTime();
   return (
     <Section title="Your data">
+      <DownloadButton
+        label="Download my data"
+        endpoint={privacyEndpoints.exportOwnData}
+        input={{}}
+        fileName="my-data.zip"
+      />
       {deletionRequestedAt ? (
         <Notice
           tone="accent"

@@ -1,5 +1,6 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import Pencil from 'lucide-react-native/icons/pencil';
 
 import { useServices } from '@/data/services';
@@ -63,6 +64,11 @@ export function ProfileScreen() {
                   title="Change password"
                   icon={KeyRound}
                   href={`${rolePath}/account/password`}
+                />
+                <LinkRow
+                  title="Your devices"
+                  icon={MonitorSmartphone}
+                  href={`${rolePath}/account/devices`}
                 />
               </RowGroup>
             </Section>

@@ -4,6 +4,7 @@ export { ReviewScreen } from '../attention/review-screen';
 export { SettingsScreen } from '../company/settings-screen';
 export { ExpiringScreen } from '../credentials/expiring-screen';
 export { ManagedDocumentScreen } from '../documents/manager/managed-document-screen';
+export { HistoryScreen } from '../history/history-screen';
 export { PeopleScreen } from '../people/people-screen';
 export { EditPersonScreen, NewPersonScreen } from '../people/person-form-screens';
 export { PersonScreen } from '../people/person-screen';

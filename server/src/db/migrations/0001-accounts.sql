@@ -114,7 +114,8 @@ create table sessions (
   id uuid primary key default gen_random_uuid(),
   user_id uuid not null references users,
   created_at timestamptz not null,
-  expires_at timestamptz not null
+  expires_at timestamptz not null,
+  device_name text not null default ''
 );
 create index on sessions (user_id);
 call protect_table('sessions');

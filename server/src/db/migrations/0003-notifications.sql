@@ -17,6 +17,8 @@ create table notifications (
   title text not null,
   body text not null,
   data jsonb not null,
+  -- The other people whom the text names. Erasing one of them deletes the message.
+  named_user_ids uuid[],
   created_at timestamptz not null,
   read_at timestamptz
 );

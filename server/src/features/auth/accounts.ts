@@ -1,7 +1,9 @@
 import { sql, type Updateable } from 'kysely';
 
-import { ApiError } from '@scheduling/domain/api/errors';
+import { assertNoProblem } from '@scheduling/domain/api/errors';
 
+import { recordAccountEvent } from '../history/record-event';
+import { isCommonPassword } from './common-passwords';
 import { hashPassword, verifyPassword } from './passwords';
 import type { UserSecrets } from '../../db/schema.generated';
 import type { Db } from '../../db/transaction-driver';
@@ -54,10 +56,11 @@ export async function replacePassword(
   newPassword: string,
 ): Promise<void> {
   if (await verifyPassword(account.passwordHash, newPassword)) {
-    throw new ApiError('invalid_input', {
-      fields: { newPassword: 'Choose a password that differs from the current one' },
-    });
+    assertNoProblem('newPassword', 'Choose a password that differs from the current one');
   }
+  if (isCommonPassword(newPassword))
+    assertNoProblem('newPassword', 'This password is too common. Choose another one');
+  await recordAccountEvent(db, account.id, 'password_changed', account.id);
   const passwordHash = await hashPassword(newPassword);
   await updateSecrets(db, account.id, { passwordHash, temporaryPasswordExpiresAt: null });
   await db

@@ -59,14 +59,23 @@ export async function sendMailedCode(
   }
 }
 
+export function isCurrentMailedCode(
+  keyring: Keyring,
+  account: Account,
+  code: string,
+  now: Date,
+): boolean {
+  const isExpired = getCodeAgeMs(account, now) >= VALID_MINUTES * MILLISECONDS_PER_MINUTE;
+  return !isExpired && account.mailedCodeHash === hashCode(keyring, account, code);
+}
+
 export async function redeemMailedCode(
   { db, now }: Transaction,
   keyring: Keyring,
   account: Account,
   code: string,
 ): Promise<'accepted' | 'wrong'> {
-  const isExpired = getCodeAgeMs(account, now) >= VALID_MINUTES * MILLISECONDS_PER_MINUTE;
-  if (isExpired || account.mailedCodeHash !== hashCode(keyring, account, code)) return 'wrong';
+  if (!isCurrentMailedCode(keyring, account, code, now)) return 'wrong';
   await updateSecrets(db, account.id, { mailedCodeHash: null });
   return 'accepted';
 }

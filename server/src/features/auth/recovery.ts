@@ -1,5 +1,7 @@
 import { revokeAccess, updateSecrets } from './accounts';
+import { clearAttempts } from './attempts';
 import { issueTemporaryPassword } from './passwords';
+import { recordAccountEvent } from '../history/record-event';
 import type { Db } from '../../db/transaction-driver';
 import type { Transaction } from '../../operation';
 
@@ -18,6 +20,7 @@ export async function resetAccountPassword(
     .where('id', '=', userId)
     .execute();
   await revokeAccess(db, userId);
+  await recordAccountEvent(db, userId, 'password_reset');
   return temporaryPassword;
 }
 
@@ -25,4 +28,13 @@ export async function resetAccountSecondFactor(db: Db, userId: string): Promise<
   await updateSecrets(db, userId, { enrollingMethod: null, encryptedTotpSecret: null });
   await db.updateTable('users').set({ mfaMethod: null }).where('id', '=', userId).execute();
   await revokeAccess(db, userId);
+  await recordAccountEvent(db, userId, 'second_factor_reset');
+}
+
+export async function unlockAccount(
+  db: Db,
+  { id, email }: { id: string; email: string },
+): Promise<void> {
+  await clearAttempts(db, email);
+  await recordAccountEvent(db, id, 'unlocked');
 }

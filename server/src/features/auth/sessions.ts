@@ -42,7 +42,12 @@ export async function startSession(
   const expiresAt = new Date(now.getTime() + SESSION_DAYS * MILLISECONDS_PER_DAY);
   const row = await db
     .insertInto('sessions')
-    .values({ userId, createdAt: now.toISOString(), expiresAt: expiresAt.toISOString() })
+    .values({
+      userId,
+      deviceName: context.client.deviceName,
+      createdAt: now.toISOString(),
+      expiresAt: expiresAt.toISOString(),
+    })
     .returningAll()
     .executeTakeFirstOrThrow();
   const session = await describeSession(context, db, row);

@@ -24,10 +24,10 @@ export async function notifyUsers(
   await withSystemAccess(db, () =>
     // FOR KEY SHARE skips a token that a concurrent sign-out deletes, instead of failing the save.
     sql`with stored as (
-        insert into notifications (user_id, title, body, data, created_at)
-        select "userId", title, body, data, ${now.toISOString()}
+        insert into notifications (user_id, title, body, data, named_user_ids, created_at)
+        select "userId", title, body, data, "namedUserIds", ${now.toISOString()}
         from json_to_recordset(${JSON.stringify(notifications)})
-          as message("userId" uuid, title text, body text, data jsonb)
+          as message("userId" uuid, title text, body text, data jsonb, "namedUserIds" uuid[])
         returning id, user_id
       )
       insert into push_deliveries (notification_id, token, is_bulk)

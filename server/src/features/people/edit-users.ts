@@ -4,6 +4,7 @@ import type { IssuedPassword, ManagedUser } from '@scheduling/domain/api/people'
 import { insertAccount } from './insert-account';
 import { getUser } from './read-users';
 import { withSystemAccess } from '../../db/database';
+import type { Db } from '../../db/transaction-driver';
 import type { CallerContext, Input } from '../../operation';
 import { invalidateTicketsAndCodes, revokeAccess } from '../auth/accounts';
 import { resetAccountSecondFactor } from '../auth/recovery';
@@ -39,7 +40,7 @@ export async function updateUser(
   }
 
   await db.updateTable('users').set(changes).where('id', '=', id).execute();
-  if (user.role === 'manager') await assertManagerRemains(context);
+  if (user.role === 'manager') await assertManagerRemains(db, caller.companyId);
   return getUser(context, { id });
 }
 
@@ -60,11 +61,11 @@ async function preparePromotion({ db, now }: CallerContext, user: ManagedUser): 
     await withSystemAccess(db, () => resetAccountSecondFactor(db, user.id));
 }
 
-async function assertManagerRemains({ db, caller }: CallerContext): Promise<void> {
+export async function assertManagerRemains(db: Db, companyId: string): Promise<void> {
   await db
     .selectFrom('users')
     .select('id')
-    .where((eb) => eb.and({ companyId: caller.companyId, role: 'manager', active: true }))
+    .where((eb) => eb.and({ companyId, role: 'manager', active: true }))
     .limit(1)
     .executeTakeFirstOrThrow(() => new ApiError('last_manager'));
 }

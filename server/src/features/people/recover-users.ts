@@ -3,8 +3,7 @@ import type { IssuedPassword, ManagedUser } from '@scheduling/domain/api/people'
 import { getUser } from './read-users';
 import { withSystemAccess } from '../../db/database';
 import type { CallerContext, Input } from '../../operation';
-import { clearAttempts } from '../auth/attempts';
-import { resetAccountPassword } from '../auth/recovery';
+import { resetAccountPassword, resetAccountSecondFactor, unlockAccount } from '../auth/recovery';
 
 // Each operation first reads the user as the manager, which refuses another company's.
 
@@ -12,8 +11,8 @@ export async function unlockUser(
   context: CallerContext,
   input: Input<'unlockUser'>,
 ): Promise<ManagedUser> {
-  const { email } = await getUser(context, input);
-  await withSystemAccess(context.db, () => clearAttempts(context.db, email));
+  const user = await getUser(context, input);
+  await withSystemAccess(context.db, () => unlockAccount(context.db, user));
   return getUser(context, input);
 }
 
@@ -26,4 +25,13 @@ export async function resetPassword(
     resetAccountPassword(context, id),
   );
   return { user: await getUser(context, input), temporaryPassword };
+}
+
+export async function resetSecondFactor(
+  context: CallerContext,
+  input: Input<'resetSecondFactor'>,
+): Promise<ManagedUser> {
+  const { id } = await getUser(context, input);
+  await withSystemAccess(context.db, () => resetAccountSecondFactor(context.db, id));
+  return getUser(context, input);
 }

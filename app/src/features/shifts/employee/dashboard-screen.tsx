@@ -12,6 +12,7 @@ import { formatDay } from '@scheduling/domain/time/format';
 import { ShiftCard } from './shift-card';
 import { useUpcomingShifts } from './shift-queries';
 import { ShiftRow } from './shift-row';
+import { SessionExpiryNotice } from '../../auth/session-expiry-notice';
 import { ExpiryBanner } from '../../documents/employee/expiry-banner';
 import { InboxButton } from '../../notifications/inbox-button';
 import { NotificationHint } from '../../notifications/notification-hint';
@@ -30,6 +31,7 @@ export function DashboardScreen() {
       <QueryBody query={query}>
         {(shifts) => (
           <>
+            <SessionExpiryNotice />
             <ExpiryBanner />
             <TodayShifts shifts={shifts} />
             <NotificationHint />

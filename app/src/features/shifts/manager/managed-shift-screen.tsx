@@ -17,6 +17,7 @@ import { type ManagedShift, shiftEndpoints } from '@scheduling/domain/api/shifts
 import { describeDatedShift } from '@scheduling/domain/shifts/messages';
 
 import { useSiteZone } from '../../company/use-company';
+import { HistorySection } from '../../history/history-screen';
 import { ShiftStateBadge } from '../shift-state-badge';
 import { ShiftSummary } from '../shift-summary';
 
@@ -70,6 +71,7 @@ function ManagedShiftDetails({ shift }: { shift: ManagedShift }) {
           />
         </Row>
       )}
+      <HistorySection recordId={id} zone={siteZone.zone} />
     </>
   );
 }

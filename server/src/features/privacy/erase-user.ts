@@ -1,0 +1,82 @@
+import { sql } from 'kysely';
+
+import type { Db } from '../../db/transaction-driver';
+import type { Transaction } from '../../operation';
+import { clearAttempts } from '../auth/attempts';
+import { scheduleFileDeletion } from '../documents/unattached-files';
+import { recordAccountEvent } from '../history/record-event';
+import { assertManagerRemains } from '../people/edit-users';
+import { PERSONAL_TABLES } from './personal-tables';
+
+interface ErasedUser {
+  id: string;
+  companyId: string;
+  email: string;
+}
+
+/** Removes a person's data and files. Their past shifts stay, without a name. Needs the system identity. */
+export async function eraseUser(
+  { db, now }: Transaction,
+  { id, companyId, email }: ErasedUser,
+): Promise<void> {
+  await db
+    .updateTable('users')
+    .set({
+      fullName: 'Erased person',
+      email: `${id}@erased.invalid`,
+      phone: '',
+      address: '',
+      emergencyContact: '',
+      guardId: '',
+      timeZone: null,
+      mfaMethod: null,
+      dutyStatus: 'off',
+      deletionRequestedAt: null,
+      active: false,
+    })
+    .where('id', '=', id)
+    .execute();
+  await assertManagerRemains(db, companyId);
+
+  const documents = await db
+    .selectFrom('documents')
+    .select('fileKey')
+    .where('userId', '=', id)
+    .execute();
+  for (const { fileKey } of documents) await scheduleFileDeletion({ db, now }, fileKey);
+  for (const table of [...PERSONAL_TABLES, 'userSecrets'] as const)
+    await db.deleteFrom(table).where('userId', '=', id).execute();
+  await db
+    .deleteFrom('notifications')
+    .where('namedUserIds', '@>', sql.val([id]))
+    .execute();
+  await db
+    .updateTable('deletionRequests')
+    .set({ state: 'done' })
+    .where('userId', '=', id)
+    .execute();
+  await clearAttempts(db, email);
+
+  const updateShifts = db.updateTable('shifts').where('userId', '=', id);
+  await updateShifts.set({ notes: '' }).execute();
+  await updateShifts.set({ state: 'cancelled' }).where('startAt', '>', now.toISOString()).execute();
+
+  // Last, because each step above has added history.
+  await eraseHistory(db, id);
+  await recordAccountEvent(db, id, 'erased');
+}
+
+async function eraseHistory(db: Db, userId: string): Promise<void> {
+  await db
+    .updateTable('history')
+    .set({ changes: '{}' })
+    .where('userId', '=', userId)
+    .where('recordType', '<>', 'shifts')
+    .execute();
+  await db
+    .updateTable('history')
+    .set({ changes: sql`changes - 'notes' - 'warnings'` })
+    .where('userId', '=', userId)
+    .where('recordType', '=', 'shifts')
+    .execute();
+}

@@ -1,0 +1,7 @@
+/** The tables whose rows are a person's own: exported on request, and deleted on erasure. */
+export const PERSONAL_TABLES = [
+  'qualifications',
+  'documents',
+  'notifications',
+  'sessions',
+] as const;
