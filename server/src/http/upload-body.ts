@@ -29,6 +29,9 @@ export async function* readUploadBody(
     }
   } catch {
     throw new ApiError('file_incomplete');
+  } finally {
+    // Discards the rest: many clients read no response until they have sent their whole body.
+    request.resume();
   }
   request.setTimeout(0);
   if (byteCount > maxBytes) throw tooLargeError;

@@ -12,8 +12,10 @@ export const SAMPLE_PDF = await drawCertificatePdf('First aid', ['Amira Haddad']
 export const buildPdfOfSize = (sizeBytes: number) => Buffer.concat([SAMPLE_PDF], sizeBytes);
 
 /** Uploads a file as `user`, and creates its pending document. */
-export async function addDocument(user, { fileContent = SAMPLE_PDF, ...fields } = {}) {
-  const id = randomUUID();
+export async function addDocument(
+  user,
+  { id = randomUUID(), fileContent = SAMPLE_PDF, ...fields } = {},
+) {
   await user.call('uploadDocumentFile', { id, fileContent });
   return user.call('createDocument', { id, type: 'certificate', title: 'First aid', ...fields });
 }

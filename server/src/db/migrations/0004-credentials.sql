@@ -78,7 +78,7 @@ select qualifications.*,
   exists (
     select from qualifications later
     where later.user_id = qualifications.user_id and later.name = qualifications.name
-      and later.withdrawn_on is null
+      and (later.withdrawn_on is null or later.withdrawn_on = qualifications.withdrawn_on)
       and (coalesce(later.valid_until, 'infinity'), later.granted_on, later.id)
         > (coalesce(qualifications.valid_until, 'infinity'), qualifications.granted_on, qualifications.id)
   ) as is_renewed
@@ -96,12 +96,14 @@ select id, 'qualification', company_id, user_id, name, valid_until, warn_days
 from qualification_details
 where valid_until is not null and withdrawn_on is null and not is_renewed;
 
--- Keyed by the date too, so that a corrected expiry date gets its own warnings.
+-- Keyed by the date too, so that a corrected expiry date gets its own warnings, and by the kind,
+-- because a client chooses a document's id and could reuse that of a qualification.
 create table expiry_warnings (
+  kind text not null,
   credential_id uuid not null,
   expires_on date not null,
   days_left integer not null,
-  primary key (credential_id, expires_on)
+  primary key (credential_id, kind, expires_on)
 );
 call protect_table('expiry_warnings');
 

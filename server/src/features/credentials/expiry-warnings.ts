@@ -9,11 +9,11 @@ import {
 } from '@scheduling/domain/credentials/warnings';
 import { type CalendarDate, countDaysBetween } from '@scheduling/domain/time/calendar';
 
-import { anyOf, insertRows } from '../../db/expressions';
 import type { Services, Transaction } from '../../operation';
 import { notifyUsers } from '../notifications/notify-users';
 
 type Credential = Awaited<ReturnType<typeof listNearExpiry>>[number];
+type Warning = Credential & { today: CalendarDate; daysLeft: number };
 
 /** Runs every few minutes, because 08:00 comes at another time in each zone and servers go down. */
 export function sendExpiryWarnings({
@@ -26,15 +26,7 @@ export function sendExpiryWarnings({
     await sql`select pg_advisory_xact_lock(hashtext('expiry-warnings'))`.execute(db);
     const warnings = selectDueWarnings(await listNearExpiry({ db, now }), now);
 
-    await db
-      .deleteFrom('expiryWarnings')
-      .where('credentialId', '=', anyOf(warnings.map(({ id }) => id)))
-      .execute();
-    await insertRows(
-      db,
-      'expiryWarnings',
-      warnings.map(({ id, expiresOn, daysLeft }) => ({ credentialId: id, expiresOn, daysLeft })),
-    );
+    await recordWarnings({ db, now }, warnings);
     await notifyUsers({ db, now }, warnings.map(buildWarning), { isBulk: true });
   });
 }
@@ -49,6 +41,7 @@ function listNearExpiry({ db, now }: Transaction) {
     .leftJoin('expiryWarnings as warning', (join) =>
       join
         .onRef('warning.credentialId', '=', 'credential.id')
+        .onRef('warning.kind', '=', 'credential.kind')
         .onRef('warning.expiresOn', '=', 'credential.expiresOn'),
     )
     .selectAll('credential')
@@ -62,7 +55,7 @@ function listNearExpiry({ db, now }: Transaction) {
     .execute();
 }
 
-function selectDueWarnings(credentials: Credential[], now: Date) {
+function selectDueWarnings(credentials: Credential[], now: Date): Warning[] {
   const zones = new Set(credentials.map(({ zone }) => zone));
   const dateByZone = new Map([...zones].map((zone) => [zone, getWarningDate(now, zone)]));
   return credentials.flatMap((credential) => {
@@ -77,9 +70,22 @@ function selectDueWarnings(credentials: Credential[], now: Date) {
   });
 }
 
-function buildWarning(
-  warning: Credential & { today: CalendarDate; daysLeft: number },
-): AddressedNotification {
+async function recordWarnings({ db }: Transaction, warnings: Warning[]): Promise<void> {
+  const rows = warnings.map(({ id, kind, expiresOn, daysLeft }) => ({
+    id,
+    kind,
+    expiresOn,
+    daysLeft,
+  }));
+  await sql`insert into expiry_warnings (credential_id, kind, expires_on, days_left)
+    select * from json_to_recordset(${JSON.stringify(rows)})
+      as warning(id uuid, kind text, "expiresOn" date, "daysLeft" integer)
+    on conflict (credential_id, kind, expires_on) do update set days_left = excluded.days_left`.execute(
+    db,
+  );
+}
+
+function buildWarning(warning: Warning): AddressedNotification {
   const { id, kind, userId, name, today, daysLeft } = warning;
   return {
     userId,

@@ -9,8 +9,9 @@ function selectDocuments({ db, caller }: CallerContext) {
   return db
     .selectFrom('documents')
     .innerJoin('companies', 'companies.id', 'documents.companyId')
-    .selectAll('documents')
-    .select('warnDays')
+    .select(['documents.id', 'userId', 'type', 'title', 'issuedOn', 'expiresOn', 'warnDays'])
+    .select(['fileKey', 'mimeType', 'sizeBytes', 'uploadedAt'])
+    .select(['review', 'rejectReason', 'replacesId', 'replacedAt'])
     .where('documents.companyId', '=', caller.companyId);
 }
 

@@ -40,6 +40,7 @@ async function markReplaced({ db, now }: CallerContext, id: string): Promise<voi
     .updateTable('documents')
     .set({ replacedAt: now.toISOString() })
     .where('id', '=', id)
+    .where('replacedAt', 'is', null)
     .execute();
 }
 

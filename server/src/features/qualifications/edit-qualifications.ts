@@ -53,22 +53,15 @@ export async function withdrawQualification(
   context: CallerContext,
   input: Input<'withdrawQualification'>,
 ): Promise<Qualification> {
-  const { id, userId, name } = await getQualification(context, input.id);
+  const { id, userId, name, withdrawnOn: previousDate } = await getQualification(context, input.id);
   const withdrawnOn = input.withdrawnOn ?? (await getCompanyToday(context));
-  // The row that this one renewed may not have expired yet, and must not keep the person qualified.
+  // The rows that this one renewed end with it, so that none keeps the person qualified or warns
+  // again. Correcting the date moves the rows that were withdrawn together, and no later grant.
   await context.db
     .updateTable('qualifications')
     .set({ withdrawnOn })
     .where((eb) => eb.and({ userId, name }))
-    .where((eb) =>
-      eb.or([
-        eb('id', '=', id),
-        eb.and([
-          eb('withdrawnOn', 'is', null),
-          eb.or([eb('validUntil', 'is', null), eb('validUntil', '>=', withdrawnOn)]),
-        ]),
-      ]),
-    )
+    .where('withdrawnOn', 'is not distinct from', previousDate)
     .execute();
   return getQualification(context, id);
 }

@@ -6,7 +6,8 @@ import { getUser } from '../people/read-users';
 function selectQualifications({ db, caller }: CallerContext) {
   return db
     .selectFrom('qualificationDetails')
-    .selectAll('qualificationDetails')
+    .select(['qualificationDetails.id', 'userId', 'name', 'recordedBy', 'recordedAt'])
+    .select(['grantedOn', 'validUntil', 'withdrawnOn', 'isRenewed', 'warnDays'])
     .where('qualificationDetails.companyId', '=', caller.companyId)
     .orderBy('name')
     .orderBy('grantedOn', 'desc');
