@@ -5,6 +5,7 @@ import {
   createNewAccount,
   createSignedInAccount,
   PASSWORD,
+  startPasswordRecovery,
 } from '../support/accounts';
 
 export default {
@@ -40,6 +41,11 @@ export default {
       code: caller.getCode(),
     }),
   },
+  requestPasswordRecovery: ({ guard }) => ({ email: guard.email }),
+  recoverPassword: async (_company, server) =>
+    startPasswordRecovery(server, await createSignedInAccount(server)),
+  listOwnSessions: () => ({}),
+  endOwnSession: async ({ guard }) => ({ id: (await guard.call('listOwnSessions'))[0].id }),
   refreshSession: () => ({}),
   logOut: () => ({}),
 };

@@ -1,4 +1,5 @@
 export default {
+  exportOwnData: () => ({}),
   requestDeletion: () => ({}),
   async listDeletionRequests({ guard }) {
     await guard.call('requestDeletion');

@@ -66,3 +66,10 @@ export async function createSignedInAccount(server: TestServer, method = 'totp')
     setCookie: headers.get('set-cookie'),
   };
 }
+
+/** Requests a recovery code, and returns a valid input for `recoverPassword`. */
+export async function startPasswordRecovery(server: TestServer, { email, getCode }) {
+  await server.anonymous.call('requestPasswordRecovery', { email });
+  const mailedCode = server.codeSender.getLatestCode(email);
+  return { email, mailedCode, code: getCode(), newPassword: `new ${PASSWORD}` };
+}

@@ -15,7 +15,11 @@ export const createEmail = () => `${randomUUID()}@example.test`;
 /** Starts a session without the sign-in steps, which have their own tests. */
 export async function signInDirectly({ origin, services }: Backend, userId: string) {
   const now = services.clock.now();
-  const context = { services, now, client: { setSessionCookie: () => undefined } };
+  const context = {
+    services,
+    now,
+    client: { deviceName: 'Android app', setSessionCookie: () => undefined },
+  };
   const session = await services.database.runAsSystem(now, (db) =>
     startSession(context, db, userId),
   );

@@ -32,7 +32,7 @@ export async function requestPasswordRecovery(
       : null;
   });
   if (issuedCode)
-    sendMailedCode(context, issuedCode).catch((error: unknown) =>
+    sendMailedCode(services, issuedCode).catch((error: unknown) =>
       logger.warn({ error }, 'Recovery code not mailed'),
     );
 }

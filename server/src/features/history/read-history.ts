@@ -1,3 +1,4 @@
+import { ApiError } from '@scheduling/domain/api/errors';
 import type { HistoryChange, HistoryEntry } from '@scheduling/domain/api/history';
 import { text } from '@scheduling/domain/api/primitives';
 import { refine } from '@scheduling/domain/api/shape';
@@ -48,6 +49,8 @@ export async function listHistory(
     { table: 'history', sortKey: 'sequence', sortShape: sequenceNumber, direction: 'desc' },
     page,
   );
+  // Every record has at least the entry of its creation.
+  if (items.length === 0) throw new ApiError('not_found');
 
   const nameById = await loadNames(
     context,

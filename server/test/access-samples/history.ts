@@ -1,0 +1,1 @@
+export default { listHistory: ({ shift }) => ({ recordId: shift.id }) };
