@@ -8,11 +8,24 @@ import { scrubError } from '../../scrub-error';
 
 const IDENTIFIER_PATTERN = /^[\w$.<>]{1,100}$/;
 const SOURCE_FILE_PATTERN = /^[\w.[\]-]+\.(m?js|tsx?|bundle|jsbundle|hbc)$/;
+const MAX_FRAME_LENGTH = 300;
+
+/**
+ * The parser does not know Hermes's "address at" prefix, and its regular expressions take cubic
+ * time on long lines and on runs of whitespace.
+ */
+function normalizeStack(stack: string): string {
+  return stack
+    .split('\n')
+    .filter((line) => line.length <= MAX_FRAME_LENGTH)
+    .map((line) => line.replace(/\s+/g, ' ').replace('(address at ', '('))
+    .join('\n');
+}
 
 /** Keeps only what is recognisably code, because the first lines of a stack repeat the message. */
 function extractFrames(stack: string): ErrorReport['frames'] {
-  return parseStack(stack).flatMap(({ file, methodName, lineNumber, column }) => {
-    const fileName = path.basename(file ?? '').replace(/^address at /, '');
+  return parseStack(normalizeStack(stack)).flatMap(({ file, methodName, lineNumber, column }) => {
+    const fileName = path.basename(file ?? '');
     if (lineNumber === null || !SOURCE_FILE_PATTERN.test(fileName)) return [];
     const name = methodName.replace(/^(async|new) /, '');
     return [

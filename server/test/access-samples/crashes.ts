@@ -1,0 +1,1 @@
+export default { reportCrash: () => ({ name: 'TypeError', stack: '', platform: 'web' }) };

@@ -1,0 +1,5 @@
+export default {
+  listNotifications: () => ({}),
+  countUnreadNotifications: () => ({}),
+  markNotificationsRead: () => ({}),
+};
