@@ -3,4 +3,4 @@ import { registerServiceWorker } from './adapters/browser/register-service-worke
 import { startApp } from './src/start-app';
 
 startApp(browserPorts);
-registerServiceWorker();
+void registerServiceWorker();

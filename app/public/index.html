@@ -9,7 +9,9 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#0E1B33" />
     <title>Staff Shifts</title>
-    <link rel="icon" href="data:," />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="icon" href="/icons/icon-192.png" />
+    <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
     <style>
       html,
       body,

@@ -15,7 +15,7 @@ export async function handlePush(event: PushEvent): Promise<void> {
   const { title, body, data } = event.data?.json() as NotificationContent;
   for (const window of await listWindows())
     window.postMessage({ type: 'received' } satisfies WorkerMessage);
-  await self.registration.showNotification(title, { body, data });
+  await self.registration.showNotification(title, { body, data, icon: '/icons/icon-192.png' });
 }
 
 export async function handleNotificationClick({ notification }: NotificationEvent): Promise<void> {

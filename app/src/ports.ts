@@ -53,6 +53,8 @@ export interface Ports {
   onNetworkChange: (listener: (isConnected: boolean) => void) => Unsubscribe;
   /** A fatal error ends the app only after `listener` has settled. */
   onUncaughtError: (listener: (error: unknown) => Promise<void>) => void;
+  /** Reports a downloaded release, which `restartApp` starts. Store builds never have one. */
+  onNewRelease: (listener: () => void) => Unsubscribe;
   /** Starts the app afresh, on its first screen. */
   restartApp: () => void;
   /** Rejects when no map app opens. */

@@ -4,9 +4,8 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 
-import { build } from 'esbuild';
-
-import { APP_DIRECTORY, runExpo } from './run-expo';
+import { runExpo } from './run-expo';
+import { buildServiceWorker } from './service-worker';
 
 const COMPRESSIBLE_FILE = /\.(html|m?js|json|webmanifest|svg|ttf|wasm)$/;
 
@@ -38,15 +37,6 @@ async function copyPdfViewer(outputDirectory: string): Promise<void> {
       recursive: true,
     });
   }
-}
-
-async function buildServiceWorker(outputDirectory: string): Promise<void> {
-  await build({
-    entryPoints: [path.join(APP_DIRECTORY, 'service-worker/main.ts')],
-    outfile: path.join(outputDirectory, 'service-worker.js'),
-    bundle: true,
-    minify: true,
-  });
 }
 
 /** The server sends these as they are, so it can afford the slowest and smallest setting. */

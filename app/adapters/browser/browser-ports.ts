@@ -7,6 +7,7 @@ import { browserNotifications } from './notifications';
 import { PdfView } from './pdf-view';
 import { DatePicker, TimePicker } from './pickers';
 import { browserSharing } from './sharing';
+import { onNewRelease } from './register-service-worker';
 
 export const browserPorts: Ports = {
   server: { origin: '', credentials: 'same-origin' },
@@ -37,6 +38,7 @@ export const browserPorts: Ports = {
       ({ reason }) => void Promise.allSettled([listener(reason)]),
     );
   },
+  onNewRelease,
   restartApp: () => location.assign('/'),
   openDirections(site) {
     const isIos = /iPhone|iPad/.test(navigator.userAgent);

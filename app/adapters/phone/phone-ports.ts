@@ -52,6 +52,7 @@ export function createPhonePorts(origin: string): Ports {
       return () => subscription.remove();
     },
     onUncaughtError,
+    onNewRelease: () => () => undefined,
     restartApp: () => void reloadAppAsync(),
     async openDirections(site) {
       // Not `canOpenURL`, which answers false for any scheme that the manifest does not list.

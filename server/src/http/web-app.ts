@@ -7,6 +7,10 @@ import { ApiError } from '@scheduling/domain/api/errors';
 
 const CONTENT_HASH_PATTERN = /[.-][\da-f]{32}[.@]/;
 
+export function hasContentHash(file: string): boolean {
+  return CONTENT_HASH_PATTERN.test(path.basename(file));
+}
+
 /** Serves the exported web app from `directory`. Every path that is not a file is an app route. */
 export async function serveWebApp(server: FastifyInstance, directory: string): Promise<void> {
   await server.register(fastifyStatic, {
@@ -14,10 +18,9 @@ export async function serveWebApp(server: FastifyInstance, directory: string): P
     preCompressed: true,
     cacheControl: false,
     setHeaders(reply, file) {
-      const isImmutable = CONTENT_HASH_PATTERN.test(path.basename(file));
       reply.header(
         'cache-control',
-        isImmutable ? 'public, max-age=31536000, immutable' : 'no-cache',
+        hasContentHash(file) ? 'public, max-age=31536000, immutable' : 'no-cache',
       );
     },
   });

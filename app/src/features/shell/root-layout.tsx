@@ -13,6 +13,8 @@ import { ToastHost } from '@/ui/overlay/toast';
 import { DISPLAY_FONT } from '@/ui/theme';
 import { ThemeProvider } from '@/ui/theme-provider';
 
+import { NewReleaseNotice } from './new-release-notice';
+
 export function RootLayout() {
   const { session } = useServices();
   const [isFontLoaded, fontError] = useFonts({ [DISPLAY_FONT]: BarlowSemiCondensed_600SemiBold });
@@ -33,6 +35,7 @@ export function RootLayout() {
       <DeviceTimeProvider>
         <StatusBar style="light" />
         <RoleNavigator />
+        <NewReleaseNotice />
         <ToastHost />
         <ConfirmationHost />
       </DeviceTimeProvider>
