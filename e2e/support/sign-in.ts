@@ -1,0 +1,10 @@
+import type { Page } from '@playwright/test';
+
+import { submitCode, submitCredentials } from './screens';
+import { PASSWORD } from '../../server/test/support/accounts';
+
+/** `account` comes from `createSignedInAccount`. */
+export async function signIn(page: Page, account) {
+  await submitCredentials(page, account.email, PASSWORD);
+  await submitCode(page, account.getCode());
+}
