@@ -7,7 +7,7 @@ const PDFJS_PATH = '/pdfjs';
 // Safari draws nothing on a larger canvas.
 const MAX_CANVAS_PIXELS = 16_000_000;
 
-async function openPdf(url: string): Promise<PdfJs.PDFDocumentProxy> {
+async function startLoadingTask(url: string): Promise<PdfJs.PDFDocumentLoadingTask> {
   const moduleUrl = `${PDFJS_PATH}/legacy/build/pdf.min.mjs`;
   const pdfJs = (await import(/* @metro-ignore */ moduleUrl)) as typeof PdfJs;
   pdfJs.GlobalWorkerOptions.workerSrc = `${PDFJS_PATH}/legacy/build/pdf.worker.min.mjs`;
@@ -16,7 +16,7 @@ async function openPdf(url: string): Promise<PdfJs.PDFDocumentProxy> {
     cMapUrl: `${PDFJS_PATH}/cmaps/`,
     standardFontDataUrl: `${PDFJS_PATH}/standard_fonts/`,
     wasmUrl: `${PDFJS_PATH}/wasm/`,
-  }).promise;
+  });
 }
 
 async function renderPage(pdf: PdfJs.PDFDocumentProxy, pageNumber: number, pixelWidth: number) {
@@ -44,13 +44,22 @@ export function PdfView({ uri, page, zoom, onLoad, onError }: PdfViewProps) {
   });
 
   useEffect(() => {
-    const opening = openPdf(uri).then((openedPdf) => {
-      setPdf(openedPdf);
-      reportLoad(openedPdf.numPages);
-      return openedPdf;
-    });
-    opening.catch((error: unknown) => reportError(error));
-    return () => void Promise.allSettled([opening.then((openedPdf) => openedPdf.destroy())]);
+    let isCurrent = true;
+    const loadingTask = startLoadingTask(uri);
+    loadingTask
+      .then((task) => task.promise)
+      .then(
+        (openedPdf) => {
+          setPdf(openedPdf);
+          reportLoad(openedPdf.numPages);
+        },
+        (error: unknown) => isCurrent && reportError(error),
+      );
+    return () => {
+      isCurrent = false;
+      // The task owns a worker, even when the file could not be opened.
+      void Promise.allSettled([loadingTask.then((task) => task.destroy())]);
+    };
   }, [uri]);
 
   useEffect(() => {

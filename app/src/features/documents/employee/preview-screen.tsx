@@ -3,6 +3,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
 
 import { type Document, documentEndpoints } from '@scheduling/domain/api/documents';
+import { findRenewal } from '@scheduling/domain/documents/renewal';
 import { needsRenewal } from '@scheduling/domain/documents/urgency';
 import { useDeviceTime } from '@/data/device-time';
 import { ActionButton } from '@/ui/action-button';
@@ -32,9 +33,7 @@ export function PreviewScreen() {
               <DocumentViewer document={document} />
               <PreviewFooter
                 document={document}
-                isBeingRenewed={documents.some(
-                  ({ replacesId, review }) => replacesId === id && review === 'pending',
-                )}
+                renewalReview={findRenewal(document, documents)?.review}
               />
             </>
           ) : (
@@ -48,10 +47,10 @@ export function PreviewScreen() {
 
 function PreviewFooter({
   document,
-  isBeingRenewed,
+  renewalReview,
 }: {
   document: Document;
-  isBeingRenewed: boolean;
+  renewalReview: Document['review'] | undefined;
 }) {
   const { id, title, review, replacedAt } = document;
   const { today } = useDeviceTime();
@@ -60,9 +59,11 @@ function PreviewFooter({
   return (
     <ScreenFooter>
       <DocumentFacts document={document} />
-      {isBeingRenewed && <Notice tone="accent" message="Your new version is in review." />}
+      {renewalReview === 'pending' && (
+        <Notice tone="accent" message="Your new version is in review." />
+      )}
       <Row wrap>
-        {(isRejected || needsRenewal(document, today)) && !isBeingRenewed && (
+        {(isRejected || needsRenewal(document, today)) && !renewalReview && (
           <LinkButton
             label={isRejected ? 'Upload again' : 'Renew'}
             icon={RefreshCw}

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { type Document, documentEndpoints } from '@scheduling/domain/api/documents';
+import { getReplacedId } from '@scheduling/domain/documents/renewal';
 import { useServices } from '@/data/services';
 import { Button } from '@/ui/button';
 import { toOptions } from '@/ui/choice';
@@ -34,11 +35,6 @@ export function UploadScreen() {
   );
 }
 
-/** A second try at a rejected renewal replaces the document that the first one was meant to. */
-function getReplacedId(previous: Document | undefined): string | undefined {
-  return previous?.review === 'rejected' ? (previous.replacesId ?? previous.id) : previous?.id;
-}
-
 function UploadForm({ previous }: { previous: Document | undefined }) {
   // Every retry uses this id, so it can never make a second document.
   const [id] = useState(useServices().createUuid);
@@ -57,9 +53,11 @@ function UploadForm({ previous }: { previous: Document | undefined }) {
       title: previous?.title ?? '',
       issuedOn: null,
       expiresOn: null,
-      replacesId: getReplacedId(previous),
+      replacesId: previous && getReplacedId(previous),
     },
     async onSubmit(input) {
+      if (choice.isPreparing)
+        throw new FormError({ file: 'The file is not ready yet. Try again.' });
       if (!choice.file) throw new FormError({ file: 'Add a photo or a PDF first.' });
       await upload.sendFile(id, choice.file);
       await createDocument(input);

@@ -13,12 +13,10 @@ export function useDocumentUpload() {
   const [progress, setProgress] = useState<number | null>(null);
   const [hasStarted, setHasStarted] = useState(false);
   const controller = useRef<AbortController>(null);
-  const storedFile = useRef<LocalFile>(null);
 
   useEffect(() => () => controller.current?.abort(), []);
 
   async function sendFile(id: string, file: LocalFile): Promise<void> {
-    if (storedFile.current === file) return;
     controller.current = new AbortController();
     const { signal } = controller.current;
     setHasStarted(true);
@@ -30,7 +28,6 @@ export function useDocumentUpload() {
         { id },
         { file, signal, onProgress: setProgress },
       );
-      storedFile.current = file;
     } catch (error) {
       if (signal.aborted) throw new FormError({ file: 'Upload cancelled. Nothing was saved.' });
       // An earlier try created the document, and only its answer was lost.

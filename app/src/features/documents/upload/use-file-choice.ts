@@ -18,6 +18,14 @@ export function useFileChoice() {
   const { files } = useServices();
   const [state, setState] = useState<FileState>({});
 
+  // A copy of somebody's licence must not stay on the device once it is sent or discarded.
+  useEffect(() => {
+    const chosenFile = state.file;
+    return () => {
+      if (chosenFile) files.release(chosenFile);
+    };
+  }, [files, state.file]);
+
   async function prepareFile(getFile: () => Promise<LocalFile | null>) {
     setState((current) => ({ ...current, isPreparing: true }));
     try {
