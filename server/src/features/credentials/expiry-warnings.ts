@@ -27,7 +27,7 @@ export function sendExpiryWarnings({
     const warnings = selectDueWarnings(await listNearExpiry({ db, now }), now);
 
     await recordWarnings({ db, now }, warnings);
-    await notifyUsers({ db, now }, warnings.map(buildWarning), { isBulk: true });
+    await notifyUsers({ db, now }, buildNotifications(warnings), { isBulk: true });
   });
 }
 
@@ -85,12 +85,18 @@ async function recordWarnings({ db }: Transaction, warnings: Warning[]): Promise
   );
 }
 
-function buildWarning(warning: Warning): AddressedNotification {
-  const { id, kind, userId, name, today, daysLeft } = warning;
-  return {
-    userId,
-    title: daysLeft < 0 ? `${name} has expired` : `${name} expires soon`,
-    body: describeExpiry(warning, today),
-    data: kind === 'document' ? { documentId: id } : { qualificationId: id },
-  };
+function buildNotifications(warnings: Warning[]): AddressedNotification[] {
+  // Formatting a date is slow, and many warnings share one.
+  const bodyByExpiry = new Map<string, string>();
+  return warnings.map(({ id, kind, userId, name, today, daysLeft, expiresOn, warnDays }) => {
+    const expiryKey = `${today} ${expiresOn} ${warnDays}`;
+    const body = bodyByExpiry.get(expiryKey) ?? describeExpiry({ expiresOn, warnDays }, today);
+    bodyByExpiry.set(expiryKey, body);
+    return {
+      userId,
+      title: daysLeft < 0 ? `${name} has expired` : `${name} expires soon`,
+      body,
+      data: kind === 'document' ? { documentId: id } : { qualificationId: id },
+    };
+  });
 }

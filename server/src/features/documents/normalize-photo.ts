@@ -1,5 +1,3 @@
-import { buffer } from 'node:stream/consumers';
-
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 
@@ -11,6 +9,15 @@ import type { FileStore } from '../../ports';
 // One photo at a time and no cache, so that many uploads at once need no more memory than one.
 const runExclusively = pLimit(1);
 sharp.cache(false);
+// Reused, because the garbage collector frees buffers of this size too late.
+const inputBuffer = Buffer.alloc(limits.documentBytes);
+
+/** The result is valid until the next call. */
+async function readIntoInputBuffer(chunks: AsyncIterable<Buffer>): Promise<Buffer> {
+  let byteCount = 0;
+  for await (const chunk of chunks) byteCount += chunk.copy(inputBuffer, byteCount);
+  return inputBuffer.subarray(0, byteCount);
+}
 
 function rejectAsDamaged(): never {
   throw new ApiError('photo_damaged');
@@ -22,7 +29,7 @@ function rejectAsDamaged(): never {
  */
 export function normalizePhoto(files: FileStore, fileKey: string): Promise<number> {
   return runExclusively(async () => {
-    const photo = sharp(await buffer(await files.read(fileKey)), {
+    const photo = sharp(await readIntoInputBuffer(await files.read(fileKey)), {
       limitInputPixels: false,
       failOn: 'error',
     });
@@ -36,7 +43,8 @@ export function normalizePhoto(files: FileStore, fileKey: string): Promise<numbe
         fit: 'inside',
         withoutEnlargement: true,
       })
-      .jpeg({ quality: 85 })
+      // Optimised coding would hold the whole picture in memory, which each thread then retains.
+      .jpeg({ quality: 85, optimiseCoding: false })
       .toBuffer()
       .catch(rejectAsDamaged);
     return files.write(fileKey, jpeg);
