@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, PropsWithChildren } from 'react';
 
 import type { NotificationData, PushToken } from '@scheduling/domain/api/notifications';
 import type { Site } from '@scheduling/domain/api/sites';
@@ -44,6 +44,12 @@ export interface PickerProps {
   hasError?: boolean;
 }
 
+export interface ShortcutScopeProps extends PropsWithChildren {
+  label: string;
+  /** By key combination, such as "Control+c" or "Shift+ArrowUp". Command counts as Control. */
+  shortcuts: Record<string, () => void>;
+}
+
 /** What an entry point hands in. Nothing under `src/` knows the implementations. */
 export interface Ports {
   server: { origin: string; credentials: RequestCredentials };
@@ -69,4 +75,5 @@ export interface Ports {
   PdfView: ComponentType<PdfViewProps>;
   DatePicker: ComponentType<PickerProps>;
   TimePicker: ComponentType<PickerProps>;
+  ShortcutScope: ComponentType<ShortcutScopeProps>;
 }

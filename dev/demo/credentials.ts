@@ -74,8 +74,6 @@ const demoDocuments: DemoDocument[] = [
   { guardIndex: 21, title: FIRST_AID, type: 'certificate', review: 'pending', daysLeft: 720 },
 ];
 
-/** This guard's licence runs out next week, and its renewal awaits review. */
-const LAPSING_GUARD_INDEX = 5;
 const VALIDITY_DAYS = 730;
 
 export async function seedCredentials(context: CallerContext, guardIds: string[]): Promise<void> {
@@ -86,7 +84,7 @@ export async function seedCredentials(context: CallerContext, guardIds: string[]
   });
 
   for (const [index, id] of guardIds.entries()) {
-    const licenceDaysLeft = index === LAPSING_GUARD_INDEX ? 6 : 400 - index * 9;
+    const licenceDaysLeft = 400 - index * 9;
     await addQualification(context, {
       id,
       name: GUARD_LICENCE,

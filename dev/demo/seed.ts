@@ -1,8 +1,12 @@
+import { sql } from 'kysely';
+
 import { createCompany } from '@scheduling/server/src/features/company/create-company';
 import type { Services } from '@scheduling/server/src/operation';
 
 import { demoAccounts } from './accounts';
 import { seedCredentials } from './credentials';
+import { seedEvents } from './events';
+import { seedSites } from './sites';
 import { seedPeople } from './people';
 import { seedShifts } from './shifts';
 
@@ -27,8 +31,11 @@ export function seedDemoCompany(services: Services): Promise<void> {
       caller: { companyId, userId, role: 'manager', sessionId: '' },
     } as const;
 
+    // The history names the manager as the author of everything below.
+    await sql`select set_config('app.user_id', ${userId}, true)`.execute(db);
     const guardIds = await seedPeople(context);
     await seedCredentials(context, guardIds);
-    await seedShifts(context, guardIds, timeZone);
+    await seedShifts(context, guardIds, await seedSites(context));
+    await seedEvents(context, guardIds);
   });
 }

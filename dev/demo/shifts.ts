@@ -1,68 +1,75 @@
-import { addDays, getToday, toDateTime, toInstant } from '@scheduling/domain/time/calendar';
-import { insertRows } from '@scheduling/server/src/db/expressions';
-import { createSite } from '@scheduling/server/src/features/sites/sites';
+import { sql } from 'kysely';
+
+import type { Site } from '@scheduling/domain/api/sites';
+import { buildCrews, standardTimes } from '@scheduling/domain/rotations/presets';
+import { addDays, getDayRange } from '@scheduling/domain/time/calendar';
+import { getCompany, getCompanyToday } from '@scheduling/server/src/features/company/company';
+import { publishDrafts } from '@scheduling/server/src/features/roster/drafts';
+import { applyRotation } from '@scheduling/server/src/features/rotations/rotations';
 import type { CallerContext } from '@scheduling/server/src/operation';
 
-const demoSites = [
-  { name: 'Harbour Gate', address: 'Am Sandtorkai 1, 20457 Hamburg', lat: 53.5413, lng: 9.9845 },
-  {
-    name: 'Northside Clinic',
-    address: 'Tangstedter Weg 40, 22417 Hamburg',
-    lat: 53.6741,
-    lng: 10.0254,
-  },
-  {
-    name: 'Elbe Data Centre',
-    address: 'Wendenstraße 408, 20537 Hamburg',
-    lat: 53.5508,
-    lng: 10.0471,
-  },
-  {
-    name: 'Freight Terminal East',
-    address: 'Halskestraße 67, 22113 Hamburg',
-    lat: 53.5176,
-    lng: 10.0859,
-  },
-];
+import { HISTORY_DAYS } from './sites';
 
-const CREW_PATTERN = 'DDNN----';
-const CREW_COUNT = 4;
-const FIRST_DAY = -35;
-const LAST_DAY = 21;
-const LAST_CONFIRMED_DAY = 8;
+const PUBLISHED_DAYS = 17;
+const DRAFTED_DAYS = 21;
+const CONFIRMED_DAYS = 8;
+const A_MONDAY = '2024-01-01';
+
+/** One for each demo site. The first crew's offset gives the demo guard a night shift today. */
+const staffingPlans = [
+  { crews: buildCrews('DDNN----', [6, 0, 2, 4]), crewSize: 1 },
+  { crews: buildCrews('DDDD----NNNN----', [0, 4, 8, 12]), crewSize: 1 },
+  { crews: buildCrews('DDNN----', [1, 3, 5, 7]), crewSize: 1 },
+  { crews: buildCrews('DDDD----NNNN----', [2, 6, 10, 14]), crewSize: 2 },
+  { crews: buildCrews('SSS----', [0, 3]), crewSize: 1, cycleStartDate: A_MONDAY },
+];
 
 export async function seedShifts(
   context: CallerContext,
   guardIds: string[],
-  zone: string,
+  sites: Site[],
 ): Promise<void> {
-  const { db, now, caller } = context;
-  const shifts = [];
-  for (const [siteIndex, demoSite] of demoSites.entries()) {
-    const site = await createSite(context, demoSite);
-    const crew = guardIds.slice(siteIndex * CREW_COUNT, (siteIndex + 1) * CREW_COUNT);
-    for (const [crewIndex, userId] of crew.entries()) {
-      for (let day = FIRST_DAY; day <= LAST_DAY; day++) {
-        const code = CREW_PATTERN.at((day + 2 + crewIndex * 2) % CREW_PATTERN.length);
-        if (code === '-') continue;
-        const start = toDateTime(addDays(getToday(now, zone), day), zone).set({
-          hour: code === 'D' ? 6 : 18,
-        });
-        const isConfirmed = day <= LAST_CONFIRMED_DAY && !(day === 0 && crewIndex === 0);
-        const state = isConfirmed ? ('confirmed' as const) : ('assigned' as const);
-        shifts.push({
-          companyId: caller.companyId,
-          createdBy: caller.userId,
-          userId,
-          siteId: site.id,
-          startAt: toInstant(start),
-          endAt: toInstant(start.plus({ hours: 12 })),
-          notes: day === 0 ? 'A late delivery is expected. Check the seal numbers.' : '',
-          state: day === -2 ? ('cancelled' as const) : state,
-          confirmedAt: isConfirmed ? toInstant(start.minus({ days: 10 })) : null,
-        });
-      }
-    }
+  const today = await getCompanyToday(context);
+  const fromDate = addDays(today, -HISTORY_DAYS);
+  const times = { ...standardTimes, S: { startTime: '10:00', endTime: '18:30' } };
+  const unplannedGuardIds = [...guardIds];
+
+  for (const [index, site] of sites.entries()) {
+    const { crews = [], crewSize = 0, cycleStartDate = today } = staffingPlans[index] ?? {};
+    const staffedCrews = crews.map((crew) => ({
+      ...crew,
+      userIds: unplannedGuardIds.splice(0, crewSize),
+    }));
+    await applyRotation(context, {
+      siteId: site.id,
+      fromDate,
+      untilDate: addDays(today, DRAFTED_DAYS),
+      cycleStartDate,
+      crews: staffedCrews,
+      times,
+    });
   }
-  await insertRows(db, 'shifts', shifts);
+  await publishDrafts(context, { fromDate, untilDate: addDays(today, PUBLISHED_DAYS) });
+  await varyShiftStates(context, guardIds[0] ?? '', today);
+}
+
+async function varyShiftStates(
+  context: CallerContext,
+  demoGuardId: string,
+  today: string,
+): Promise<void> {
+  const { timeZone } = await getCompany(context);
+  const getDayStart = (dayOffset: number) => getDayRange(addDays(today, dayOffset), timeZone).from;
+  const updateShifts = context.db.updateTable('shifts');
+  const tonight = sql<boolean>`(user_id = ${demoGuardId} and start_at >= ${getDayStart(0)} and start_at < ${getDayStart(1)})`;
+
+  await updateShifts
+    .set({ state: 'confirmed', confirmedAt: sql`start_at - interval '10 days 7 hours'` })
+    .where('startAt', '<', getDayStart(CONFIRMED_DAYS))
+    .where((eb) => eb.not(tonight))
+    .execute();
+  await updateShifts
+    .set({ notes: 'A late delivery is expected. Check the seal numbers.' })
+    .where(tonight)
+    .execute();
 }

@@ -1,11 +1,25 @@
+import { listCoverageGaps } from './features/attention/coverage-gaps';
 import { countPendingReviews } from './features/attention/pending-reviews';
+import {
+  countUrgentDrafts,
+  listUrgentUnconfirmedShifts,
+  listUrgentVacancies,
+} from './features/attention/urgent-cover';
 import { changePassword, sendPasswordChangeCode } from './features/auth/change-password';
 import { enrolMfa, resendSignInCode } from './features/auth/enrol';
 import { recoverPassword, requestPasswordRecovery } from './features/auth/forgot-password';
 import { endOwnSession, listOwnSessions } from './features/auth/own-sessions';
 import { logOut, refreshSession } from './features/auth/sessions';
 import { logIn, setFirstPassword, verifyMfa } from './features/auth/sign-in';
+import { listBoardRows } from './features/board/board-rows';
+import { getBoardSummary } from './features/board/board-summary';
 import { getCompany, updateCompany } from './features/company/company';
+import {
+  addCoverNeed,
+  deleteCoverNeed,
+  listCoverNeeds,
+  replaceCoverNeed,
+} from './features/cover/cover-needs';
 import { reportCrash } from './features/crashes/report-error';
 import { listExpiringCredentials } from './features/credentials/expiring-credentials';
 import { downloadDocumentFile, uploadDocumentFile } from './features/documents/document-files';
@@ -40,6 +54,16 @@ import {
 } from './features/qualifications/edit-qualifications';
 import { listQualificationNames } from './features/qualifications/qualification-names';
 import { listQualifications } from './features/qualifications/read-qualifications';
+import { changeRoster } from './features/roster/apply-changes';
+import { discardDrafts, getDraft, publishDrafts } from './features/roster/drafts';
+import { listEntryObjections } from './features/roster/judged-entries';
+import { copyWeeks, repeatWeekly } from './features/roster/repeat-entries';
+import {
+  applyRotation,
+  createRotation,
+  deleteRotation,
+  listRotations,
+} from './features/rotations/rotations';
 import { confirmShift, confirmShifts } from './features/shifts/confirm-shifts';
 import { cancelShift, createShift, updateShift } from './features/shifts/edit-shifts';
 import {
@@ -48,8 +72,23 @@ import {
   listManagedShifts,
 } from './features/shifts/read-managed-shifts';
 import { getOwnShift, listOwnShifts, listUpcomingShifts } from './features/shifts/read-own-shifts';
-import { createSite, getSite, listSites, updateSite } from './features/sites/sites';
+import { createSite, updateSite } from './features/sites/edit-sites';
+import { getSite, listSites } from './features/sites/read-sites';
 import { getConfig, getHealth, listTimeZones } from './features/system/system';
+import {
+  decideTimeOff,
+  grantTimeOff,
+  requestTimeOff,
+  withdrawTimeOff,
+} from './features/time-off/edit-time-off';
+import { getTimeOff, listTimeOff } from './features/time-off/read-time-off';
+import { listShiftCandidates, listVacancyCandidates } from './features/vacancies/candidates';
+import {
+  createVacancy,
+  deleteVacancy,
+  getVacancy,
+  listVacancies,
+} from './features/vacancies/vacancies';
 import type { Operations } from './operation';
 
 export const operations: Operations = {
@@ -108,6 +147,10 @@ export const operations: Operations = {
   markNotificationsRead,
 
   countPendingReviews,
+  listUrgentVacancies,
+  listUrgentUnconfirmedShifts,
+  countUrgentDrafts,
+  listCoverageGaps,
 
   listExpiringCredentials,
 
@@ -134,4 +177,39 @@ export const operations: Operations = {
   reportCrash,
 
   listHistory,
+
+  listBoardRows,
+  getBoardSummary,
+
+  listCoverNeeds,
+  addCoverNeed,
+  replaceCoverNeed,
+  deleteCoverNeed,
+
+  changeRoster,
+  getDraft,
+  listEntryObjections,
+  publishDrafts,
+  discardDrafts,
+  copyWeeks,
+  repeatWeekly,
+
+  listRotations,
+  createRotation,
+  deleteRotation,
+  applyRotation,
+
+  listTimeOff,
+  getTimeOff,
+  requestTimeOff,
+  withdrawTimeOff,
+  grantTimeOff,
+  decideTimeOff,
+
+  listVacancies,
+  getVacancy,
+  createVacancy,
+  deleteVacancy,
+  listVacancyCandidates,
+  listShiftCandidates,
 };

@@ -8,6 +8,7 @@ import { PdfView } from './pdf-view';
 import { DatePicker, TimePicker } from './pickers';
 import { browserSharing } from './sharing';
 import { onNewRelease } from './register-service-worker';
+import { ShortcutScope } from './shortcut-scope';
 
 export const browserPorts: Ports = {
   server: { origin: '', credentials: 'same-origin' },
@@ -57,4 +58,5 @@ export const browserPorts: Ports = {
   PdfView,
   DatePicker,
   TimePicker,
+  ShortcutScope,
 };

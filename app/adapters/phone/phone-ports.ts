@@ -67,5 +67,7 @@ export function createPhonePorts(origin: string): Ports {
     PdfView,
     DatePicker,
     TimePicker,
+    // A tablet uses the board's buttons.
+    ShortcutScope: ({ children }) => children,
   };
 }

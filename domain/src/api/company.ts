@@ -1,8 +1,15 @@
 import { defineEndpoints } from './endpoint';
-import { integer, text, timeZone, uuid } from './primitives';
+import { integer, number, text, timeZone, uuid } from './primitives';
 import { type Infer, object, optionalFields } from './shape';
 
-export const companyFields = { name: text(), timeZone, warnDays: integer(0, 365) };
+export const companyFields = {
+  name: text(),
+  timeZone,
+  warnDays: integer(0, 365),
+  minRestHours: number(0, 72),
+  maxWeekHours: number(1, 168),
+  maxConsecutiveDays: integer(1, 31),
+};
 
 const company = object({ id: uuid, ...companyFields });
 export type Company = Infer<typeof company>;

@@ -1,6 +1,8 @@
 import { attentionEndpoints } from './attention';
 import { authEndpoints } from './auth';
+import { boardEndpoints } from './board';
 import { companyEndpoints } from './company';
+import { coverEndpoints } from './cover';
 import { crashEndpoints } from './crashes';
 import { credentialEndpoints } from './credentials';
 import { documentEndpoints } from './documents';
@@ -10,9 +12,13 @@ import { peopleEndpoints } from './people';
 import { privacyEndpoints } from './privacy';
 import { profileEndpoints } from './profile';
 import { qualificationEndpoints } from './qualifications';
+import { rosterEndpoints } from './roster';
+import { rotationEndpoints } from './rotations';
 import { shiftEndpoints } from './shifts';
 import { siteEndpoints } from './sites';
 import { systemEndpoints } from './system';
+import { timeOffEndpoints } from './time-off';
+import { vacancyEndpoints } from './vacancies';
 
 /** Every endpoint by operation name. The server must supply an operation for each. */
 export const contract = {
@@ -31,6 +37,12 @@ export const contract = {
   ...qualificationEndpoints,
   ...crashEndpoints,
   ...historyEndpoints,
+  ...boardEndpoints,
+  ...coverEndpoints,
+  ...rosterEndpoints,
+  ...rotationEndpoints,
+  ...timeOffEndpoints,
+  ...vacancyEndpoints,
 };
 
 export type Contract = typeof contract;

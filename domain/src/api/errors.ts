@@ -30,7 +30,17 @@ const errorCatalog = {
     message: 'This account takes its codes from an authenticator app.',
   },
   recovery_not_offered: { status: 409, message: 'Ask your manager to reset your password.' },
-  user_disabled: { status: 409, message: 'This employee is disabled and cannot be given shifts.' },
+  user_disabled: { status: 409, message: 'The account is disabled' },
+  time_off: { status: 409, message: 'Has approved time off' },
+  qualification_missing: { status: 409, message: 'A required qualification is missing' },
+  drafts_changed: {
+    status: 409,
+    message: 'Another manager has just changed the drafts. Check the plan, then try again.',
+  },
+  too_many_shifts: {
+    status: 413,
+    message: 'That is more than {limit} shifts at once. Choose a shorter period.',
+  },
   shift_overlap: { status: 409, message: 'Overlaps an existing shift' },
   shift_cancelled: { status: 409, message: 'This shift was cancelled.' },
   shift_ended: { status: 409, message: 'This shift has already ended.' },
@@ -86,6 +96,10 @@ const errorCatalog = {
 
 export type ErrorCode = keyof typeof errorCatalog;
 
+export function getErrorMessage(code: ErrorCode): string {
+  return errorCatalog[code].message;
+}
+
 export const errorBody = object({
   code: text(),
   message: text(),
@@ -99,6 +113,8 @@ interface ApiErrorOptions {
   field?: string;
   /** A separate problem for each input field. */
   fields?: FieldProblems;
+  /** More exact words than the catalog's, such as a rule's objection. */
+  message?: string;
   /** Values for the `{placeholders}` of the message. */
   values?: Record<string, string>;
   /** Logged, and never sent to the client. */
@@ -113,8 +129,8 @@ export class ApiError extends Error {
   readonly status: number;
   readonly fields: FieldProblems | undefined;
 
-  constructor(code: ErrorCode, { field, fields, values = {}, cause }: ApiErrorOptions = {}) {
-    const { status, message } = errorCatalog[code];
+  constructor(code: ErrorCode, options: ApiErrorOptions = {}) {
+    const { field, fields, message = getErrorMessage(code), values = {}, cause } = options;
     super(
       message.replace(/\{(\w+)\}/g, (placeholder, name: string) => values[name] ?? placeholder),
       { cause },
@@ -126,7 +142,7 @@ export class ApiError extends Error {
         .map(([name, problem]) => `${name}: ${problem}`)
         .join('; ');
     this.code = code;
-    this.status = status;
+    this.status = errorCatalog[code].status;
     this.fields = field === undefined ? fields : { [field]: this.message };
   }
 

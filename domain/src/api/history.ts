@@ -11,7 +11,15 @@ const historyEntry = object({
   occurredAt: instant,
   /** Null for an operator command. */
   actorName: nullable(text()),
-  recordType: oneOf('companies', 'users', 'sites', 'shifts', 'qualifications', 'documents'),
+  recordType: oneOf(
+    'companies',
+    'users',
+    'sites',
+    'shifts',
+    'qualifications',
+    'documents',
+    'time_off',
+  ),
   recordId: uuid,
   /** The current name of a qualification or document. */
   recordName: nullable(text()),
@@ -19,6 +27,7 @@ const historyEntry = object({
     'created',
     'updated',
     'deleted',
+    'warned',
     'password_changed',
     'password_reset',
     'second_factor_reset',

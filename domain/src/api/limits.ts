@@ -14,6 +14,12 @@ export const limits = {
   idsPerRequest: 5_000,
   pageSize: 5_000,
   rangeDays: 3_660,
+  planDays: 400,
+  boardDays: 42,
+  headcount: 500,
+  shiftsPerOperation: 150_000,
+  /** A preview counts every conflict, and describes this many. */
+  reportedConflicts: 200,
   earliestYear: 1950,
   latestYear: 2199,
 } as const;

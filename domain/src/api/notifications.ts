@@ -22,7 +22,8 @@ const notificationData = object(
     shiftId: uuid,
     documentId: uuid,
     qualificationId: uuid,
-    tab: oneOf('open-shifts', 'review'),
+    timeOffId: uuid,
+    screen: oneOf('open-shifts', 'month', 'review', 'time-off'),
   }),
 );
 export type NotificationData = Infer<typeof notificationData>;

@@ -41,6 +41,8 @@ export function number(min: number, max: number): Shape<number> {
   return defineShape(Joi.number().min(min).max(max));
 }
 
+export const hours = number(0, Number.MAX_SAFE_INTEGER);
+
 const MAX_POSTGRES_INTEGER = 2 ** 31 - 1;
 
 export function integer(min = 0, max = MAX_POSTGRES_INTEGER): Shape<number> {

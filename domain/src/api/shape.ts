@@ -51,6 +51,10 @@ export function list<Item>(item: Shape<Item>, maxLength?: number): Shape<Item[]>
   return defineShape(maxLength === undefined ? schema : schema.max(maxLength));
 }
 
+export function nonEmpty<Item>(shape: Shape<Item[]>): Shape<Item[]> {
+  return refine(shape, (items) => (items.length > 0 ? undefined : 'Choose at least one'));
+}
+
 export function object<F extends Fields>(fields: F): Shape<InferFields<F>> {
   const schemas = Object.entries(fields).map(([key, shape]) => [key, shape.schema] as const);
   return defineShape(Joi.object(Object.fromEntries(schemas)));

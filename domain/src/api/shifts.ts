@@ -3,7 +3,9 @@ import { limits } from './limits';
 import { pagingFields } from './paging';
 import { personalFields } from './people';
 import { boolean, instant, integer, text, uuid } from './primitives';
+import { withInstantRange } from './ranges';
 import {
+  extend,
   type Infer,
   list,
   nullable,
@@ -12,16 +14,14 @@ import {
   optional,
   optionalFields,
   record,
-  refineField,
 } from './shape';
 import { site } from './sites';
-import { MILLISECONDS_PER_DAY } from '../time/calendar';
 
 const shiftState = oneOf('assigned', 'confirmed', 'cancelled');
 export type ShiftState = Infer<typeof shiftState>;
 
 /** Raised by every edit and by cancelling. Confirming leaves it unchanged. */
-const version = integer(1);
+export const version = integer(1);
 
 export const assignmentFields = {
   userId: uuid,
@@ -46,11 +46,15 @@ const shift = object(shiftFields);
 export type Shift = Infer<typeof shift>;
 
 const { fullName, phone } = personalFields;
-const managedShift = object({
+export const managedShift = object({
   ...shiftFields,
   user: object({ id: uuid, fullName, phone, active: boolean }),
 });
 export type ManagedShift = Infer<typeof managedShift>;
+
+const savedShift = extend(managedShift, {
+  warnings: list(object({ code: text(), message: text() })),
+});
 
 const skipReason = oneOf('cancelled', 'changed', 'started');
 export type SkipReason = Infer<typeof skipReason>;
@@ -61,20 +65,13 @@ const confirmationResult = object({
 });
 export type ConfirmationResult = Infer<typeof confirmationResult>;
 
-function findRangeProblem({ from, to }: { from: string; to?: string }): string | undefined {
-  if (to === undefined) return undefined;
-  const rangeDays = (Date.parse(to) - Date.parse(from)) / MILLISECONDS_PER_DAY;
-  if (rangeDays < 0) return 'Must not be before "from"';
-  return rangeDays > limits.rangeDays ? `Ask for at most ${limits.rangeDays} days` : undefined;
-}
-
 export const shiftEndpoints = defineEndpoints({
   listOwnShifts: {
     method: 'GET',
     path: '/shifts',
     access: 'member',
     summary: "List the caller's shifts that start in [from, to), cancelled ones included.",
-    input: refineField(object({ from: instant, to: instant }), 'to', findRangeProblem),
+    input: withInstantRange(object({ from: instant, to: instant })),
     output: list(shift),
     isCachedOffline: true,
   },
@@ -117,14 +114,12 @@ export const shiftEndpoints = defineEndpoints({
     path: '/admin/shifts',
     access: 'manager',
     summary: "List the company's shifts that start in [from, to), by start.",
-    input: refineField(
+    input: withInstantRange(
       object({
         from: instant,
         ...optionalFields({ to: instant, userId: uuid, siteId: uuid, state: shiftState }),
         ...pagingFields,
       }),
-      'to',
-      findRangeProblem,
     ),
     output: list(managedShift),
     isPaged: true,
@@ -134,7 +129,7 @@ export const shiftEndpoints = defineEndpoints({
     path: '/admin/shifts/counts',
     access: 'manager',
     summary: "Count the company's shifts that start in [from, to), by state.",
-    input: refineField(object({ from: instant, to: instant }), 'to', findRangeProblem),
+    input: withInstantRange(object({ from: instant, to: instant })),
     output: object({ assigned: integer(), confirmed: integer(), cancelled: integer() }),
   },
   getManagedShift: {
@@ -150,7 +145,7 @@ export const shiftEndpoints = defineEndpoints({
     access: 'manager',
     summary: 'Assign a shift and notify the employee.',
     input: object({ ...assignmentFields, notes: optional(assignmentFields.notes) }),
-    output: managedShift,
+    output: savedShift,
   },
   updateShift: {
     method: 'PATCH',
@@ -158,7 +153,7 @@ export const shiftEndpoints = defineEndpoints({
     access: 'manager',
     summary: 'Edit a shift. A new time, site or person makes it Assigned again.',
     input: object(optionalFields({ ...assignmentFields, version })),
-    output: managedShift,
+    output: savedShift,
   },
   cancelShift: {
     method: 'POST',

@@ -1,15 +1,25 @@
 import { defineEndpoints } from './endpoint';
+import { limits } from './limits';
 import { pagingFields } from './paging';
+import { personalFields } from './people';
+import { qualificationName } from './qualifications';
 import { number, text, timeZone, uuid } from './primitives';
 import { type Infer, list, nullable, object, optional, optionalFields } from './shape';
 
-export const siteFields = {
+const requiredFields = {
   name: text(),
   address: text({ maxLength: 300, multiline: true }),
   lat: number(-90, 90),
   lng: number(-180, 180),
+};
+
+export const siteFields = {
+  ...requiredFields,
   /** Null means the company's time zone. */
   timeZone: nullable(timeZone),
+  requiredQualifications: list(qualificationName, 30),
+  instructions: text({ maxLength: limits.notesLength, allowEmpty: true, multiline: true }),
+  phone: personalFields.phone,
 };
 
 export const site = object({ id: uuid, companyId: uuid, ...siteFields });
@@ -37,7 +47,7 @@ export const siteEndpoints = defineEndpoints({
     path: '/sites',
     access: 'manager',
     summary: 'Create a site.',
-    input: object({ ...siteFields, timeZone: optional(siteFields.timeZone) }),
+    input: object({ ...optionalFields(siteFields), ...requiredFields }),
     output: site,
   },
   updateSite: {

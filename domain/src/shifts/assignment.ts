@@ -24,3 +24,7 @@ export function needsReconfirmation(before: Assignment, after: Assignment): bool
 export function isSameAssignment(before: Assignment, after: Assignment): boolean {
   return !needsReconfirmation(before, after) && before.notes === after.notes;
 }
+
+export function pickAssignment({ userId, siteId, startAt, endAt, notes }: Assignment): Assignment {
+  return { userId, siteId, startAt, endAt, notes };
+}

@@ -1,7 +1,11 @@
 import { type Assignment, isSamePeriod, needsReconfirmation } from './assignment';
 import { formatTimeRange, type Period } from './period';
 import type { AddressedNotification } from '../api/notifications';
+import { getStartDate } from './daily-period';
+import { groupBy } from '../collections/group-by';
+import { formatCount } from '../text/format-count';
 import { toDateTime } from '../time/calendar';
+import { formatDateRange, formatDayOfMonth } from '../time/format';
 
 export interface MessageFacts {
   getSiteName: (siteId: string) => string;
@@ -23,7 +27,7 @@ function describeShift(period: Period, siteName: string, zone: string): string {
 
 /** "Sat 18:00–02:00, Harbour Gate (15 May)" */
 export function describeDatedShift(period: Period, siteName: string, zone: string): string {
-  const date = toDateTime(period.startAt, zone).toFormat('d LLL');
+  const date = formatDayOfMonth(getStartDate(period, zone));
   return `${describeShift(period, siteName, zone)} (${date})`;
 }
 
@@ -33,7 +37,7 @@ function getChangeTitle(before: Assignment, after: Assignment): string {
 }
 
 /** One message for each person whom the event concerns, in their own time zone. */
-export function buildShiftMessages(
+function describeEvent(
   { shiftId, before, after }: ShiftEvent,
   facts: MessageFacts,
 ): AddressedNotification[] {
@@ -65,4 +69,54 @@ export function buildShiftMessages(
     );
   if (after) messages.push(address(after, 'New shift', describe(after, describeShift)));
   return messages;
+}
+
+/** "12 new shifts", or "1 new shift, 2 cancelled shifts", with the days that they span. */
+function summarizeEvents(
+  userId: string,
+  events: ShiftEvent[],
+  zone: string,
+): AddressedNotification {
+  const dates = events
+    .flatMap(({ before, after }) => [before, after])
+    .flatMap((shift) => (shift?.userId === userId ? [getStartDate(shift, zone)] : []))
+    .sort();
+  const newCount = events.filter(({ before }) => before?.userId !== userId).length;
+  const removedCount = events.filter(({ after }) => after?.userId !== userId).length;
+  const counts = {
+    new: newCount,
+    changed: events.length - newCount - removedCount,
+    cancelled: removedCount,
+  };
+
+  return {
+    userId,
+    title: Object.entries(counts)
+      .filter(([, count]) => count > 0)
+      .map(([kind, count]) => formatCount(count, `${kind} shift`))
+      .join(', '),
+    body: formatDateRange({ fromDate: dates.at(0) ?? '', untilDate: dates.at(-1) ?? '' }),
+    data: { screen: removedCount === events.length ? 'month' : 'open-shifts' },
+  };
+}
+
+/** One message for each person whom the events concern: the event itself, or a summary of several. */
+export function buildShiftMessages(
+  events: ShiftEvent[],
+  facts: MessageFacts,
+): AddressedNotification[] {
+  const concerns = events.flatMap((event) =>
+    [...new Set([event.before?.userId, event.after?.userId])].flatMap((userId) =>
+      userId ? [{ userId, event }] : [],
+    ),
+  );
+  return [...groupBy(concerns, ({ userId }) => userId)].flatMap(([userId, group]) =>
+    group.length === 1
+      ? describeEvent(group[0].event, facts).filter((message) => message.userId === userId)
+      : summarizeEvents(
+          userId,
+          group.map(({ event }) => event),
+          facts.getUserZone(userId),
+        ),
+  );
 }

@@ -6,9 +6,9 @@ export interface Period {
   endAt: Instant;
 }
 
-const MAX_SHIFT_HOURS = 24;
+export const MAX_SHIFT_HOURS = 24;
 
-function getElapsedHours({ startAt, endAt }: Period): number {
+export function getElapsedHours({ startAt, endAt }: Period): number {
   return (Date.parse(endAt) - Date.parse(startAt)) / MILLISECONDS_PER_HOUR;
 }
 
@@ -46,7 +46,7 @@ export function findPeriodProblem(period: Period, siteZone: string): string | un
 
 /** "6.5 h" */
 export function formatHours(hours: number): string {
-  return `${hours} h`;
+  return `${Number(hours.toFixed(2))} h`;
 }
 
 /** "18:00–02:00" */

@@ -1,6 +1,7 @@
 import { getDurationHours, hasEnded, hasStarted } from './period';
 import type { Shift } from '../api/shifts';
 import type { Site } from '../api/sites';
+import { groupBy } from '../collections/group-by';
 import { type CalendarDate, getCalendarDate, getToday } from '../time/calendar';
 
 // Every function here expects shifts ordered by start, as the API returns them.
@@ -49,23 +50,12 @@ function sumHours(shifts: Shift[]): number {
   return shifts.filter(isScheduled).reduce((total, shift) => total + getDurationHours(shift), 0);
 }
 
-function groupShifts(shifts: Shift[], getKey: (shift: Shift) => string) {
-  const groups = new Map<string, [Shift, ...Shift[]]>();
-  for (const shift of shifts) {
-    const key = getKey(shift);
-    const group = groups.get(key);
-    if (group) group.push(shift);
-    else groups.set(key, [shift]);
-  }
-  return [...groups];
-}
-
 export function summarizeMonth(shifts: Shift[], zone: string): MonthSummary {
   const scheduledShifts = shifts.filter(isScheduled);
-  const days = groupShifts(shifts, (shift) => getCalendarDate(shift.startAt, zone)).map(
+  const days = [...groupBy(shifts, (shift) => getCalendarDate(shift.startAt, zone))].map(
     ([date, dayShifts]) => ({ date, shifts: dayShifts, hours: sumHours(dayShifts) }),
   );
-  const sites = groupShifts(scheduledShifts, (shift) => shift.siteId).map(([, siteShifts]) => ({
+  const sites = [...groupBy(scheduledShifts, (shift) => shift.siteId)].map(([, siteShifts]) => ({
     site: siteShifts[0].site,
     shiftCount: siteShifts.length,
     hours: sumHours(siteShifts),

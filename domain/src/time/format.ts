@@ -8,10 +8,24 @@ import {
   type Instant,
   toDateTime,
 } from './calendar';
+import type { DateRange } from './day-number';
+import { memoizeZoneLookup } from './memoize-zone-lookup';
 
 /** "18:00" */
-export function formatClockTime(instant: Instant, zone: string): ClockTime {
-  return toDateTime(instant, zone).toFormat('HH:mm');
+export const formatClockTime = memoizeZoneLookup((instant: Instant, zone: string): ClockTime =>
+  toDateTime(instant, zone).toFormat('HH:mm'),
+);
+
+/** "15 May" */
+export function formatDayOfMonth(date: CalendarDate): string {
+  return toDateTime(date).toFormat('d LLL');
+}
+
+/** "Sat 15 May to Fri 21 May" */
+export function formatDateRange({ fromDate, untilDate }: DateRange): string {
+  return fromDate === untilDate
+    ? formatDay(fromDate)
+    : `${formatDay(fromDate)} to ${formatDay(untilDate)}`;
 }
 
 /** "Sat 15 May" */

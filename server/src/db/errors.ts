@@ -9,6 +9,8 @@ const DEADLOCK_SQLSTATE = '40P01';
 
 const createErrorByConstraint: Record<string, () => ApiError> = {
   users_email_unique: () => new ApiError('email_taken', { field: 'email' }),
+  shifts_pkey: () => new ApiError('shift_changed'),
+  drafts_pkey: () => new ApiError('shift_changed'),
   shifts_no_overlap: () => new ApiError('shift_overlap'),
 };
 

@@ -4,6 +4,7 @@ import {
   type SelectQueryBuilder,
   sql,
   type SqlBool,
+  type Updateable,
 } from 'kysely';
 
 import type { DB } from './schema';
@@ -39,6 +40,21 @@ export async function insertRows<Table extends keyof DB>(
   const columns = sql.join(Object.keys(firstRow).map((key) => sql.ref(key)));
   await sql`insert into ${sql.table(table)} (${columns})
     select ${columns} from ${toRecordSet(table, rows)}`.execute(db);
+}
+
+/** Updates any number of rows, found by `id`, in one statement. */
+export async function updateRows<Table extends keyof DB>(
+  db: Db,
+  table: Table,
+  rows: (Updateable<DB[Table]> & { id: string })[],
+): Promise<void> {
+  const [firstRow] = rows;
+  if (!firstRow) return;
+  const assignments = Object.keys(firstRow)
+    .filter((key) => key !== 'id')
+    .map((key) => sql`${sql.ref(key)} = ${sql.ref(`source.${key}`)}`);
+  await sql`update ${sql.table(table)} as target set ${sql.join(assignments)}
+    from ${toRecordSet(table, rows)} as source where target.id = source.id`.execute(db);
 }
 
 function toRecordSet(table: keyof DB, rows: Record<string, unknown>[]) {

@@ -10,6 +10,7 @@ interface Views {
     warnDays: number;
     isRenewed: boolean;
   };
+  rosterEntries: Selectable<Tables['drafts']> & { state: 'draft' | 'assigned' | 'confirmed' };
   datedCredentials: Omit<ExpiringCredential, 'userName'> & { companyId: string };
 }
 

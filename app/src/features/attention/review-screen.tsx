@@ -12,6 +12,7 @@ import { QueryList } from '@/ui/screen/query-list';
 import { Screen } from '@/ui/screen/screen';
 
 import { DeletionRequests } from '../privacy/deletion-requests';
+import { TimeOffRequests } from '../time-off/time-off-sections';
 
 export function ReviewScreen() {
   const { now, zone } = useDeviceTime();
@@ -23,6 +24,7 @@ export function ReviewScreen() {
         items={query.data}
         header={
           <>
+            <TimeOffRequests />
             <DeletionRequests />
             <Section title="Documents to review" />
           </>

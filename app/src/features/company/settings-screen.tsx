@@ -1,5 +1,7 @@
 import { type Company, companyEndpoints } from '@scheduling/domain/api/company';
 import { useApiMutation } from '@/data/use-api-mutation';
+import { Section } from '@/ui/card';
+import { FieldRow } from '@/ui/form/field-row';
 import { FormBody } from '@/ui/form/form-body';
 import { NumberField } from '@/ui/form/number-field';
 import { SelectField } from '@/ui/form/select-field';
@@ -47,6 +49,13 @@ function SettingsForm({ company: { id, ...settings } }: { company: Company }) {
         getText={(zone: string) => zone}
       />
       <NumberField form={form} name="warnDays" label="Days of warning before an expiry" />
+      <Section title="Warn when planning">
+        <FieldRow minFieldWidth={200}>
+          <NumberField form={form} name="minRestHours" label="Least hours of rest" hasDecimals />
+          <NumberField form={form} name="maxWeekHours" label="Most hours in a week" hasDecimals />
+          <NumberField form={form} name="maxConsecutiveDays" label="Most days in a row" />
+        </FieldRow>
+      </Section>
       <HistorySection recordId={id} />
     </FormBody>
   );

@@ -9,12 +9,14 @@ const recordLabels: Record<HistoryEntry['recordType'], string> = {
   shifts: 'Shift',
   qualifications: 'Qualification',
   documents: 'Document',
+  time_off: 'Time off',
 };
 
 const actionLabels: Record<HistoryEntry['action'], string> = {
   created: '{record} added',
   updated: '{record} changed',
   deleted: '{record} deleted',
+  warned: 'Saved despite a warning',
   password_changed: 'Password changed',
   password_reset: 'Password reset',
   second_factor_reset: 'Second factor reset',
@@ -56,7 +58,7 @@ function getFieldLabel(field: string): string {
 function formatValue(field: string, value: string | null, zone: string): string {
   if (value === null) return 'none';
   if (field.endsWith('At')) return toDateTime(value, zone).toFormat('ccc d LLL HH:mm');
-  return /(On|Until)$/.test(field) ? formatDate(value) : value;
+  return /(On|Until|Date)$/.test(field) ? formatDate(value) : value;
 }
 
 /** One line per change, such as "Start: Tue 11 May 18:00 → Tue 11 May 06:00". */

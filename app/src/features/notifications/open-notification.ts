@@ -3,7 +3,11 @@ import { router } from 'expo-router';
 import type { NotificationData } from '@scheduling/domain/api/notifications';
 import { openTab } from '@/ui/navigation/navigate';
 
-const detailRouteByKey = { shiftId: 'shift', documentId: 'document' } as const;
+const detailRouteByKey = {
+  shiftId: 'shift',
+  documentId: 'document',
+  timeOffId: 'time-off',
+} as const;
 
 export function openNotification(data: NotificationData, rolePath: string): void {
   for (const [key, route] of Object.entries(detailRouteByKey)) {
@@ -12,5 +16,9 @@ export function openNotification(data: NotificationData, rolePath: string): void
     router.push(`${rolePath}/${route}/${encodeURIComponent(id)}`, { withAnchor: true });
     return;
   }
-  openTab(`${rolePath}/${encodeURIComponent(data.qualificationId ? 'profile' : (data.tab ?? ''))}`);
+  if (data.screen === 'time-off') router.push('/time-off', { withAnchor: true });
+  else
+    openTab(
+      `${rolePath}/${encodeURIComponent(data.qualificationId ? 'profile' : (data.screen ?? ''))}`,
+    );
 }

@@ -16,6 +16,7 @@ import { DutyStatusSince, PersonStatus } from './person-status';
 import { PersonDocuments } from '../documents/manager/person-documents';
 import { PersonQualifications } from '../qualifications/person-qualifications';
 import { HistorySection } from '../history/history-screen';
+import { PersonTimeOff } from '../time-off/time-off-sections';
 import { PersonalFacts } from '../profile/personal-fields';
 import { PersonShiftsSection } from '../shifts/manager/person-shifts';
 
@@ -49,8 +50,9 @@ export function PersonScreen() {
               <Fact label="Guard ID" value={user.guardId} />
               <Fact label="Email" value={user.email} />
             </Card>
-            <PersonShiftsSection userId={id} isActive={user.active} />
+            <PersonShiftsSection userId={id} />
             <PersonQualifications userId={id} />
+            {user.role === 'employee' && <PersonTimeOff userId={id} />}
             <PersonDocuments userId={id} />
             <Section title="Personal details">
               <Card>

@@ -2,6 +2,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import Pencil from 'lucide-react-native/icons/pencil';
+import TreePalm from 'lucide-react-native/icons/tree-palm';
 
 import { useServices } from '@/data/services';
 import { Button } from '@/ui/button';
@@ -47,6 +48,13 @@ export function ProfileScreen() {
             {profile.role === 'employee' && <GuardIdCard guardId={profile.guardId} />}
             {profile.role === 'employee' && (
               <OwnQualifications qualifications={profile.qualifications} />
+            )}
+            {profile.role === 'employee' && (
+              <Section title="Availability">
+                <RowGroup>
+                  <LinkRow title="Time off" icon={TreePalm} href="/time-off" />
+                </RowGroup>
+              </Section>
             )}
             <Section title="Personal details">
               <Card>

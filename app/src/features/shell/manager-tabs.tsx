@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import House from 'lucide-react-native/icons/house';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -19,7 +21,9 @@ import { ScrollBody } from '@/ui/screen/scroll-body';
 import { usePendingReviewCount } from '../attention/use-pending-review-count';
 
 const managerTabs: Tab[] = [
-  { name: 'index', label: 'Shifts', icon: CalendarClock },
+  { name: 'index', label: 'Home', icon: House },
+  { name: 'plan', label: 'Plan', icon: CalendarRange, isSecondary: true },
+  { name: 'shifts', label: 'Shifts', icon: CalendarClock },
   { name: 'employees', label: 'Employees', icon: Users },
   { name: 'review', label: 'Review', icon: FileCheck },
   { name: 'sites', label: 'Sites', icon: MapPin, isSecondary: true },

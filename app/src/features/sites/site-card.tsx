@@ -1,5 +1,7 @@
+import { CallButton } from '@/ui/call-button';
 import { Card } from '@/ui/card';
-import { Column } from '@/ui/layout';
+import { Fact } from '@/ui/fact';
+import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import type { Site } from '@scheduling/domain/api/sites';
 
@@ -21,6 +23,16 @@ export function SiteCard({ site }: { site: Site }) {
       <SiteAddress site={site} />
       <MapPreview site={site} />
       <DirectionsButton site={site} />
+      {site.instructions ? <Fact label="Standing instructions" value={site.instructions} /> : null}
+      {site.requiredQualifications.length > 0 && (
+        <Fact label="Requires" value={site.requiredQualifications.join(', ')} />
+      )}
+      {site.phone ? (
+        <Row justify="space-between" wrap>
+          <Fact label="Site phone" value={site.phone} />
+          <CallButton name={site.name} phone={site.phone} />
+        </Row>
+      ) : null}
     </Card>
   );
 }

@@ -8,6 +8,7 @@ import { type Infer, object } from '@scheduling/domain/api/shape';
 import { type Site, type siteEndpoints, siteFields } from '@scheduling/domain/api/sites';
 import { formatCoordinates, parseCoordinates } from '@scheduling/domain/sites/coordinates';
 
+import { RequiredQualificationsField } from './required-qualifications-field';
 import { TimeZoneOptions } from '../company/time-zone-options';
 
 const { lat, lng, ...typedSiteFields } = siteFields;
@@ -31,7 +32,15 @@ export function useSiteForm(
     shape: siteForm,
     defaultValues: site
       ? toFormValues(site)
-      : { name: '', address: '', location: '', timeZone: null },
+      : {
+          name: '',
+          address: '',
+          location: '',
+          timeZone: null,
+          requiredQualifications: [],
+          instructions: '',
+          phone: '',
+        },
     async onSubmit({ location, ...fields }) {
       const coordinates = parseCoordinates(location);
       if (!coordinates) throw new FormError({ location: LOCATION_PROBLEM });
@@ -53,6 +62,20 @@ export function SiteFields({ form }: { form: ShapeForm<Infer<typeof siteForm>> }
         placeholder="53.5413, 9.9845"
         autoCapitalize="none"
         autoCorrect={false}
+      />
+      <RequiredQualificationsField
+        form={form}
+        name="requiredQualifications"
+        label="Required qualifications"
+        hint="Nobody without them can be given a shift here."
+      />
+      <TextField form={form} name="phone" label="Site phone (optional)" inputMode="tel" />
+      <TextField
+        form={form}
+        name="instructions"
+        label="Standing instructions (optional)"
+        hint="Guards see them on each of their shifts here."
+        multiline
       />
       <SelectField
         form={form}

@@ -1,9 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
 
 import { useApiMutation } from '@/data/use-api-mutation';
 import { Button } from '@/ui/button';
-import type { OptionListProps } from '@/ui/form/select-field';
+import type { FieldProps } from '@/ui/form/field';
+import { type OptionListProps, SelectField } from '@/ui/form/select-field';
 import { SubmitButton } from '@/ui/form/submit-button';
 import { ListRow } from '@/ui/list-row';
 import { ScrollBody } from '@/ui/screen/scroll-body';
@@ -15,7 +17,11 @@ import { SiteList } from './site-list';
 export type SiteOption = Pick<Site, 'id' | 'name' | 'timeZone'>;
 
 /** Picks a site, or creates one without leaving the form that needs it. */
-export function SiteOptions({ onSelect }: OptionListProps<SiteOption>) {
+export function SiteField<Values extends FieldValues>(props: FieldProps<Values, SiteOption>) {
+  return <SelectField {...props} OptionList={SiteOptions} getText={(site) => site.name} />;
+}
+
+function SiteOptions({ onSelect }: OptionListProps<SiteOption>) {
   const [isCreating, setIsCreating] = useState(false);
   if (isCreating) return <InlineSiteForm onSelect={onSelect} />;
   return (

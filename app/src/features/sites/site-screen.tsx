@@ -8,6 +8,8 @@ import { QueryBody } from '@/ui/screen/scroll-body';
 import { siteEndpoints } from '@scheduling/domain/api/sites';
 
 import { SiteCard } from './site-card';
+import { SiteCover } from '../cover/site-cover';
+import { HistorySection } from '../history/history-screen';
 
 export function SiteScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -24,7 +26,15 @@ export function SiteScreen() {
         />
       }
     >
-      <QueryBody query={query}>{(site) => <SiteCard site={site} />}</QueryBody>
+      <QueryBody query={query}>
+        {(site) => (
+          <>
+            <SiteCard site={site} />
+            <SiteCover siteId={id} />
+            <HistorySection recordId={id} />
+          </>
+        )}
+      </QueryBody>
     </Screen>
   );
 }

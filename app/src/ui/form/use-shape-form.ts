@@ -74,3 +74,10 @@ export function useShapeForm<Values extends FieldValues>({
 
   return { ...form, submit };
 }
+
+/** For a group of fields that several forms share. react-hook-form's own types are invariant. */
+export function narrowForm<Part extends FieldValues, Values extends Part>(
+  form: ShapeForm<Values>,
+): ShapeForm<Part> {
+  return form as unknown as ShapeForm<Part>;
+}

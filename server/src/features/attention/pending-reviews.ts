@@ -5,7 +5,7 @@ export async function countPendingReviews({
   db,
   caller: { companyId },
 }: CallerContext): Promise<Output<'countPendingReviews'>> {
-  const [documents, deletionRequests] = await Promise.all([
+  const [documents, deletionRequests, timeOff] = await Promise.all([
     countRows(
       db
         .selectFrom('documents')
@@ -18,6 +18,12 @@ export async function countPendingReviews({
         .where('companyId', '=', companyId)
         .where(matchesEnum('state', 'open')),
     ),
+    countRows(
+      db
+        .selectFrom('timeOff')
+        .where('companyId', '=', companyId)
+        .where(matchesEnum('state', 'requested')),
+    ),
   ]);
-  return { documents, deletionRequests };
+  return { documents, deletionRequests, timeOff };
 }

@@ -2,6 +2,7 @@
 export const PERSONAL_TABLES = [
   'qualifications',
   'documents',
+  'timeOff',
   'notifications',
   'sessions',
 ] as const;

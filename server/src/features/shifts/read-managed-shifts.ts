@@ -7,7 +7,7 @@ import { selectShiftsWithSite } from './shift-queries';
 import { selectPage } from '../../db/paging';
 import type { CallerContext, Input } from '../../operation';
 
-function selectManagedShifts({ db, caller }: CallerContext) {
+export function selectManagedShifts({ db, caller }: CallerContext) {
   return selectShiftsWithSite(db)
     .innerJoin('users', 'users.id', 'shifts.userId')
     .select(({ ref }) =>

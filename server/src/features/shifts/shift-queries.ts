@@ -13,6 +13,9 @@ export function buildSiteJson({ ref }: ExpressionBuilder<DB, 'sites'>) {
     lat: ref('sites.lat'),
     lng: ref('sites.lng'),
     timeZone: ref('sites.timeZone'),
+    requiredQualifications: ref('sites.requiredQualifications'),
+    instructions: ref('sites.instructions'),
+    phone: ref('sites.phone'),
   });
 }
 

@@ -12,6 +12,7 @@ import { formatDay } from '@scheduling/domain/time/format';
 import { ShiftCard } from './shift-card';
 import { useUpcomingShifts } from './shift-queries';
 import { ShiftRow } from './shift-row';
+import { CoverageGapNotices } from '../../attention/coverage-gap-notices';
 import { SessionExpiryNotice } from '../../auth/session-expiry-notice';
 import { ExpiryBanner } from '../../documents/employee/expiry-banner';
 import { InboxButton } from '../../notifications/inbox-button';
@@ -34,6 +35,7 @@ export function DashboardScreen() {
             <SessionExpiryNotice />
             <ExpiryBanner />
             <TodayShifts shifts={shifts} />
+            <CoverageGapNotices />
             <NotificationHint />
           </>
         )}

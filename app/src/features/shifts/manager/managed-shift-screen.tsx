@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserRound from 'lucide-react-native/icons/user-round';
+import UserSearch from 'lucide-react-native/icons/user-search';
 
 import { useApiQuery } from '@/data/use-api-query';
 import { ActionButton } from '@/ui/action-button';
@@ -18,6 +19,8 @@ import { describeDatedShift } from '@scheduling/domain/shifts/messages';
 
 import { useSiteZone } from '../../company/use-company';
 import { HistorySection } from '../../history/history-screen';
+import { EntryObjections } from '../../roster/entry-objections';
+import { EntryTools } from '../../roster/entry-tools';
 import { ShiftStateBadge } from '../shift-state-badge';
 import { ShiftSummary } from '../shift-summary';
 
@@ -38,6 +41,7 @@ function ManagedShiftDetails({ shift }: { shift: ManagedShift }) {
   return (
     <>
       <ShiftSummary shift={shift} {...siteZone} badge={<ShiftStateBadge state={shift.state} />} />
+      {shift.state !== 'cancelled' && <EntryObjections id={id} />}
       <RowGroup>
         <RowWithActions actions={<CallButton name={user.fullName} phone={user.phone} />}>
           <LinkRow
@@ -70,6 +74,11 @@ function ManagedShiftDetails({ shift }: { shift: ManagedShift }) {
             successMessage="Shift cancelled"
           />
         </Row>
+      )}
+      {shift.state !== 'cancelled' && (
+        <EntryTools entry={shift}>
+          <LinkRow title="Find a replacement" icon={UserSearch} href={`/manage/cover/${id}`} />
+        </EntryTools>
       )}
       <HistorySection recordId={id} zone={siteZone.zone} />
     </>

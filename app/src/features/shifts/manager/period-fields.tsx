@@ -3,7 +3,7 @@ import { type FieldValues, useWatch } from 'react-hook-form';
 import { ChoiceField } from '@/ui/form/choice-field';
 import { DateField, TimeField } from '@/ui/form/date-time-fields';
 import { FieldRow } from '@/ui/form/field-row';
-import { FormError, type ShapeForm } from '@/ui/form/use-shape-form';
+import { FormError, narrowForm, type ShapeForm } from '@/ui/form/use-shape-form';
 import { Text } from '@/ui/text';
 import { calendarDate, clockTime } from '@scheduling/domain/api/primitives';
 import { object, oneOf, optional } from '@scheduling/domain/api/shape';
@@ -56,8 +56,7 @@ export function PeriodFields<Values extends TypedPeriod>({
   zoneLabel,
   ...props
 }: PeriodFieldsProps<Values>) {
-  // react-hook-form's types are invariant, so a wider form does not pass for a narrower one.
-  const form = props.form as unknown as ShapeForm<TypedPeriod>;
+  const form = narrowForm<TypedPeriod, Values>(props.form);
   const { date, startTime, endTime, startOccurrence, endOccurrence } = useWatch({
     control: form.control,
   });

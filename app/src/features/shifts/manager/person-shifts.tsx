@@ -6,39 +6,35 @@ import { usePagedQuery } from '@/data/use-paged-query';
 import { RowGroup, Section } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { LinkRow } from '@/ui/navigation/link-row';
-import { Notice } from '@/ui/notice';
 import { QueryList } from '@/ui/screen/query-list';
 import { Screen } from '@/ui/screen/screen';
+import { limits } from '@scheduling/domain/api/limits';
 import { shiftEndpoints } from '@scheduling/domain/api/shifts';
 import { hasEnded } from '@scheduling/domain/shifts/period';
 import { addDays, getDayRange } from '@scheduling/domain/time/calendar';
 
+import { CoverageGapNotices, useAffectedShiftIds } from '../../attention/coverage-gap-notices';
 import { ManagedShiftRow } from './managed-shift-row';
 
 const PREVIEW_COUNT = 3;
 
-function useFutureShifts(userId: string) {
+function useFutureShifts(userId: string, limit = 50) {
   const { now, today, zone } = useDeviceTime();
   // From yesterday, to include a night shift that is still running.
   const { from } = getDayRange(addDays(today, -1), zone);
-  const query = usePagedQuery(shiftEndpoints.listManagedShifts, { from, userId });
+  const query = usePagedQuery(shiftEndpoints.listManagedShifts, { from, userId, limit });
   return {
     query,
     shifts: query.data?.filter((shift) => shift.state !== 'cancelled' && !hasEnded(shift, now)),
   };
 }
 
-export function PersonShiftsSection({ userId, isActive }: { userId: string; isActive: boolean }) {
+export function PersonShiftsSection({ userId }: { userId: string }) {
   const { shifts } = useFutureShifts(userId);
   if (!shifts?.length) return null;
   return (
     <Section title="Future shifts">
-      {!isActive && (
-        <Notice
-          tone="critical"
-          message="Nobody covers these shifts now. Reassign or cancel them."
-        />
-      )}
+      <CoverageGapNotices userId={userId} />
       <RowGroup>
         {shifts.slice(0, PREVIEW_COUNT).map((shift) => (
           <ManagedShiftRow key={shift.id} shift={shift} showsPerson={false} />
@@ -61,6 +57,22 @@ export function PersonShiftsScreen() {
         items={shifts}
         renderItem={(shift) => <ManagedShiftRow shift={shift} showsPerson={false} />}
         emptyState={<EmptyState icon={CalendarClock} title="No future shifts" />}
+      />
+    </Screen>
+  );
+}
+
+export function PersonAffectedShiftsScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const ids = useAffectedShiftIds(id);
+  const { query, shifts } = useFutureShifts(id, limits.pageSize);
+  return (
+    <Screen title="Affected shifts" subtitle={shifts?.[0]?.user.fullName}>
+      <QueryList
+        query={query}
+        items={ids && shifts?.filter((shift) => ids.has(shift.id))}
+        renderItem={(shift) => <ManagedShiftRow shift={shift} showsPerson={false} />}
+        emptyState={<EmptyState icon={CalendarClock} title="No shift is affected any more" />}
       />
     </Screen>
   );

@@ -11,7 +11,7 @@ import type { Assignment } from '@scheduling/domain/shifts/assignment';
 import { PeriodFields, requirePeriod, typedPeriodFields } from './period-fields';
 import { useSiteZone } from '../../company/use-company';
 import { type EmployeeOption, EmployeeOptions } from '../../people/employee-options';
-import { type SiteOption, SiteOptions } from '../../sites/site-options';
+import { SiteField, type SiteOption } from '../../sites/site-options';
 
 const shiftForm = object({
   user: anyObject<EmployeeOption>(),
@@ -50,13 +50,7 @@ export function ShiftForm({ defaultValues, submitLabel, onSave }: ShiftFormProps
         OptionList={EmployeeOptions}
         getText={(user) => user.fullName}
       />
-      <SelectField
-        form={form}
-        name="site"
-        label="Site"
-        OptionList={SiteOptions}
-        getText={(site) => site.name}
-      />
+      <SiteField form={form} name="site" label="Site" />
       <PeriodFields form={form} {...siteZone} />
       <TextField form={form} name="notes" label="Notes" hint="The employee sees these." multiline />
     </FormBody>

@@ -4,9 +4,10 @@ import type { Site } from '@scheduling/domain/api/sites';
 import { containsText } from '../../db/expressions';
 import { selectPage } from '../../db/paging';
 import type { CallerContext, Input } from '../../operation';
+import { getCompany } from '../company/company';
 
 /** Row-level security narrows an employee's sites to those of their own shifts. */
-function selectSites({ db, caller }: CallerContext) {
+export function selectSites({ db, caller }: CallerContext) {
   return db.selectFrom('sites').selectAll().where('companyId', '=', caller.companyId);
 }
 
@@ -20,23 +21,7 @@ export function getSite(context: CallerContext, { id }: Input<'getSite'>): Promi
   return selectSites(context).where('id', '=', id).executeTakeFirstOrThrow();
 }
 
-export function createSite(
-  { db, caller }: CallerContext,
-  site: Input<'createSite'>,
-): Promise<Site> {
-  return db
-    .insertInto('sites')
-    .values({ ...site, companyId: caller.companyId })
-    .returningAll()
-    .executeTakeFirstOrThrow();
-}
-
-export async function updateSite(
-  context: CallerContext,
-  { id, ...changes }: Input<'updateSite'>,
-): Promise<Site> {
-  if (Object.keys(changes).length > 0) {
-    await context.db.updateTable('sites').set(changes).where('id', '=', id).execute();
-  }
-  return getSite(context, { id });
+export async function getSiteZone(context: CallerContext, id: string): Promise<string> {
+  const [site, company] = await Promise.all([getSite(context, { id }), getCompany(context)]);
+  return site.timeZone ?? company.timeZone;
 }

@@ -1,0 +1,1 @@
+export { AffectedShiftsScreen as default } from '@/features/shifts/employee/affected-shifts-screen';

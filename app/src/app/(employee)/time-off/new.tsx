@@ -1,0 +1,1 @@
+export { RequestTimeOffScreen as default } from '@/features/time-off/own-time-off-screens';

@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+
+import { attentionEndpoints, type CoverageGap } from '@scheduling/domain/api/attention';
+import { formatCount } from '@scheduling/domain/text/format-count';
+import { usePagedQuery } from '@/data/use-paged-query';
+import { Notice } from '@/ui/notice';
+
+/** "First aid ends 14 May; 6 booked shifts affected" */
+export function describeGap({ cause, shiftIds }: CoverageGap): string {
+  return `${cause}; ${formatCount(shiftIds.length, 'booked shift')} ${/ ends \d+ \w+$/.test(cause) ? 'after that' : 'affected'}`;
+}
+
+/** The ids of one person's affected shifts. Without `userId`, the signed-in guard's. */
+export function useAffectedShiftIds(userId?: string): Set<string> | undefined {
+  const { data: gaps } = usePagedQuery(attentionEndpoints.listCoverageGaps, { userId });
+  return gaps && new Set(gaps.flatMap(({ shiftIds }) => shiftIds));
+}
+
+export function CoverageGapNotices({ userId }: { userId?: string }) {
+  const { data: gaps } = usePagedQuery(attentionEndpoints.listCoverageGaps, { userId });
+  const href = userId ? `/manage/employee/${userId}/affected-shifts` : '/affected-shifts';
+  return gaps?.map((gap) => (
+    <Notice
+      key={gap.id}
+      tone="critical"
+      message={describeGap(gap)}
+      action={{ label: 'Show shifts', onPress: () => router.push(href) }}
+    />
+  ));
+}

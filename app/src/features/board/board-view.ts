@@ -1,0 +1,52 @@
+import type { RosterScope } from '@scheduling/domain/api/roster';
+import {
+  addDays,
+  addMonths,
+  type CalendarDate,
+  getMonthOfDate,
+} from '@scheduling/domain/time/calendar';
+import { type DateRange, getWeekday, toDayNumber } from '@scheduling/domain/time/day-number';
+import { createSessionScopedStore } from '@/data/session-scoped-store';
+
+import { useCompanyToday } from '../company/use-company';
+import type { SiteOption } from '../sites/site-options';
+
+interface BoardView {
+  by: 'person' | 'site';
+  span: 'week' | 'month';
+  /** Any day of the shown period. Undefined follows today. */
+  date?: CalendarDate;
+  site?: SiteOption;
+  search: string;
+}
+
+const useViewStore = createSessionScopedStore<BoardView>({
+  by: 'person',
+  span: 'week',
+  search: '',
+});
+
+export function setBoardView(changes: Partial<BoardView>): void {
+  useViewStore.setState(changes);
+}
+
+export function getWeekRange(date: CalendarDate): DateRange {
+  const fromDate = addDays(date, 1 - getWeekday(toDayNumber(date)));
+  return { fromDate, untilDate: addDays(fromDate, 6) };
+}
+
+export function getMonthDates(date: CalendarDate): DateRange {
+  const month = getMonthOfDate(date);
+  return { fromDate: `${month}-01`, untilDate: addDays(`${addMonths(month, 1)}-01`, -1) };
+}
+
+/** What the plan shows. The tools beside it start from the same period and site. */
+export function useBoardView() {
+  const today = useCompanyToday();
+  const { date = today, ...view } = useViewStore();
+  const scope: RosterScope = {
+    ...(view.span === 'week' ? getWeekRange(date) : getMonthDates(date)),
+    siteId: view.site?.id,
+  };
+  return { ...view, date, scope };
+}

@@ -1,0 +1,79 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+
+import { boardEndpoints, type BoardRow } from '@scheduling/domain/api/board';
+import { listItems } from '@scheduling/domain/board/place-items';
+import { usePagedQuery } from '@/data/use-paged-query';
+import { Badge } from '@/ui/badge';
+import { DayStepper } from '@/ui/day-stepper';
+import { EmptyState } from '@/ui/empty-state';
+import { FieldRow } from '@/ui/form/field-row';
+import { ListRow } from '@/ui/list-row';
+import { LinkRow } from '@/ui/navigation/link-row';
+import { QueryList } from '@/ui/screen/query-list';
+import { Text } from '@/ui/text';
+
+import { TimeRange } from '../shifts/time-range';
+import { SiteFilter, SpanChoice } from './board-filters';
+import { setBoardView, useBoardView } from './board-view';
+import { getItemHref, itemStateBadges } from './item-state';
+
+/** The board on a phone: one day, site by site. */
+export function DayPlan() {
+  const { date, site } = useBoardView();
+  const query = usePagedQuery(boardEndpoints.listBoardRows, {
+    by: 'site',
+    fromDate: date,
+    untilDate: date,
+    siteId: site?.id,
+  });
+  return (
+    <QueryList
+      query={query}
+      items={query.data}
+      header={
+        <>
+          <FieldRow minFieldWidth={160}>
+            <SpanChoice />
+            <SiteFilter />
+          </FieldRow>
+          <DayStepper date={date} onChange={(chosenDate) => setBoardView({ date: chosenDate })} />
+        </>
+      }
+      renderItem={(row) => <SiteDay row={row} />}
+      emptyState={
+        <EmptyState icon={MapPin} title="No sites yet" message="Add one under More, Sites." />
+      }
+    />
+  );
+}
+
+function SiteDay({ row }: { row: BoardRow }) {
+  const items = listItems(row);
+  return (
+    <>
+      <ListRow
+        icon={MapPin}
+        title={row.name}
+        subtitle={
+          items.length > 0 ? `${row.entries.length} of ${items.length} filled` : 'Nothing planned'
+        }
+      />
+      {items.map((item) => (
+        <LinkRow
+          key={item.id}
+          href={getItemHref(item)}
+          title={<TimeRange shift={item} zone={item.zone} />}
+          subtitle={item.state === 'vacant' ? undefined : item.userName}
+          trailing={<Badge {...itemStateBadges[item.state]} />}
+        >
+          {item.state !== 'vacant' &&
+            item.objections.map(({ message, isBlocking }) => (
+              <Text key={message} variant="small" color={isBlocking ? 'critical' : 'caution'}>
+                {message}
+              </Text>
+            ))}
+        </LinkRow>
+      ))}
+    </>
+  );
+}

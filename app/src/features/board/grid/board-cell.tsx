@@ -1,0 +1,92 @@
+import { createContext, memo, use } from 'react';
+import {
+  type GestureResponderEvent,
+  type NativePointerEvent,
+  StyleSheet,
+  View,
+} from 'react-native';
+
+import type { BoardItem, CellAddress } from '@scheduling/domain/board/place-items';
+import { getWeekday, toDayNumber } from '@scheduling/domain/time/day-number';
+import { Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
+
+import { BoardTile } from './board-tile';
+import { hasRoomForNames, TILE_GAP } from './geometry';
+import { continueDrag, isSameCell, startDrag, useSelectionStore } from './selection-store';
+
+interface CellHandlers {
+  onPress: (address: CellAddress, item: BoardItem | null, isExtending: boolean) => void;
+  onDrop: (target: CellAddress, isCopy: boolean) => void;
+}
+
+export const CellHandlersContext = createContext<CellHandlers | null>(null);
+
+interface BoardCellProps extends CellAddress {
+  width: number;
+  items: BoardItem[] | undefined;
+  isSiteRow: boolean;
+  hasTimeOff: boolean;
+}
+
+/** A touch has no modifier keys; a mouse press does. */
+function hasModifierKey({
+  nativeEvent,
+}: Pick<GestureResponderEvent, 'timeStamp'> & { nativeEvent: object }): boolean {
+  const { altKey, ctrlKey, metaKey, shiftKey } = nativeEvent as Partial<NativePointerEvent>;
+  return [altKey, ctrlKey, metaKey, shiftKey].includes(true);
+}
+
+export const BoardCell = memo(function BoardCell({
+  rowIndex,
+  date,
+  width,
+  items,
+  isSiteRow,
+  hasTimeOff,
+}: BoardCellProps) {
+  const colors = useColors();
+  const handlers = use(CellHandlersContext);
+  const address = { rowIndex, date };
+  const isMarked = useSelectionStore(({ cursor, drag }) =>
+    isSameCell(drag?.target ?? cursor, address),
+  );
+  const isWeekend = getWeekday(toDayNumber(date)) > 5;
+
+  return (
+    <View
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={(event) => handlers?.onPress(address, null, hasModifierKey(event))}
+      onPointerEnter={({ nativeEvent }) => continueDrag(address, nativeEvent.buttons === 1)}
+      onPointerUp={(event) => handlers?.onDrop(address, hasModifierKey(event))}
+      style={[
+        styles.cell,
+        { width, borderColor: isMarked ? colors.accent : 'transparent' },
+        isWeekend && { backgroundColor: colors.background },
+        hasTimeOff && { backgroundColor: colors.mutedTint },
+        isMarked && { backgroundColor: colors.accentTint },
+      ]}
+    >
+      {items?.map((item) => (
+        <BoardTile
+          key={item.id}
+          item={item}
+          isSiteRow={isSiteRow}
+          isRoomy={hasRoomForNames(width)}
+          onPointerDown={() => startDrag(item, address)}
+          onPress={(event) => handlers?.onPress(address, item, hasModifierKey(event))}
+        />
+      ))}
+      {hasTimeOff && !items && (
+        <Text variant="caption" color="muted" isCentered style={styles.timeOff}>
+          {hasRoomForNames(width) ? 'Time off' : 'Off'}
+        </Text>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  cell: { gap: TILE_GAP, paddingVertical: TILE_GAP, borderWidth: 1 },
+  timeOff: { marginVertical: 'auto' },
+});

@@ -1,0 +1,98 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { PropsWithChildren } from 'react';
+
+import { coverEndpoints, type CoverNeed } from '@scheduling/domain/api/cover';
+import type { Infer } from '@scheduling/domain/api/shape';
+import { useApiQuery } from '@/data/use-api-query';
+import { ActionButton } from '@/ui/action-button';
+import { DateField, TimeField } from '@/ui/form/date-time-fields';
+import { FieldRow } from '@/ui/form/field-row';
+import { FormBody } from '@/ui/form/form-body';
+import { MultiChoiceField } from '@/ui/form/multi-choice-field';
+import { NumberField } from '@/ui/form/number-field';
+import { useSaveAndClose } from '@/ui/form/use-save-and-close';
+import { useShapeForm } from '@/ui/form/use-shape-form';
+import { goBack } from '@/ui/navigation/navigate';
+import { Screen } from '@/ui/screen/screen';
+import { WhenLoaded } from '@/ui/screen/scroll-body';
+
+import { useCompanyToday } from '../company/use-company';
+import { weekdayOptions } from './describe-need';
+
+type NeedInput = Infer<typeof coverEndpoints.addCoverNeed.input>;
+
+export function NewNeedScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const addNeed = useSaveAndClose(coverEndpoints.addCoverNeed, 'Cover added');
+  const weekdays = weekdayOptions.map(({ value }) => value);
+  const defaultValues = {
+    headcount: 1,
+    startTime: '',
+    endTime: '',
+    weekdays,
+    fromDate: useCompanyToday(),
+    untilDate: null,
+  };
+  return (
+    <Screen title="Add cover">
+      <NeedForm defaultValues={defaultValues} onSubmit={(input) => addNeed({ id, ...input })} />
+    </Screen>
+  );
+}
+
+export function NeedScreen() {
+  const { id, needId } = useLocalSearchParams<{ id: string; needId: string }>();
+  const query = useApiQuery(coverEndpoints.listCoverNeeds, { id });
+  const need = query.data?.find((candidate) => candidate.id === needId);
+  return (
+    <Screen title="Edit cover">
+      <WhenLoaded query={query}>{() => need && <EditNeedForm need={need} />}</WhenLoaded>
+    </Screen>
+  );
+}
+
+function EditNeedForm({ need }: { need: CoverNeed }) {
+  const { id, headcount, startTime, endTime, weekdays, fromDate, untilDate } = need;
+  const replaceNeed = useSaveAndClose(coverEndpoints.replaceCoverNeed, 'Cover saved');
+  return (
+    <NeedForm
+      defaultValues={{ headcount, startTime, endTime, weekdays, fromDate, untilDate }}
+      onSubmit={(input) => replaceNeed({ id, ...input })}
+    >
+      <ActionButton
+        label="Delete cover"
+        variant="danger"
+        endpoint={coverEndpoints.deleteCoverNeed}
+        input={{ id }}
+        question={{
+          title: 'Delete this cover?',
+          message: 'Its vacancies disappear. Shifts that are already planned stay.',
+        }}
+        onSuccess={goBack}
+      />
+    </NeedForm>
+  );
+}
+
+function NeedForm({
+  children,
+  ...options
+}: PropsWithChildren<{
+  defaultValues: NeedInput;
+  onSubmit: (input: NeedInput) => Promise<unknown>;
+}>) {
+  const form = useShapeForm({ shape: coverEndpoints.addCoverNeed.input, ...options });
+  return (
+    <FormBody form={form} submitLabel="Save">
+      <NumberField form={form} name="headcount" label="Number of guards" />
+      <FieldRow>
+        <TimeField form={form} name="startTime" label="Start" hint="In the site's time" />
+        <TimeField form={form} name="endTime" label="End" />
+      </FieldRow>
+      <MultiChoiceField form={form} name="weekdays" label="Starting on" options={weekdayOptions} />
+      <DateField form={form} name="fromDate" label="First day" />
+      <DateField form={form} name="untilDate" label="Last day" isOptional />
+      {children}
+    </FormBody>
+  );
+}

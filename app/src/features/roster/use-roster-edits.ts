@@ -1,0 +1,90 @@
+import { type Finding, type RosterChange, rosterEndpoints } from '@scheduling/domain/api/roster';
+import {
+  buildUndoStep,
+  rebaseUndoSteps,
+  type RosterEdit,
+  toRosterChange,
+  type UndoStep,
+} from '@scheduling/domain/roster/edits';
+import { formatCount } from '@scheduling/domain/text/format-count';
+import { hasErrorCode } from '@/data/request-error';
+import { useServices } from '@/data/services';
+import { createSessionScopedStore } from '@/data/session-scoped-store';
+import { useApiMutation } from '@/data/use-api-mutation';
+import { askConfirmation } from '@/ui/overlay/confirmation';
+
+const MAX_UNDO_STEPS = 50;
+const MAX_SHOWN_WARNINGS = 6;
+
+const useUndoStore = createSessionScopedStore({ steps: [] as UndoStep[] });
+
+export function pushUndoStep(step: UndoStep): void {
+  if (step.length > 0)
+    useUndoStore.setState(({ steps }) => ({ steps: [...steps, step].slice(-MAX_UNDO_STEPS) }));
+}
+
+function askDespiteWarnings(warnings: Finding[]): Promise<boolean> {
+  const lines = warnings
+    .slice(0, MAX_SHOWN_WARNINGS)
+    .map(({ subject, message }) => `${subject}: ${message}`);
+  if (warnings.length > lines.length) lines.push(`And ${warnings.length - lines.length} more.`);
+  return askConfirmation({
+    title: 'Save despite this?',
+    message: lines.join('\n'),
+    confirmLabel: 'Save anyway',
+  });
+}
+
+/** Resolves to true at once when only drafts change. */
+export async function askBeforePublishedChange(changes: { isDraft: boolean }[]): Promise<boolean> {
+  const count = changes.filter(({ isDraft }) => !isDraft).length;
+  if (count === 0) return true;
+  return askConfirmation({
+    title: `Change ${formatCount(count, 'published shift')}?`,
+    message: 'This takes effect at once, and the guards are notified.',
+    confirmLabel: 'Change and notify',
+  });
+}
+
+/** Saves shifts and drafts. It asks about warnings first, and remembers how to undo each save. */
+export function useRosterEdits({ onSaved }: { onSaved?: () => void } = {}) {
+  const { createUuid } = useServices();
+  const { mutateAsync: changeRoster, isPending } = useApiMutation(rosterEndpoints.changeRoster, {
+    onSuccess: ({ isSaved }) => isSaved && onSaved?.(),
+  });
+  const lastStep = useUndoStore(({ steps }) => steps.at(-1));
+
+  async function sendChanges(changes: RosterChange[]) {
+    const result = await changeRoster({ changes, stopOnWarnings: true });
+    if (result.isSaved) return result;
+    return (await askDespiteWarnings(result.warnings)) ? changeRoster({ changes }) : result;
+  }
+
+  /** Resolves to false when the user declines. */
+  async function saveEdits(edits: RosterEdit[]): Promise<boolean> {
+    const { isSaved, saved } = await sendChanges(edits.map(toRosterChange));
+    pushUndoStep(buildUndoStep(edits, saved, createUuid));
+    return isSaved;
+  }
+
+  async function undoLastEdit(): Promise<void> {
+    if (!lastStep || isPending || !(await askBeforePublishedChange(lastStep))) return;
+    const earlierSteps = useUndoStore.getState().steps.slice(0, -1);
+    try {
+      const { isSaved, saved } = await sendChanges(
+        lastStep.map(({ restoredVersion, ...change }) => change),
+      );
+      if (isSaved) useUndoStore.setState({ steps: rebaseUndoSteps(earlierSteps, lastStep, saved) });
+    } catch (error) {
+      // A refused step would be refused again, and would hide the ones before it.
+      if (!hasErrorCode(error, 'unreachable')) useUndoStore.setState({ steps: earlierSteps });
+      throw error;
+    }
+  }
+
+  return { saveEdits, undoLastEdit, canUndo: lastStep !== undefined, isPending };
+}
+
+export function clearUndoSteps(): void {
+  useUndoStore.setState({ steps: [] });
+}

@@ -1,0 +1,47 @@
+import { limits } from '@scheduling/domain/api/limits';
+import { type ManagedShift, shiftEndpoints } from '@scheduling/domain/api/shifts';
+import { touchesDates } from '@scheduling/domain/shifts/daily-period';
+import { addDays, getDayRange } from '@scheduling/domain/time/calendar';
+import type { DateRange } from '@scheduling/domain/time/day-number';
+import { usePagedQuery } from '@/data/use-paged-query';
+import { RowGroup, Section } from '@/ui/card';
+import { Chip } from '@/ui/choice';
+import { ListRow } from '@/ui/list-row';
+
+import { useCompanyZone } from '../company/use-company';
+import { ManagedShiftRow } from '../shifts/manager/managed-shift-row';
+
+interface AffectedShiftsProps extends DateRange {
+  userId: string;
+  /** Absent once there is nothing left to decide. */
+  release?: { isChecked: boolean; onPress: () => void };
+}
+
+export function AffectedShifts({ userId, release, ...dates }: AffectedShiftsProps) {
+  const zone = useCompanyZone();
+  const { from } = getDayRange(addDays(dates.fromDate, -2), zone);
+  const { to } = getDayRange(addDays(dates.untilDate, 1), zone);
+  const isAffected = (shift: ManagedShift) =>
+    shift.state !== 'cancelled' && touchesDates(shift, dates, shift.site.timeZone ?? zone);
+  const shifts = usePagedQuery(shiftEndpoints.listManagedShifts, {
+    userId,
+    from,
+    to,
+    limit: limits.pageSize,
+  }).data?.filter(isAffected);
+  if (!shifts) return null;
+
+  return (
+    <Section title="Shifts affected">
+      {release && shifts.length > 0 && (
+        <Chip role="checkbox" label="Cancel those that have not started" {...release} />
+      )}
+      <RowGroup>
+        {shifts.map((shift) => (
+          <ManagedShiftRow key={shift.id} shift={shift} showsPerson={false} />
+        ))}
+        {shifts.length === 0 && <ListRow title="None" />}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,83 @@
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+
+import { type Candidate, vacancyEndpoints } from '@scheduling/domain/api/vacancies';
+import { ActionButton } from '@/ui/action-button';
+import { Badge } from '@/ui/badge';
+import { Choice, toOptions } from '@/ui/choice';
+import { EmptyState } from '@/ui/empty-state';
+import { goBack } from '@/ui/navigation/navigate';
+import { QueryList } from '@/ui/screen/query-list';
+import type { QueryState } from '@/ui/screen/query-status';
+import { Text } from '@/ui/text';
+
+import { itemStateBadges } from '../board/item-state';
+import { useSiteZone } from '../company/use-company';
+import { ShiftStateBadge } from '../shifts/shift-state-badge';
+import { ShiftSummary } from '../shifts/shift-summary';
+import { AssignButton, type OpenPost } from './assign-button';
+import { CandidateRow } from './candidate-row';
+
+export function CandidateList({
+  post,
+  candidates,
+}: {
+  post: OpenPost;
+  candidates: QueryState<Candidate[]>;
+}) {
+  const siteZone = useSiteZone(post.site);
+  const [mode, setMode] = useState<'assign' | 'draft'>('assign');
+  const isShift = 'version' in post;
+
+  const header = (
+    <>
+      <ShiftSummary
+        shift={{ startAt: post.startAt, endAt: post.endAt }}
+        {...siteZone}
+        badge={
+          isShift ? <ShiftStateBadge state={post.state} /> : <Badge {...itemStateBadges.vacant} />
+        }
+      >
+        {isShift && <Text variant="strong">{post.user.fullName}</Text>}
+        {!isShift && post.isOneOff && (
+          <ActionButton
+            label="Delete vacancy"
+            variant="plain"
+            endpoint={vacancyEndpoints.deleteVacancy}
+            input={{ id: post.id }}
+            question={{
+              title: 'Delete this vacancy?',
+              message: 'The post no longer counts as needed.',
+            }}
+            onSuccess={goBack}
+          />
+        )}
+      </ShiftSummary>
+      {!isShift && (
+        <Choice
+          label="How to fill it"
+          options={toOptions({ assign: 'Assign now', draft: 'As a draft' })}
+          value={mode}
+          onChange={setMode}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <QueryList
+      query={candidates}
+      items={candidates.data}
+      header={header}
+      renderItem={(candidate) => (
+        <CandidateRow
+          candidate={candidate}
+          action={<AssignButton post={post} candidate={candidate} isDraft={mode === 'draft'} />}
+        />
+      )}
+      emptyState={
+        <EmptyState icon={Users} title="No other employees" message="Add people under Employees." />
+      }
+    />
+  );
+}

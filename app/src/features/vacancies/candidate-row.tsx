@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+
+import type { Candidate } from '@scheduling/domain/api/vacancies';
+import { formatHours } from '@scheduling/domain/shifts/period';
+import { CallButton } from '@/ui/call-button';
+import { Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+
+/** `action` is shown only for somebody who is eligible. */
+export function CandidateRow({ candidate, action }: { candidate: Candidate; action: ReactNode }) {
+  const { fullName, phone, eligible, reasons, knowsSite, weekHours, dutyStatus } = candidate;
+  if (!eligible)
+    return (
+      <ListRow
+        title={<Text color="muted">{fullName}</Text>}
+        subtitle={`Cannot: ${reasons.join('. ')}`}
+      />
+    );
+
+  const facts = [
+    knowsSite && 'Knows the site',
+    `${formatHours(weekHours)} that week`,
+    dutyStatus === 'ready' && 'Ready for Duty',
+  ];
+  return (
+    <ListRow
+      title={fullName}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      trailing={
+        <Row gap="xs">
+          <CallButton name={fullName} phone={phone} />
+          {action}
+        </Row>
+      }
+    >
+      {reasons.map((reason) => (
+        <Text key={reason} variant="small" color="caution">
+          Warning: {reason}
+        </Text>
+      ))}
+    </ListRow>
+  );
+}

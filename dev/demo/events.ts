@@ -1,0 +1,44 @@
+import { addDays } from '@scheduling/domain/time/calendar';
+import { getCompanyToday } from '@scheduling/server/src/features/company/company';
+import {
+  grantTimeOff,
+  requestTimeOff,
+} from '@scheduling/server/src/features/time-off/edit-time-off';
+import type { CallerContext } from '@scheduling/server/src/operation';
+
+import { GUARD_LICENCE } from './credentials';
+
+/** What happened after the plan was published, so that the manager has something to attend to. */
+export async function seedEvents(context: CallerContext, guardIds: string[]): Promise<void> {
+  const today = await getCompanyToday(context);
+  const getGuardId = (index: number) => guardIds[index] ?? '';
+  const actAsGuard = (index: number): CallerContext => ({
+    ...context,
+    caller: { ...context.caller, userId: getGuardId(index), role: 'employee' },
+  });
+  const getDates = (firstDay: number, lastDay: number) => ({
+    fromDate: addDays(today, firstDay),
+    untilDate: addDays(today, lastDay),
+  });
+
+  // This guard's renewal awaits review.
+  await context.db
+    .updateTable('qualifications')
+    .set({ validUntil: addDays(today, 6) })
+    .where((eb) => eb.and({ userId: getGuardId(5), name: GUARD_LICENCE }))
+    .execute();
+
+  await grantTimeOff(context, {
+    id: getGuardId(2),
+    ...getDates(1, 4),
+    note: 'Family visit',
+    releaseShifts: true,
+  });
+  await grantTimeOff(context, {
+    id: getGuardId(0),
+    ...getDates(14, 14),
+    note: 'Exam',
+    releaseShifts: true,
+  });
+  await requestTimeOff(actAsGuard(9), { ...getDates(10, 13), note: 'Moving house' });
+}

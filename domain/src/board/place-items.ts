@@ -1,0 +1,121 @@
+import type { BoardEntry, BoardRow, BoardVacancy } from '../api/board';
+import type { RosterEdit } from '../roster/edits';
+import { buildDailyPeriods, getDailyTimes } from '../shifts/daily-period';
+import { addDays, type CalendarDate, countDaysBetween } from '../time/calendar';
+
+export type BoardItem = BoardEntry | BoardVacancy;
+export type BoardEdit = RosterEdit<BoardEntry>;
+
+/** The first row of the board by person. */
+export const VACANCY_ROW_ID = 'vacancies';
+
+export interface CellAddress {
+  rowIndex: number;
+  date: CalendarDate;
+}
+
+/** An item with its position relative to the cell where it was picked up. */
+export interface PickedItem {
+  item: BoardItem;
+  rowOffset: number;
+  dayOffset: number;
+}
+
+export function listItems({ entries, vacancies }: BoardRow): BoardItem[] {
+  return [...entries, ...vacancies].sort(
+    (first, second) => Date.parse(first.startAt) - Date.parse(second.startAt),
+  );
+}
+
+/** Without `heldCell`, positions are relative to the first item. */
+export function pickItems(
+  rows: BoardRow[],
+  ids: readonly string[],
+  heldCell?: CellAddress,
+): PickedItem[] {
+  const located = rows.flatMap(({ entries, vacancies }, rowIndex) =>
+    [...entries, ...vacancies]
+      .filter(({ id }) => ids.includes(id))
+      .map((item) => ({ item, rowIndex, date: item.date })),
+  );
+  const anchor = heldCell ?? located[0];
+  if (!anchor) return [];
+  return located.map(({ item, rowIndex }) => ({
+    item,
+    rowOffset: rowIndex - anchor.rowIndex,
+    dayOffset: countDaysBetween(anchor.date, item.date),
+  }));
+}
+
+export function buildEdit(before: BoardEntry, after: BoardEntry | null): BoardEdit {
+  return {
+    id: before.id,
+    version: before.version,
+    isDraft: before.state === 'draft',
+    before,
+    after,
+  };
+}
+
+/** A person's row sets who works the item, a site's row where. The wall-clock times stay. */
+function relocateItem(item: BoardItem, row: BoardRow, date: CalendarDate): BoardEntry[] {
+  const person = { userId: row.id, userName: row.name };
+  if (item.state === 'vacant') {
+    return row.zone === null
+      ? [{ ...item, ...person, state: 'draft', notes: '', version: 1, objections: [] }]
+      : [];
+  }
+  const owner = row.zone === null ? person : { siteId: row.id, siteName: row.name, zone: row.zone };
+  const periods = buildDailyPeriods(date, getDailyTimes(item, item.zone), row.zone ?? item.zone);
+  return periods.map((period) => ({ ...item, ...owner, ...period, date, objections: [] }));
+}
+
+interface Placement {
+  target: CellAddress;
+  /** A copy is always a draft. */
+  isCopy: boolean;
+  createId: () => string;
+}
+
+/** The edits for dropping or pasting items on a cell. An item that lands off the board stays as it is. */
+export function placeItems(
+  rows: BoardRow[],
+  pickedItems: PickedItem[],
+  { target, isCopy, createId }: Placement,
+): BoardEdit[] {
+  return pickedItems.flatMap(({ item, rowOffset, dayOffset }) => {
+    const row = rows[target.rowIndex + rowOffset];
+    const movedEntry = isCopy || item.state === 'vacant' ? null : item;
+    if (!row) return [];
+    if (row.id === VACANCY_ROW_ID) return movedEntry ? [buildEdit(movedEntry, null)] : [];
+
+    return relocateItem(item, row, addDays(target.date, dayOffset)).map(
+      (entry, index): BoardEdit => {
+        if (movedEntry && index === 0) return buildEdit(movedEntry, entry);
+        const id = createId();
+        const vacancyId = item.state === 'vacant' ? item.id : undefined;
+        return {
+          id,
+          vacancyId,
+          isDraft: true,
+          before: null,
+          after: { ...entry, id, state: 'draft', version: 1 },
+        };
+      },
+    );
+  });
+}
+
+/** The rows as they will be once `edits` are saved. Untouched rows keep their identity. */
+export function previewEdits(rows: BoardRow[], edits: BoardEdit[]): BoardRow[] {
+  const editedIds = new Set(edits.map(({ id }) => id));
+  return rows.map((row) => {
+    const kept = row.entries.filter(({ id }) => !editedIds.has(id));
+    const added = edits.flatMap(({ after }) =>
+      after && [after.userId, after.siteId].includes(row.id) ? [after] : [],
+    );
+    return kept.length === row.entries.length && added.length === 0
+      ? row
+      : { ...row, entries: [...kept, ...added] };
+  });
+}

@@ -1,0 +1,69 @@
+import { formatHours } from '../shifts/period';
+import { MILLISECONDS_PER_HOUR } from '../time/calendar';
+import { type DayNumber, getWeekNumber } from '../time/day-number';
+import type { Booking, PersonFacts, Slot, WorkLimits } from './facts';
+
+// Limits are compared with unrounded time. Only the words are rounded.
+
+export function checkRest(
+  slot: Slot,
+  { bookings }: PersonFacts,
+  { minRestHours }: WorkLimits,
+): string[] {
+  let restBefore = Infinity;
+  let restAfter = Infinity;
+  for (const { start, end } of bookings) {
+    if (end <= slot.start)
+      restBefore = Math.min(restBefore, (slot.start - end) / MILLISECONDS_PER_HOUR);
+    if (start >= slot.end)
+      restAfter = Math.min(restAfter, (start - slot.end) / MILLISECONDS_PER_HOUR);
+  }
+
+  const objections = [];
+  if (restBefore < minRestHours)
+    objections.push(
+      `Only ${formatHours(restBefore)} of rest before (minimum ${formatHours(minRestHours)})`,
+    );
+  if (restAfter < minRestHours)
+    objections.push(
+      `Only ${formatHours(restAfter)} of rest after (minimum ${formatHours(minRestHours)})`,
+    );
+  return objections;
+}
+
+export function sumWeekHours(bookings: readonly Booking[], dayInWeek: DayNumber): number {
+  const week = getWeekNumber(dayInWeek);
+  let total = 0;
+  for (const { start, end, day } of bookings) {
+    if (getWeekNumber(day) === week) total += end - start;
+  }
+  return total / MILLISECONDS_PER_HOUR;
+}
+
+export function checkWeekHours(
+  slot: Slot,
+  { bookings }: PersonFacts,
+  { maxWeekHours }: WorkLimits,
+): string[] {
+  const hours = sumWeekHours([...bookings, slot], slot.day);
+  return hours > maxWeekHours
+    ? [`${formatHours(hours)} in that week (limit ${formatHours(maxWeekHours)})`]
+    : [];
+}
+
+export function checkConsecutiveDays(
+  slot: Slot,
+  { bookings }: PersonFacts,
+  { maxConsecutiveDays }: WorkLimits,
+): string[] {
+  const isWorkingDay = (day: DayNumber) => bookings.some((booking) => booking.day === day);
+  let firstDay = slot.day;
+  let lastDay = slot.day;
+  while (isWorkingDay(firstDay - 1)) firstDay--;
+  while (isWorkingDay(lastDay + 1)) lastDay++;
+
+  const dayCount = lastDay - firstDay + 1;
+  return dayCount > maxConsecutiveDays
+    ? [`${dayCount} days in a row (limit ${maxConsecutiveDays})`]
+    : [];
+}

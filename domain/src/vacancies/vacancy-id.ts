@@ -1,0 +1,27 @@
+import type { DayNumber } from '../time/day-number';
+
+// A vacancy of a recurring need is computed, not stored. Its UUID is the need's, with the last ten
+// hex digits holding the day (5), the post (3) and the uncovered part of that post (2).
+const SUFFIX_LENGTH = 10;
+const PART_LENGTH = 2;
+
+const toHex = (value: number, length: number) => value.toString(16).padStart(length, '0');
+
+/** Also turns a random UUID into the id of a new need. */
+export function getNeedId(vacancyId: string): string {
+  return vacancyId.slice(0, -SUFFIX_LENGTH) + toHex(0, SUFFIX_LENGTH);
+}
+
+export function buildPostId(needId: string, day: DayNumber, postIndex: number): string {
+  return (
+    needId.slice(0, -SUFFIX_LENGTH) + toHex(day, 5) + toHex(postIndex, 3) + toHex(0, PART_LENGTH)
+  );
+}
+
+export function buildVacancyId(postId: string, partIndex: number): string {
+  return postId.slice(0, -PART_LENGTH) + toHex(partIndex, PART_LENGTH);
+}
+
+export function getVacancyDay(vacancyId: string): DayNumber {
+  return parseInt(vacancyId.slice(-SUFFIX_LENGTH, -SUFFIX_LENGTH + 5), 16);
+}

@@ -1,0 +1,49 @@
+import { instant } from '@scheduling/domain/api/primitives';
+import { hasEnded } from '@scheduling/domain/shifts/period';
+import { type InstantRange, MILLISECONDS_PER_DAY } from '@scheduling/domain/time/calendar';
+
+import { countRows } from '../../db/expressions';
+import { pageArray } from '../../db/page-array';
+import { selectPage } from '../../db/paging';
+import type { CallerContext, Input } from '../../operation';
+import { selectEntries } from '../roster/roster-entries';
+import { selectManagedShifts } from '../shifts/read-managed-shifts';
+import { computeCover, toVacancies } from '../vacancies/compute-cover';
+
+/** The starts of whatever is running now or begins within 48 hours. */
+function getUrgentRange(now: Date): InstantRange {
+  const addDaysToNow = (dayCount: number) =>
+    new Date(now.getTime() + dayCount * MILLISECONDS_PER_DAY).toISOString();
+  return { from: addDaysToNow(-1), to: addDaysToNow(2) };
+}
+
+export async function listUrgentVacancies(
+  context: CallerContext,
+  page: Input<'listUrgentVacancies'>,
+) {
+  const vacancies = toVacancies(await computeCover(context, getUrgentRange(context.now)));
+  return pageArray(
+    vacancies.filter((vacancy) => !hasEnded(vacancy, context.now)),
+    page,
+  );
+}
+
+export function listUrgentUnconfirmedShifts(
+  context: CallerContext,
+  page: Input<'listUrgentUnconfirmedShifts'>,
+) {
+  const { from, to } = getUrgentRange(context.now);
+  const query = selectManagedShifts(context)
+    .where('startAt', '>=', from)
+    .where('startAt', '<', to)
+    .where('endAt', '>', context.now.toISOString())
+    .where('state', '=', 'assigned');
+  return selectPage(query, { table: 'shifts', sortKey: 'startAt', sortShape: instant }, page);
+}
+
+export async function countUrgentDrafts(context: CallerContext) {
+  const drafts = selectEntries(context, getUrgentRange(context.now))
+    .where('endAt', '>', context.now.toISOString())
+    .where('state', '=', 'draft');
+  return { count: await countRows(drafts) };
+}

@@ -1,0 +1,114 @@
+import { ApiError } from '@scheduling/domain/api/errors';
+import type { RosterChange } from '@scheduling/domain/api/roster';
+import { needsReconfirmation } from '@scheduling/domain/shifts/assignment';
+import { buildShiftMessages } from '@scheduling/domain/shifts/messages';
+
+import { withSystemAccess } from '../../db/database';
+import { insertRows } from '../../db/expressions';
+import type { CallerContext, Input, Output } from '../../operation';
+import { notifyUsers } from '../notifications/notify-users';
+import { lockVacancy } from '../vacancies/vacancies';
+import { lockChanges, type LockedChange } from './lock-changes';
+import {
+  describeSubject,
+  judgeAssignments,
+  lockRosterFacts,
+  releaseBooking,
+  type RosterFacts,
+  toFindings,
+} from './roster-facts';
+import { writeChanges, type WriteOptions } from './write-changes';
+
+interface ApplyOptions extends WriteOptions {
+  /** Saves nothing if there is a warning, so that the user can be asked first. */
+  stopOnWarnings?: boolean;
+  /** With `none`, the calling operation tells the guards in its own words. */
+  notification?: 'immediate' | 'bulk' | 'none';
+}
+
+type Judgement = ReturnType<typeof judgeChanges>[number];
+
+/** The one way in which shifts change: lock, check the rules, write, tell the guards. */
+export async function applyChanges(
+  context: CallerContext,
+  requestedChanges: RosterChange[],
+  options: ApplyOptions = {},
+): Promise<Output<'changeRoster'>> {
+  const changes = await lockChanges(context, requestedChanges);
+  const facts = await lockRosterFacts(
+    context,
+    changes
+      .flatMap(({ before, after }) => [before, after])
+      .filter((assignment) => assignment !== null),
+  );
+
+  const judgements = judgeChanges(facts, changes);
+  assertNotBlocked(facts, judgements);
+  const warnings = judgements.flatMap((judgement) =>
+    toFindings(facts, judgement.assignment, judgement.warnings),
+  );
+  if (options.stopOnWarnings && warnings.length > 0) return { isSaved: false, warnings, saved: [] };
+
+  await writeChanges(context, changes, options);
+  await recordWarnings(context, judgements);
+  if (options.notification !== 'none') {
+    const messages = buildShiftMessages(
+      changes.filter(({ isDraft }) => !isDraft),
+      facts,
+    );
+    await notifyUsers(context, messages, { isBulk: options.notification === 'bulk' });
+  }
+  return {
+    isSaved: true,
+    warnings,
+    saved: changes.map(({ shiftId, nextVersion }) => ({ id: shiftId, version: nextVersion })),
+  };
+}
+
+export async function changeRoster(
+  context: CallerContext,
+  { changes, stopOnWarnings }: Input<'changeRoster'>,
+) {
+  for (const { vacancyId } of changes) {
+    if (vacancyId) await lockVacancy(context, vacancyId);
+  }
+  return applyChanges(context, changes, { stopOnWarnings });
+}
+
+/** A change of notes alone is not judged, so it works even on a shift that breaks a rule. */
+function judgeChanges(facts: RosterFacts, changes: LockedChange[]) {
+  const placedAssignments = [];
+  for (const { shiftId, isDraft, before, after } of changes) {
+    if (before && after && !needsReconfirmation(before, after)) continue;
+    if (before) releaseBooking(facts, before);
+    if (after) placedAssignments.push({ ...after, shiftId, isDraft });
+  }
+  return judgeAssignments(facts, placedAssignments);
+}
+
+function assertNotBlocked(facts: RosterFacts, judgements: Judgement[]): void {
+  for (const { assignment, blockers } of judgements) {
+    if (!blockers[0]) continue;
+    const objections = blockers.map(({ message }) => message).join('. ');
+    const message =
+      judgements.length === 1 ? objections : `${describeSubject(facts, assignment)}: ${objections}`;
+    throw new ApiError(blockers[0].code, { message });
+  }
+}
+
+async function recordWarnings(
+  { db, caller: { companyId } }: CallerContext,
+  judgements: Judgement[],
+): Promise<void> {
+  const entries = judgements
+    .filter(({ assignment, warnings }) => !assignment.isDraft && warnings.length > 0)
+    .map(({ assignment: { shiftId, userId }, warnings }) => ({
+      companyId,
+      recordType: 'shifts',
+      recordId: shiftId,
+      userId,
+      action: 'warned',
+      changes: { warnings: [null, warnings.map(({ message }) => message)] },
+    }));
+  if (entries.length > 0) await withSystemAccess(db, () => insertRows(db, 'history', entries));
+}
