@@ -13,11 +13,14 @@ import { createTemporaryLocation } from './temporary-files';
  * JPEG without metadata.
  */
 async function decodeToJpeg(uri: string): Promise<string> {
-  const image = await ImageManipulator.manipulate(uri).renderAsync();
+  const context = ImageManipulator.manipulate(uri);
+  const image = await context.renderAsync();
   try {
     return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 1 })).uri;
   } finally {
+    // Both hold the decoded bitmap, about 48 MB for 12 megapixels.
     image.release();
+    context.release();
   }
 }
 

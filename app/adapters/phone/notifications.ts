@@ -23,6 +23,8 @@ async function createChannel(): Promise<void> {
   await Notifications.setNotificationChannelAsync(NOTIFICATION_CHANNEL_ID, {
     name: 'Shifts and documents',
     importance: Notifications.AndroidImportance.HIGH,
+    // Off by default, and an app cannot change it once the channel exists.
+    enableVibrate: true,
   });
 }
 

@@ -4,10 +4,10 @@ import { randomUUID } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
 import { addNetworkStateListener } from 'expo-network';
 import {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
   deleteItemAsync,
   getItemAsync,
   setItemAsync,
-  WHEN_UNLOCKED_THIS_DEVICE_ONLY,
 } from 'expo-secure-store';
 import { IANAZone } from 'luxon';
 import { Linking, Platform } from 'react-native';
@@ -40,8 +40,9 @@ export function createPhonePorts(origin: string): Ports {
     clock: { now: () => new Date(), getTimeZone },
     tokenStore: {
       read: () => getItemAsync(TOKEN_KEY),
+      // The default, "when unlocked", fails if the screen locks during a launch or a refresh.
       write: (token) =>
-        setItemAsync(TOKEN_KEY, token, { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY }),
+        setItemAsync(TOKEN_KEY, token, { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }),
       clear: () => deleteItemAsync(TOKEN_KEY),
     },
     notifications: phoneNotifications,

@@ -2,13 +2,14 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { useDeviceTime } from '@/data/device-time';
 import type { PickerProps } from '@/ports';
 import { Button } from '@/ui/button';
 import { PickerButton } from '@/ui/form/input';
 import { Dialog } from '@/ui/overlay/dialog';
+import { useColors } from '@/ui/theme';
 import { formatDate } from '@scheduling/domain/time/format';
 
 // The values belong to the site's zone. In UTC, the device's own clock changes cannot shift them.
@@ -48,6 +49,7 @@ interface SystemPickerProps extends Pick<PickerProps, 'label' | 'hasError'> {
 
 /** Android has dialogs of its own. iOS has only views, which are shown here in the app's dialog. */
 function SystemPicker({ mode, initialDate, onPick, ...button }: SystemPickerProps) {
+  const colors = useColors();
   const [pendingDate, setPendingDate] = useState<Date | null>(null);
 
   function openPicker() {
@@ -84,6 +86,8 @@ function SystemPicker({ mode, initialDate, onPick, ...button }: SystemPickerProp
             // iOS takes the 24-hour clock from the locale.
             locale="en-GB"
             timeZoneName={PICKER_ZONE}
+            accentColor={colors.accent}
+            style={styles.picker}
             value={pendingDate}
             onValueChange={(_event, date) => setPendingDate(date)}
           />
@@ -93,3 +97,6 @@ function SystemPicker({ mode, initialDate, onPick, ...button }: SystemPickerProp
     </>
   );
 }
+
+// The native view sets its own width, which on a small iPhone reaches into the dialog's padding.
+const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });

@@ -9,6 +9,7 @@ const USER_FILE_DIRECTORIES = [
   'DocumentPicker',
   'ImageManipulator',
   'ImagePicker',
+  'Print',
 ];
 
 /** Returns a path for a new file that `deleteTemporaryFiles` will erase. */

@@ -16,7 +16,8 @@ export const onUncaughtError: Ports['onUncaughtError'] = (listener) => {
     void Promise.allSettled([listener(error)]).then(() => defaultHandler(error, isFatal));
   });
 
-  if (typeof HermesInternal === 'undefined') return;
+  // Hermes holds one tracker. In development that is React Native's, which feeds LogBox.
+  if (__DEV__ || typeof HermesInternal === 'undefined') return;
   HermesInternal?.enablePromiseRejectionTracker?.({
     allRejections: true,
     onUnhandled: (_id, error) => void listener(error),

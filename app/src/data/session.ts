@@ -24,6 +24,8 @@ export function createSessionController(ports: Ports, queryClient: QueryClient) 
       // The iOS keychain outlives a reinstall, unlike AsyncStorage.
       await tokenStore.clear();
     }
+    // Offline, no 401 would ever end the access to the cached data.
+    if (account && new Date(account.expiresAt) <= ports.clock.now()) await expire();
   }
 
   async function start({ token, user, expiresAt }: Session): Promise<void> {
@@ -43,6 +45,12 @@ export function createSessionController(ports: Ports, queryClient: QueryClient) 
     await Promise.allSettled([ports.notifications.dismissAll(), ports.files.releaseAll()]);
   }
 
+  /** The device keeps its pushes, until the next sign-in revokes the token. */
+  async function expire(): Promise<void> {
+    useSessionStore.setState({ account: null, wasEndedByServer: true });
+    await eraseUserData();
+  }
+
   async function runRefresh(): Promise<void> {
     const { account, token } = useSessionStore.getState();
     const session = await sendRequest(server, authEndpoints.refreshSession, {}, token).catch(
@@ -55,10 +63,7 @@ export function createSessionController(ports: Ports, queryClient: QueryClient) 
     if (useSessionStore.getState().account !== account) return;
     // The ids differ when somebody else has signed in from another browser tab.
     if (session && session.user.id === account?.userId) return start(session);
-
-    // The device of an expired session keeps its pushes, until the next sign-in revokes the token.
-    useSessionStore.setState({ account: null, wasEndedByServer: true });
-    await eraseUserData();
+    await expire();
   }
 
   /** Parallel callers share one request. */

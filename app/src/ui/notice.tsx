@@ -9,6 +9,7 @@ import { Row } from './layout';
 import { Text } from './text';
 import { RADIUS, spacing, type Tone, TOUCH_TARGET, useColors } from './theme';
 import { Touchable } from './touchable';
+import { useAnnouncement } from './use-announcement';
 
 const iconByTone: Record<Tone, Glyph> = {
   muted: Info,
@@ -27,6 +28,7 @@ interface NoticeProps {
 
 export function Notice({ tone, message, icon = iconByTone[tone], action }: NoticeProps) {
   const colors = useColors();
+  useAnnouncement(tone === 'critical' ? message : undefined);
   return (
     <Row
       gap="none"

@@ -5,9 +5,11 @@ import {
   type FieldValues,
   useController,
 } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { Column } from '../layout';
 import { Text } from '../text';
+import { useAnnouncement } from '../use-announcement';
 import type { ShapeForm } from './use-shape-form';
 
 // Not react-hook-form's FieldPathByValue, which finds no path through a record.
@@ -47,14 +49,18 @@ interface FieldFrameProps extends PropsWithChildren {
 
 /** The label above an input, and its problem or hint underneath. */
 export function FieldFrame({ label, hint, problem, children }: FieldFrameProps) {
+  useAnnouncement(problem);
   return (
     <Column gap="xs">
       <Text variant="label">{label}</Text>
       {children}
       {problem ? (
-        <Text role="alert" aria-live="polite" variant="small" color="critical">
-          {problem}
-        </Text>
+        // On Android, only a View maps `aria-live`.
+        <View aria-live="polite">
+          <Text role="alert" variant="small" color="critical">
+            {problem}
+          </Text>
+        </View>
       ) : null}
       {hint && !problem ? (
         <Text variant="small" color="muted">

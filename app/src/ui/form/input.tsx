@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Keyboard, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { type Glyph, Icon } from '../icon';
 import { Text } from '../text';
@@ -36,6 +36,8 @@ export function Input({ label, hasError, style, ...props }: InputProps) {
     <TextInput
       aria-label={label}
       placeholderTextColor={colors.muted}
+      // iOS keeps a multiline input above the keyboard only if the input itself does not scroll.
+      scrollEnabled={false}
       style={[inputStyle, props.multiline && styles.multiline, style]}
       {...props}
     />
@@ -62,10 +64,17 @@ export function PickerButton({
   onPress,
 }: PickerButtonProps) {
   const inputStyle = useInputStyle(hasError);
+
+  function openPicker() {
+    // Otherwise the last text field takes the focus back, and the form jumps, when the picker closes.
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <Touchable
       aria-label={`${label}: ${text || placeholder}`}
-      onPress={() => onPress()}
+      onPress={openPicker}
       style={[inputStyle, styles.picker]}
     >
       <Text color={text ? 'text' : 'muted'}>{text || placeholder}</Text>

@@ -1,5 +1,5 @@
 import { Stack } from 'expo-router';
-import type { ComponentProps } from 'react';
+import { type ComponentProps, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '../theme';
@@ -14,24 +14,32 @@ interface SplitStackProps {
 
 /** A stack on a phone. In a wide window its first screen stays, and the others open beside it. */
 export function SplitStack({ wideRouteNames }: SplitStackProps) {
-  const isWide = useIsWideWindow();
   return (
     <Stack
       screenOptions={{ headerShown: false }}
-      layout={(props) =>
-        isWide ? <Panes {...props} wideRouteNames={wideRouteNames} /> : <>{props.children}</>
-      }
+      layout={(props) => <StackOrPanes {...props} wideRouteNames={wideRouteNames} />}
     />
   );
+}
+
+function StackOrPanes(props: StackLayoutProps & SplitStackProps) {
+  const isWide = useIsWideWindow();
+  const [usesPanes, setUsesPanes] = useState(isWide);
+  // Switching remounts every screen, so a rotation would empty an open form.
+  if (usesPanes !== isWide && props.state.routes.length === 1) setUsesPanes(isWide);
+  return usesPanes ? <Panes {...props} /> : props.children;
 }
 
 function Panes({ state, descriptors, wideRouteNames = [] }: StackLayoutProps & SplitStackProps) {
   const colors = useColors();
   const [mainRoute, ...panelRoutes] = state.routes;
+  const isMainCovered = !useIsWideWindow() && panelRoutes.length > 0;
 
   return (
     <View style={styles.panes}>
-      <View style={styles.main}>{mainRoute && descriptors[mainRoute.key]?.render()}</View>
+      <View style={[styles.main, isMainCovered && styles.covered]}>
+        {mainRoute && descriptors[mainRoute.key]?.render()}
+      </View>
       {panelRoutes.map((route, index) => (
         <View
           key={route.key}
@@ -40,6 +48,7 @@ function Panes({ state, descriptors, wideRouteNames = [] }: StackLayoutProps & S
             styles.panel,
             { borderColor: colors.border },
             wideRouteNames.includes(route.name) && styles.widePanel,
+            isMainCovered && styles.fullPanel,
             route !== panelRoutes.at(-1) && styles.covered,
           ]}
         >
@@ -57,5 +66,6 @@ const styles = StyleSheet.create({
   main: { flex: 1 },
   panel: { width: '36%', minWidth: 360, maxWidth: 540, borderLeftWidth: 1 },
   widePanel: { width: '56%', maxWidth: '56%' },
+  fullPanel: { width: '100%', minWidth: 0, maxWidth: '100%', borderLeftWidth: 0 },
   covered: { display: 'none' },
 });

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { StackActions, useNavigationState } from 'expo-router/react-navigation';
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { IsScreenShownContext } from '@/data/use-api-query';
 
@@ -61,5 +61,6 @@ function TabScreen({
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   // In a browser, a tab that is merely covered would still take keyboard focus.
-  hidden: { display: 'none' },
+  // iOS would destroy the hidden views, and with them the scroll position.
+  hidden: { display: Platform.OS === 'web' ? 'none' : 'flex' },
 });

@@ -39,7 +39,10 @@ export function Dialog({ title, onClose, holdsList, children }: DialogProps) {
         behavior="padding"
         style={[styles.scrim, { backgroundColor: colors.scrim }]}
       >
-        <View style={[styles.frame, frameStyle, holdsList && styles.listFrame]}>
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.frame, frameStyle, holdsList && styles.listFrame]}
+        >
           <Row justify="space-between" style={styles.header}>
             <Text role="heading" aria-level={2} variant="heading">
               {title}
@@ -49,7 +52,12 @@ export function Dialog({ title, onClose, holdsList, children }: DialogProps) {
           {holdsList ? (
             children
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              style={styles.scrollView}
+              contentContainerStyle={styles.body}
+            >
               {children}
             </ScrollView>
           )}
@@ -71,5 +79,7 @@ const styles = StyleSheet.create({
   },
   listFrame: { flexBasis: 640 },
   header: { paddingLeft: spacing.lg, padding: spacing.xs },
+  // A ScrollView grows by default, and Yoga, unlike CSS, would stretch the frame to the full screen.
+  scrollView: { flexGrow: 0 },
   body: { padding: spacing.lg, paddingTop: spacing.xs, gap: spacing.lg },
 });

@@ -2,6 +2,8 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { create } from 'zustand';
 
+import { useAnnouncement } from '../use-announcement';
+
 const TOAST_DURATION_MS = 5_000;
 /** Clears the tab bar and a screen's footer. */
 const BOTTOM_OFFSET = 140;
@@ -18,6 +20,7 @@ export function hideToast(): void {
 
 export function ToastHost() {
   const { message, sequence } = useToastStore();
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Snackbar

@@ -40,7 +40,16 @@ function useReload() {
 
 export function useRefreshControl() {
   const { isReloading, reload } = useReload();
-  return <RefreshControl refreshing={isReloading} onRefresh={() => void reload()} />;
+  const { accent, surface } = useColors();
+  return (
+    <RefreshControl
+      refreshing={isReloading}
+      onRefresh={() => void reload()}
+      tintColor={accent}
+      colors={[accent]}
+      progressBackgroundColor={surface}
+    />
+  );
 }
 
 export function Spinner() {

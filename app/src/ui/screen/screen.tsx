@@ -14,19 +14,17 @@ export function Screen({ children, ...masthead }: PropsWithChildren<MastheadProp
   const colors = useColors();
   const { left, right, bottom } = useSafeAreaInsets();
   const { isAboveTabBar } = use(PlacementContext);
+  const marginBottom = isAboveTabBar ? 0 : bottom;
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home indicator, so its inset would leave a gap.
+      keyboardVerticalOffset={-marginBottom}
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
       <Masthead {...masthead} />
-      <View
-        style={[
-          styles.fill,
-          { marginLeft: left, marginRight: right, marginBottom: isAboveTabBar ? 0 : bottom },
-        ]}
-      >
+      <View style={[styles.fill, { marginLeft: left, marginRight: right, marginBottom }]}>
         {children}
       </View>
     </KeyboardAvoidingView>
