@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createCompany } from '../support/backend';
+import { createDevice, PDF_CONTENT } from '../support/device';
+import { expectText, fillFields, launchApp, openTab, pressButton } from '../support/screens';
+// Compiled here, so that no query times out while Babel works through the manager's bundle.
+import '@/features/shell/manager-screens';
+
+let company;
+beforeEach(async () => {
+  company = await createCompany();
+});
+
+async function openManagerTab(label: string) {
+  await launchApp(createDevice(company.origin), company.manager);
+  await openTab(label);
+}
+
+async function submitNewShift(fields: Record<string, string>) {
+  await openManagerTab('Shifts');
+  await pressButton('New shift');
+  await pressButton(/^Employee:/);
+  await pressButton(/Amira Haddad/);
+  await pressButton(/^Site:/);
+  await pressButton(/Harbour Gate/);
+  await fillFields(fields);
+  await pressButton('Assign and notify');
+}
+
+async function openPendingDocument() {
+  const id = randomUUID();
+  await company.guard.call('uploadDocumentFile', { id, fileContent: Buffer.from(PDF_CONTENT) });
+  await company.guard.call('createDocument', { id, type: 'training', title: 'First aid' });
+  await openManagerTab('Review');
+  await pressButton(/First aid/);
+  await expectText('PDF page 1');
+}
+
+async function expectGuardResponse(operationName: string, input: object, expected: object) {
+  await waitFor(async () =>
+    expect(await company.guard.call(operationName, input)).toMatchObject(expected),
+  );
+}
+
+test('a new overnight shift reaches the guard', async () => {
+  await submitNewShift({ Date: '2027-05-15', Start: '18:00', End: '02:00' });
+
+  await expectGuardResponse(
+    'listOwnShifts',
+    { from: '2027-05-15T00:00:00Z', to: '2027-05-16T00:00:00Z' },
+    [{ startAt: '2027-05-15T16:00:00.000Z', endAt: '2027-05-16T00:00:00.000Z' }],
+  );
+});
+
+test('an overlapping shift is refused', async () => {
+  await company.addShift('2027-05-15');
+
+  await submitNewShift({ Date: '2027-05-15', Start: '15:00', End: '20:00' });
+
+  await expectText('Overlaps an existing shift');
+});
+
+test("a new employee's temporary password is offered for copying", async () => {
+  await openManagerTab('Employees');
+  await pressButton('New employee');
+  await fillFields({ Name: 'Noah Fischer', Email: `${randomUUID()}@example.test` });
+
+  await pressButton('Create account');
+
+  expect(await screen.findByRole('button', { name: 'Copy password' })).toBeOnTheScreen();
+});
+
+test('an approval reaches the guard', async () => {
+  await openPendingDocument();
+
+  await pressButton('Approve');
+
+  await expectGuardResponse('listOwnDocuments', {}, [{ review: 'approved' }]);
+});
+
+test('a rejection reaches the guard with its reason', async () => {
+  await openPendingDocument();
+
+  await pressButton('Reject');
+  await fillFields({ Reason: 'The scan is blurred' });
+  await pressButton('Reject document');
+
+  await expectGuardResponse('listOwnDocuments', {}, [{ rejectReason: 'The scan is blurred' }]);
+});
