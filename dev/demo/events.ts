@@ -1,4 +1,6 @@
 import { addDays } from '@scheduling/domain/time/calendar';
+import { reportAbsence } from '@scheduling/server/src/features/absences/absences';
+import { releaseShift } from '@scheduling/server/src/features/absences/release-shift';
 import { getCompanyToday } from '@scheduling/server/src/features/company/company';
 import {
   grantTimeOff,
@@ -41,4 +43,18 @@ export async function seedEvents(context: CallerContext, guardIds: string[]): Pr
     releaseShifts: true,
   });
   await requestTimeOff(actAsGuard(9), { ...getDates(10, 13), note: 'Moving house' });
+
+  const getNextShift = (index: number) =>
+    context.db
+      .selectFrom('shifts')
+      .select('id')
+      .where('userId', '=', getGuardId(index))
+      .where('startAt', '>', context.now.toISOString())
+      .orderBy('startAt')
+      .executeTakeFirstOrThrow();
+  await reportAbsence(actAsGuard(10), {
+    ...(await getNextShift(10)),
+    reason: 'Fever since this morning',
+  });
+  await releaseShift(context, { ...(await getNextShift(14)), offer: true });
 }

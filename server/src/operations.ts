@@ -1,3 +1,5 @@
+import { listAbsences, reportAbsence, retractAbsence } from './features/absences/absences';
+import { releaseShift } from './features/absences/release-shift';
 import { listCoverageGaps } from './features/attention/coverage-gaps';
 import { countPendingReviews } from './features/attention/pending-reviews';
 import {
@@ -37,6 +39,18 @@ import {
   markNotificationsRead,
 } from './features/notifications/inbox';
 import { registerPushToken } from './features/notifications/push-tokens';
+import { answerOffer, claimVacancy } from './features/offers/answer-offer';
+import { endCallOut, startCallOut } from './features/offers/call-outs';
+import { decideExchange } from './features/offers/decide-exchange';
+import { listEligibleColleagues, proposeExchange } from './features/offers/exchanges';
+import { offerVacancy } from './features/offers/offer-vacancy';
+import {
+  getManagedOffer,
+  getOwnOffer,
+  listManagedOffers,
+  listOwnOffers,
+} from './features/offers/read-offers';
+import { withdrawOffer } from './features/offers/withdraw-offer';
 import { createUser, updateUser } from './features/people/edit-users';
 import { getUser, listUsers } from './features/people/read-users';
 import { resetPassword, resetSecondFactor, unlockUser } from './features/people/recover-users';
@@ -212,4 +226,23 @@ export const operations: Operations = {
   deleteVacancy,
   listVacancyCandidates,
   listShiftCandidates,
+
+  listAbsences,
+  reportAbsence,
+  retractAbsence,
+  releaseShift,
+
+  offerVacancy,
+  claimVacancy,
+  startCallOut,
+  endCallOut,
+  listEligibleColleagues,
+  proposeExchange,
+  decideExchange,
+  listOwnOffers,
+  getOwnOffer,
+  answerOffer,
+  withdrawOffer,
+  listManagedOffers,
+  getManagedOffer,
 };

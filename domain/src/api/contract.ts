@@ -1,3 +1,4 @@
+import { absenceEndpoints } from './absences';
 import { attentionEndpoints } from './attention';
 import { authEndpoints } from './auth';
 import { boardEndpoints } from './board';
@@ -8,6 +9,7 @@ import { credentialEndpoints } from './credentials';
 import { documentEndpoints } from './documents';
 import { historyEndpoints } from './history';
 import { notificationEndpoints } from './notifications';
+import { offerEndpoints } from './offers';
 import { peopleEndpoints } from './people';
 import { privacyEndpoints } from './privacy';
 import { profileEndpoints } from './profile';
@@ -43,6 +45,8 @@ export const contract = {
   ...rotationEndpoints,
   ...timeOffEndpoints,
   ...vacancyEndpoints,
+  ...absenceEndpoints,
+  ...offerEndpoints,
 };
 
 export type Contract = typeof contract;

@@ -43,6 +43,18 @@ const errorCatalog = {
   },
   shift_overlap: { status: 409, message: 'Overlaps an existing shift' },
   shift_cancelled: { status: 409, message: 'This shift was cancelled.' },
+  offer_taken: { status: 409, message: 'Too late: this has been taken.' },
+  offer_closed: { status: 409, message: 'This is no longer open.' },
+  nobody_eligible: {
+    status: 409,
+    message: 'Nobody can be asked: none of them is available for this.',
+  },
+  exchange_pending: {
+    status: 409,
+    message: 'You have already asked a colleague about this shift.',
+  },
+  exchange_not_possible: { status: 409, message: 'That does not work with the current plan.' },
+  shift_started: { status: 409, message: 'This shift has already started.' },
   shift_ended: { status: 409, message: 'This shift has already ended.' },
   shift_changed: {
     status: 409,

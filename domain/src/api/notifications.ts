@@ -23,6 +23,8 @@ const notificationData = object(
     documentId: uuid,
     qualificationId: uuid,
     timeOffId: uuid,
+    offerId: uuid,
+    uncoveredShiftId: uuid,
     screen: oneOf('open-shifts', 'month', 'review', 'time-off'),
   }),
 );

@@ -4,6 +4,7 @@ import { extend, list, object, oneOf } from './shape';
 
 const deletionRequest = object({
   id: uuid,
+  companyId: uuid,
   userId: uuid,
   requestedAt: instant,
   state: oneOf('open', 'done'),

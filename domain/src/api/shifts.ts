@@ -42,7 +42,7 @@ const shiftFields = {
   site,
 };
 
-const shift = object(shiftFields);
+export const shift = object(shiftFields);
 export type Shift = Infer<typeof shift>;
 
 const { fullName, phone } = personalFields;

@@ -1,4 +1,12 @@
-import { type CalendarDate, type ClockTime, type Instant, toDateTime, toInstant } from './calendar';
+import {
+  addDays,
+  type CalendarDate,
+  type ClockTime,
+  getToday,
+  type Instant,
+  toDateTime,
+  toInstant,
+} from './calendar';
 
 /**
  * The instants at which the clocks in `zone` show `time` on `date`, earliest first: none when they
@@ -21,4 +29,12 @@ export function parseClockTime(typedTime: string): ClockTime | undefined {
   if (hour > (meridiem ? 12 : 24) || (hour === 24 && minutes !== '00')) return undefined;
   if (meridiem) hour = (hour % 12) + (meridiem === 'p' ? 12 : 0);
   return `${String(hour % 24).padStart(2, '0')}:${minutes}`;
+}
+
+/** The next moment, within a day, at which the clocks in `zone` show `time`. */
+export function findNextInstant(time: ClockTime, now: Date, zone: string): Instant | undefined {
+  const today = getToday(now, zone);
+  return [today, addDays(today, 1)]
+    .flatMap((date) => findInstants(date, time, zone))
+    .find((instant) => Date.parse(instant) > now.getTime());
 }

@@ -8,7 +8,8 @@ export type JobName =
   | 'checkPushReceipts'
   | 'deleteExpiredSignInData'
   | 'deleteUnattachedFiles'
-  | 'sendExpiryWarnings';
+  | 'sendExpiryWarnings'
+  | 'sendConfirmationReminders';
 
 /** The job runs only if the transaction commits. */
 export async function enqueueJob(db: Db, name: JobName, delaySeconds = 0): Promise<void> {

@@ -8,6 +8,7 @@ import { sendExpiryWarnings } from '../features/credentials/expiry-warnings';
 import { deleteUnattachedFiles } from '../features/documents/unattached-files';
 import { deliverPushes, resumePushDelivery } from '../features/notifications/deliver-pushes';
 import { checkPushReceipts } from '../features/notifications/push-receipts';
+import { sendConfirmationReminders } from '../features/shifts/confirmation-reminders';
 import type { Services } from '../operation';
 import type { JobName } from './enqueue-job';
 import { createWorkerLogger } from './worker-logger';
@@ -21,6 +22,7 @@ interface Job {
 const jobs: Record<JobName, Job> = {
   deliverPushes: { run: deliverPushes, schedule: '* * * * *' },
   checkPushReceipts: { run: checkPushReceipts, schedule: '*/15 * * * *' },
+  sendConfirmationReminders: { run: sendConfirmationReminders, schedule: '*/5 * * * *' },
   sendExpiryWarnings: { run: sendExpiryWarnings, schedule: '*/5 * * * *' },
   deleteUnattachedFiles: { run: deleteUnattachedFiles, schedule: '20 * * * *' },
   deleteExpiredSignInData: { run: deleteExpiredSignInData, schedule: '10 3 * * *' },

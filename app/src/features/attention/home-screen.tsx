@@ -1,8 +1,10 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Siren from 'lucide-react-native/icons/siren';
 
 import { attentionEndpoints } from '@scheduling/domain/api/attention';
 import { formatCount } from '@scheduling/domain/text/format-count';
-import { formatDay } from '@scheduling/domain/time/format';
+import { Row } from '@/ui/layout';
+import { LinkButton } from '@/ui/navigation/link-button';
 import { useApiQuery } from '@/data/use-api-query';
 import { usePagedQuery } from '@/data/use-paged-query';
 import { LinkRow } from '@/ui/navigation/link-row';
@@ -12,8 +14,10 @@ import { PagedSection, SECTION_PAGE_SIZE } from '@/ui/paged-section';
 import { Screen } from '@/ui/screen/screen';
 import { QueryBody } from '@/ui/screen/scroll-body';
 
+import { AbsencesSection } from '../absences/absences-section';
+import { ManagedOfferSection, useManagedOffers } from '../offers/manager/managed-offers';
 import { SessionExpiryNotice } from '../auth/session-expiry-notice';
-import { useCompany, useCompanyToday } from '../company/use-company';
+import { useCompany } from '../company/use-company';
 import { InboxButton } from '../notifications/inbox-button';
 import { NotificationHint } from '../notifications/notification-hint';
 import { ManagedShiftRow } from '../shifts/manager/managed-shift-row';
@@ -24,7 +28,6 @@ import { usePendingReviewCount } from './use-pending-review-count';
 const firstPage = { limit: SECTION_PAGE_SIZE };
 
 export function HomeScreen() {
-  const today = useCompanyToday();
   const companyName = useCompany().data?.name;
   const vacancies = usePagedQuery(attentionEndpoints.listUrgentVacancies, firstPage);
   const unconfirmedShifts = usePagedQuery(
@@ -33,18 +36,26 @@ export function HomeScreen() {
   );
   const gaps = usePagedQuery(attentionEndpoints.listCoverageGaps, firstPage);
   const draftCount = useApiQuery(attentionEndpoints.countUrgentDrafts, {}).data?.count ?? 0;
+  const offers = useManagedOffers();
   const reviewCount = usePendingReviewCount();
 
   return (
     <Screen
       title="Home"
-      subtitle={[companyName, formatDay(today)].filter(Boolean).join(' · ')}
-      actions={<InboxButton />}
+      subtitle={companyName}
+      actions={
+        <Row gap="xs">
+          <InboxButton />
+          <LinkButton label="Call-out" icon={Siren} variant="masthead" href="/manage/call-out" />
+        </Row>
+      }
     >
       <QueryBody query={vacancies}>
         {() => (
           <>
             <SessionExpiryNotice />
+            <AbsencesSection />
+            <ManagedOfferSection title="Offers and call-outs" offers={offers.underWay} />
             {draftCount > 0 && (
               <Notice
                 tone="critical"

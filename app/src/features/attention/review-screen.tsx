@@ -11,11 +11,13 @@ import { LinkRow } from '@/ui/navigation/link-row';
 import { QueryList } from '@/ui/screen/query-list';
 import { Screen } from '@/ui/screen/screen';
 
+import { ManagedOfferSection, useManagedOffers } from '../offers/manager/managed-offers';
 import { DeletionRequests } from '../privacy/deletion-requests';
 import { TimeOffRequests } from '../time-off/time-off-sections';
 
 export function ReviewScreen() {
   const { now, zone } = useDeviceTime();
+  const { awaitingApproval } = useManagedOffers();
   const query = usePagedQuery(documentEndpoints.listManagedDocuments, { review: 'pending' });
   return (
     <Screen title="Review">
@@ -24,6 +26,7 @@ export function ReviewScreen() {
         items={query.data}
         header={
           <>
+            <ManagedOfferSection title="Hand-overs and swaps" offers={awaitingApproval} />
             <TimeOffRequests />
             <DeletionRequests />
             <Section title="Documents to review" />

@@ -1,7 +1,13 @@
 import { attentionEndpoints } from '@scheduling/domain/api/attention';
 import { useApiQuery } from '@/data/use-api-query';
 
+import { useManagedOffers } from '../offers/manager/managed-offers';
+
 export function usePendingReviewCount(): number {
   const { data: counts = {} } = useApiQuery(attentionEndpoints.countPendingReviews, {});
-  return Object.values<number>(counts).reduce((total, count) => total + count, 0);
+  const { awaitingApproval } = useManagedOffers();
+  return Object.values<number>(counts).reduce(
+    (total, count) => total + count,
+    awaitingApproval.length,
+  );
 }

@@ -7,6 +7,8 @@ const detailRouteByKey = {
   shiftId: 'shift',
   documentId: 'document',
   timeOffId: 'time-off',
+  offerId: 'offer',
+  uncoveredShiftId: 'cover',
 } as const;
 
 export function openNotification(data: NotificationData, rolePath: string): void {

@@ -1,4 +1,4 @@
-import { type Finding, type RosterChange, rosterEndpoints } from '@scheduling/domain/api/roster';
+import { type RosterChange, rosterEndpoints } from '@scheduling/domain/api/roster';
 import {
   buildUndoStep,
   rebaseUndoSteps,
@@ -13,26 +13,15 @@ import { createSessionScopedStore } from '@/data/session-scoped-store';
 import { useApiMutation } from '@/data/use-api-mutation';
 import { askConfirmation } from '@/ui/overlay/confirmation';
 
+import { saveUnlessWarned } from './save-unless-warned';
+
 const MAX_UNDO_STEPS = 50;
-const MAX_SHOWN_WARNINGS = 6;
 
 const useUndoStore = createSessionScopedStore({ steps: [] as UndoStep[] });
 
 export function pushUndoStep(step: UndoStep): void {
   if (step.length > 0)
     useUndoStore.setState(({ steps }) => ({ steps: [...steps, step].slice(-MAX_UNDO_STEPS) }));
-}
-
-function askDespiteWarnings(warnings: Finding[]): Promise<boolean> {
-  const lines = warnings
-    .slice(0, MAX_SHOWN_WARNINGS)
-    .map(({ subject, message }) => `${subject}: ${message}`);
-  if (warnings.length > lines.length) lines.push(`And ${warnings.length - lines.length} more.`);
-  return askConfirmation({
-    title: 'Save despite this?',
-    message: lines.join('\n'),
-    confirmLabel: 'Save anyway',
-  });
 }
 
 /** Resolves to true at once when only drafts change. */
@@ -54,11 +43,8 @@ export function useRosterEdits({ onSaved }: { onSaved?: () => void } = {}) {
   });
   const lastStep = useUndoStore(({ steps }) => steps.at(-1));
 
-  async function sendChanges(changes: RosterChange[]) {
-    const result = await changeRoster({ changes, stopOnWarnings: true });
-    if (result.isSaved) return result;
-    return (await askDespiteWarnings(result.warnings)) ? changeRoster({ changes }) : result;
-  }
+  const sendChanges = (changes: RosterChange[]) =>
+    saveUnlessWarned((stopOnWarnings) => changeRoster({ changes, stopOnWarnings }));
 
   /** Resolves to false when the user declines. */
   async function saveEdits(edits: RosterEdit[]): Promise<boolean> {

@@ -9,8 +9,12 @@ import { EmptyState } from '@/ui/empty-state';
 import { goBack } from '@/ui/navigation/navigate';
 import { QueryList } from '@/ui/screen/query-list';
 import type { QueryState } from '@/ui/screen/query-status';
+import { toggleItem } from '@/ui/form/multi-choice-field';
+import { ScreenFooter } from '@/ui/screen/screen';
 import { Text } from '@/ui/text';
 
+import { AbsenceNotice } from '../absences/absence-notice';
+import { OfferButton } from '../offers/manager/offer-button';
 import { itemStateBadges } from '../board/item-state';
 import { useSiteZone } from '../company/use-company';
 import { ShiftStateBadge } from '../shifts/shift-state-badge';
@@ -27,6 +31,7 @@ export function CandidateList({
 }) {
   const siteZone = useSiteZone(post.site);
   const [mode, setMode] = useState<'assign' | 'draft'>('assign');
+  const [chosenIds, setChosenIds] = useState<string[]>([]);
   const isShift = 'version' in post;
 
   const header = (
@@ -53,6 +58,7 @@ export function CandidateList({
           />
         )}
       </ShiftSummary>
+      {isShift && <AbsenceNotice shiftId={post.id} />}
       {!isShift && (
         <Choice
           label="How to fill it"
@@ -65,19 +71,30 @@ export function CandidateList({
   );
 
   return (
-    <QueryList
-      query={candidates}
-      items={candidates.data}
-      header={header}
-      renderItem={(candidate) => (
-        <CandidateRow
-          candidate={candidate}
-          action={<AssignButton post={post} candidate={candidate} isDraft={mode === 'draft'} />}
-        />
-      )}
-      emptyState={
-        <EmptyState icon={Users} title="No other employees" message="Add people under Employees." />
-      }
-    />
+    <>
+      <QueryList
+        query={candidates}
+        items={candidates.data}
+        header={header}
+        renderItem={(candidate) => (
+          <CandidateRow
+            candidate={candidate}
+            isChosen={chosenIds.includes(candidate.id)}
+            onToggle={() => setChosenIds(toggleItem(chosenIds, candidate.id))}
+            action={<AssignButton post={post} candidate={candidate} isDraft={mode === 'draft'} />}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon={Users}
+            title="No other employees"
+            message="Add people under Employees."
+          />
+        }
+      />
+      <ScreenFooter>
+        <OfferButton post={post} chosenIds={chosenIds} />
+      </ScreenFooter>
+    </>
   );
 }

@@ -3,12 +3,20 @@ import type { ReactNode } from 'react';
 import type { Candidate } from '@scheduling/domain/api/vacancies';
 import { formatHours } from '@scheduling/domain/shifts/period';
 import { CallButton } from '@/ui/call-button';
+import { Checkbox } from '@/ui/checkbox';
 import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 
-/** `action` is shown only for somebody who is eligible. */
-export function CandidateRow({ candidate, action }: { candidate: Candidate; action: ReactNode }) {
+interface CandidateRowProps {
+  candidate: Candidate;
+  /** Shown only for somebody who is eligible. */
+  action: ReactNode;
+  isChosen: boolean;
+  onToggle: () => void;
+}
+
+export function CandidateRow({ candidate, action, isChosen, onToggle }: CandidateRowProps) {
   const { fullName, phone, eligible, reasons, knowsSite, weekHours, dutyStatus } = candidate;
   if (!eligible)
     return (
@@ -25,6 +33,7 @@ export function CandidateRow({ candidate, action }: { candidate: Candidate; acti
   ];
   return (
     <ListRow
+      leading={<Checkbox label={`Offer to ${fullName}`} isChecked={isChosen} onPress={onToggle} />}
       title={fullName}
       subtitle={facts.filter(Boolean).join(' · ')}
       trailing={

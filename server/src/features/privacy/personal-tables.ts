@@ -3,6 +3,9 @@ export const PERSONAL_TABLES = [
   'qualifications',
   'documents',
   'timeOff',
+  'absences',
+  'offerRecipients',
+  'offers',
   'notifications',
   'sessions',
 ] as const;

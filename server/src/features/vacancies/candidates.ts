@@ -6,19 +6,21 @@ import type { Period } from '@scheduling/domain/shifts/period';
 
 import { pageArray } from '../../db/page-array';
 import type { CallerContext, Input } from '../../operation';
+import { listAbsentUserIds } from '../absences/absences';
 import { getCompany } from '../company/company';
 import { loadPeople } from '../roster/person-facts';
 import { getManagedShift } from '../shifts/read-managed-shifts';
 import { getVacancy } from './vacancies';
 
-/** Ranks the active employees for a shift, leaving out the one who has it. */
+/** Ranks the active employees for a shift, leaving out whoever has it or can't work then. */
 export async function findCandidates(
   context: CallerContext,
   shift: Period & { site: Site; userId?: string },
 ): Promise<Candidate[]> {
   const company = await getCompany(context);
-  const [people, formerStaff] = await Promise.all([
+  const [people, absentUserIds, formerStaff] = await Promise.all([
     loadPeople(context, { company, periods: [shift] }),
+    listAbsentUserIds(context, shift),
     context.db
       .selectFrom('shifts')
       .select('userId')
@@ -29,7 +31,8 @@ export async function findCandidates(
       .execute(),
   ]);
   const employees = people.filter(
-    ({ id, role, active }) => role === 'employee' && active && id !== shift.userId,
+    ({ id, role, active }) =>
+      role === 'employee' && active && id !== shift.userId && !absentUserIds.includes(id),
   );
   return rankCandidates(
     toSlot(shift, shift.site, company.timeZone),

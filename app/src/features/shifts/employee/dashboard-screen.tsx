@@ -17,10 +17,12 @@ import { SessionExpiryNotice } from '../../auth/session-expiry-notice';
 import { ExpiryBanner } from '../../documents/employee/expiry-banner';
 import { InboxButton } from '../../notifications/inbox-button';
 import { NotificationHint } from '../../notifications/notification-hint';
+import { OfferSection, usePendingOffers } from '../../offers/employee/pending-offers';
 import { DutyToggle } from '../../profile/duty-status';
 
 export function DashboardScreen() {
   const { today } = useDeviceTime();
+  const offers = usePendingOffers();
   const query = useUpcomingShifts();
   return (
     <Screen
@@ -32,9 +34,17 @@ export function DashboardScreen() {
       <QueryBody query={query}>
         {(shifts) => (
           <>
+            <OfferSection
+              title="Needed now"
+              offers={offers.filter(({ kind, shiftId }) => kind === 'call_out' && !shiftId)}
+            />
             <SessionExpiryNotice />
             <ExpiryBanner />
             <TodayShifts shifts={shifts} />
+            <OfferSection
+              title="Offers and swaps"
+              offers={offers.filter(({ kind }) => kind !== 'call_out')}
+            />
             <CoverageGapNotices />
             <NotificationHint />
           </>

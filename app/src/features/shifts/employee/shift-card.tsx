@@ -12,6 +12,7 @@ import { Touchable } from '@/ui/touchable';
 import type { Shift } from '@scheduling/domain/api/shifts';
 import { describeShiftTiming } from '@scheduling/domain/shifts/timing';
 
+import { AbsenceNotice } from '../../absences/absence-notice';
 import { DirectionsButton } from '../../sites/directions-button';
 import { SiteAddress } from '../../sites/site-card';
 import { DayStrip } from '../day-strip';
@@ -41,6 +42,7 @@ export function ShiftCard({ shift }: { shift: Shift }) {
           <Icon glyph={ChevronRight} />
         </Row>
         {shift.notes ? <Text numberOfLines={4}>{shift.notes}</Text> : null}
+        <AbsenceNotice shiftId={shift.id} />
       </Touchable>
       <Row wrap style={styles.actions}>
         <DirectionsButton site={shift.site} fill />

@@ -6,6 +6,8 @@ import { Screen, ScreenFooter } from '@/ui/screen/screen';
 import { QueryBody } from '@/ui/screen/scroll-body';
 import { isOpenShift } from '@scheduling/domain/shifts/confirmation';
 
+import { AbsenceNotice } from '../../absences/absence-notice';
+import { ShiftCoverActions } from '../../absences/shift-cover-actions';
 import { SiteCard } from '../../sites/site-card';
 import { ShiftStateBadge } from '../shift-state-badge';
 import { ShiftSummary } from '../shift-summary';
@@ -28,7 +30,9 @@ export function ShiftScreen() {
               zone={zone}
               badge={<ShiftStateBadge state={shift.state} />}
             />
+            <AbsenceNotice shiftId={id} />
             <SiteCard site={shift.site} />
+            <ShiftCoverActions shift={shift} />
           </>
         )}
       </QueryBody>

@@ -17,6 +17,7 @@ import { QueryBody } from '@/ui/screen/scroll-body';
 import { type ManagedShift, shiftEndpoints } from '@scheduling/domain/api/shifts';
 import { describeDatedShift } from '@scheduling/domain/shifts/messages';
 
+import { AbsenceNotice } from '../../absences/absence-notice';
 import { useSiteZone } from '../../company/use-company';
 import { HistorySection } from '../../history/history-screen';
 import { EntryObjections } from '../../roster/entry-objections';
@@ -42,6 +43,7 @@ function ManagedShiftDetails({ shift }: { shift: ManagedShift }) {
     <>
       <ShiftSummary shift={shift} {...siteZone} badge={<ShiftStateBadge state={shift.state} />} />
       {shift.state !== 'cancelled' && <EntryObjections id={id} />}
+      <AbsenceNotice shiftId={id} />
       <RowGroup>
         <RowWithActions actions={<CallButton name={user.fullName} phone={user.phone} />}>
           <LinkRow

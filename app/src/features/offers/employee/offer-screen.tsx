@@ -1,0 +1,59 @@
+import { router, useLocalSearchParams } from 'expo-router';
+
+import { offerEndpoints, type OwnOffer } from '@scheduling/domain/api/offers';
+import { isUndecided } from '@scheduling/domain/offers/offer-kinds';
+import { useApiQuery } from '@/data/use-api-query';
+import { ActionButton } from '@/ui/action-button';
+import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen/screen';
+import { QueryBody } from '@/ui/screen/scroll-body';
+
+import { offerKindBadges, OfferSummary } from '../offer-summary';
+import { describeOwnOffer } from './describe-own-offer';
+import { OfferAnswers } from './offer-answers';
+
+const REFETCH_INTERVAL_MS = 10_000;
+
+export function OfferScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useApiQuery(
+    offerEndpoints.getOwnOffer,
+    { id },
+    { refetchInterval: REFETCH_INTERVAL_MS },
+  );
+  return (
+    <Screen title={offerKindBadges[query.data?.kind ?? 'vacancy'].label}>
+      <QueryBody query={query}>{(offer) => <OfferDetails offer={offer} />}</QueryBody>
+    </Screen>
+  );
+}
+
+function OfferDetails({ offer }: { offer: OwnOffer }) {
+  const { id, state, shiftId, isMadeByCaller } = offer;
+  const hasWon = shiftId !== null && (!isMadeByCaller || state === 'filled');
+  // A call-out stays open for others after this guard has got their shift.
+  const shownOffer: OwnOffer = hasWon && state === 'open' ? { ...offer, state: 'filled' } : offer;
+
+  return (
+    <>
+      <Notice tone={hasWon ? 'positive' : 'accent'} message={describeOwnOffer(shownOffer)} />
+      <OfferSummary offer={offer} />
+      {hasWon && (
+        <Button
+          label="Open the shift"
+          variant="primary"
+          onPress={() => router.replace(`/shift/${shiftId}`)}
+        />
+      )}
+      {shownOffer.state === 'open' && !isMadeByCaller && <OfferAnswers offer={offer} />}
+      {isMadeByCaller && isUndecided(offer) && (
+        <ActionButton
+          label="Withdraw request"
+          endpoint={offerEndpoints.withdrawOffer}
+          input={{ id }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ManagedOffer } from '@scheduling/domain/api/offers';
+import { toDateTime } from '@scheduling/domain/time/calendar';
+import { useDeviceTime } from '@/data/device-time';
+import { CallButton } from '@/ui/call-button';
+import { ListRow, RowWithActions } from '@/ui/list-row';
+import { LinkRow } from '@/ui/navigation/link-row';
+
+import { ShiftStateBadge } from '../../shifts/shift-state-badge';
+
+export function AnswerRow({ reply }: { reply: ManagedOffer['answers'][number] }) {
+  const { zone } = useDeviceTime();
+  const { userName, phone, answeredAt, minutesToArrival: minutes, shiftId } = reply;
+  if (!shiftId) return <ListRow title={userName} subtitle="Declined" />;
+
+  const arrival =
+    minutes === null
+      ? undefined
+      : `Coming in ${minutes} min, at about ${toDateTime(answeredAt, zone).plus({ minutes }).toFormat('HH:mm')}`;
+  return (
+    <RowWithActions actions={<CallButton name={userName} phone={phone} />}>
+      <LinkRow
+        href={`/manage/shift/${shiftId}`}
+        title={userName}
+        subtitle={arrival}
+        trailing={<ShiftStateBadge state="confirmed" />}
+      />
+    </RowWithActions>
+  );
+}

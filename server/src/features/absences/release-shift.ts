@@ -1,0 +1,25 @@
+import type { CallerContext, Input, Output } from '../../operation';
+import { offerVacancy } from '../offers/offer-vacancy';
+import { applyChanges } from '../roster/apply-changes';
+import { getManagedShift } from '../shifts/read-managed-shifts';
+import { createVacancy, listEqualVacancies, lockSiteCover } from '../vacancies/vacancies';
+
+export async function releaseShift(
+  context: CallerContext,
+  { id, version, offer, userIds }: Input<'releaseShift'>,
+): Promise<Output<'releaseShift'>> {
+  const shift = await getManagedShift(context, { id });
+  await lockSiteCover(context, shift.siteId);
+  const earlierIds = (await listEqualVacancies(context, shift)).map((vacancy) => vacancy.id);
+  await applyChanges(context, [
+    { id, version: version ?? shift.version, isDraft: false, assignment: null },
+  ]);
+
+  // A site that states no cover gets no vacancy from the cancellation alone.
+  const vacancies = await listEqualVacancies(context, shift);
+  const vacancy =
+    vacancies.find((candidate) => !earlierIds.includes(candidate.id)) ??
+    (await createVacancy(context, shift));
+  const sentOffer = offer ? await offerVacancy(context, { id: vacancy.id, userIds }, id) : null;
+  return { vacancyId: vacancy.id, offerId: sentOffer?.id ?? null };
+}

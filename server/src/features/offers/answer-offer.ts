@@ -1,0 +1,148 @@
+import { randomUUID } from 'node:crypto';
+
+import { ApiError, assertNoProblem } from '@scheduling/domain/api/errors';
+import type { OwnOffer } from '@scheduling/domain/api/offers';
+import type { Shift } from '@scheduling/domain/api/shifts';
+import { isExchange } from '@scheduling/domain/offers/offer-kinds';
+
+import { withSystemAccess } from '../../db/database';
+import { countRows } from '../../db/expressions';
+import type { CallerContext, Input } from '../../operation';
+import { applyChanges } from '../roster/apply-changes';
+import { getOwnShift } from '../shifts/read-own-shifts';
+import { lockSiteCover } from '../vacancies/vacancies';
+import { acceptExchange } from './exchanges';
+import { notifyGuardsOfOffer, notifyManagersOfOffer } from './offer-messages';
+import { getOwnOffer } from './read-offers';
+import {
+  getStoredOffer,
+  lockOffer,
+  selectOffers,
+  selectRecipients,
+  type StoredOffer,
+  updateOffer,
+} from './stored-offers';
+
+export async function answerOffer(
+  context: CallerContext,
+  input: Input<'answerOffer'>,
+): Promise<OwnOffer> {
+  const offer = await getStoredOffer(context, input.id);
+  await withSystemAccess(context.db, () => recordAnswer(context, offer, input));
+  return getOwnOffer(context, offer);
+}
+
+export async function claimVacancy(
+  context: CallerContext,
+  { id }: Input<'claimVacancy'>,
+): Promise<Shift> {
+  // The enum's order puts an open offer before earlier ones for the same vacancy.
+  const offer = await selectOffers(context)
+    .where('vacancyId', '=', id)
+    .orderBy('state')
+    .orderBy('createdAt', 'desc')
+    .executeTakeFirstOrThrow();
+  const { shiftId } = await answerOffer(context, { id: offer.id, answer: 'accepted' });
+  if (!shiftId) throw new ApiError('offer_taken');
+  return getOwnShift(context, { id: shiftId });
+}
+
+async function recordAnswer(
+  context: CallerContext,
+  seenOffer: StoredOffer,
+  { answer, minutesToArrival, returnShiftId }: Input<'answerOffer'>,
+): Promise<void> {
+  const {
+    db,
+    now,
+    caller: { userId },
+  } = context;
+  await lockSiteCover(context, seenOffer.siteId);
+  const recipient = await selectRecipients(context, seenOffer.id)
+    .selectAll()
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow();
+  if (recipient.answer === answer) return;
+  if (recipient.answer === 'accepted') throw new ApiError('already_decided');
+  const offer = await lockOffer(context, seenOffer, ['open']);
+
+  let shiftId;
+  if (answer === 'declined') {
+    if (isExchange(offer)) await declineExchange(context, offer, recipient.userName);
+  } else if (isExchange(offer)) {
+    await acceptExchange(context, offer, returnShiftId);
+  } else {
+    if (offer.kind === 'call_out' && minutesToArrival === undefined)
+      assertNoProblem('minutesToArrival', 'Required');
+    shiftId = await createClaimedShift(context, offer);
+  }
+
+  await db
+    .updateTable('offerRecipients')
+    .set({ answer, answeredAt: now.toISOString(), minutesToArrival, shiftId })
+    .where((eb) => eb.and({ offerId: offer.id, userId }))
+    .execute();
+  if (shiftId) await closeIfFilled(context, offer, recipient.userName);
+}
+
+async function declineExchange(
+  context: CallerContext,
+  offer: StoredOffer,
+  colleagueName: string,
+): Promise<void> {
+  await updateOffer(context, offer.id, { state: 'declined' });
+  await notifyGuardsOfOffer(
+    context,
+    offer,
+    [offer.userId],
+    `${colleagueName} declined; the shift is still yours`,
+  );
+}
+
+async function createClaimedShift(context: CallerContext, offer: StoredOffer): Promise<string> {
+  const { siteId, startAt, endAt } = offer;
+  const releasedShift = await context.db
+    .selectFrom('shifts')
+    .select('notes')
+    .where('id', '=', offer.shiftId)
+    .executeTakeFirst();
+  const assignment = {
+    userId: context.caller.userId,
+    siteId,
+    startAt,
+    endAt,
+    notes: releasedShift?.notes ?? offer.note,
+  };
+  const id = randomUUID();
+  try {
+    await applyChanges(context, [{ id, isDraft: false, assignment }], {
+      isConfirmed: true,
+      createdBy: offer.userId,
+      notification: 'none',
+    });
+  } catch (error) {
+    // The rule's own words would tell a guard about a draft.
+    throw error instanceof ApiError && error.code === 'shift_overlap'
+      ? new ApiError('shift_overlap')
+      : error;
+  }
+  return id;
+}
+
+async function closeIfFilled(
+  context: CallerContext,
+  offer: StoredOffer,
+  claimantName: string,
+): Promise<void> {
+  if (
+    (await countRows(selectRecipients(context, offer.id).where('shiftId', 'is not', null))) <
+    offer.headcount
+  )
+    return;
+  await updateOffer(context, offer.id, { state: 'filled' });
+  const title =
+    offer.kind === 'call_out'
+      ? `Call-out answered: ${offer.headcount} coming`
+      : `${claimantName} took the shift`;
+  await notifyManagersOfOffer(context, offer, title);
+}

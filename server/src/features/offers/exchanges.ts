@@ -1,0 +1,131 @@
+import { ApiError, assertNoProblem } from '@scheduling/domain/api/errors';
+import type { OwnOffer, ReturnShift } from '@scheduling/domain/api/offers';
+import { isUndecided } from '@scheduling/domain/offers/offer-kinds';
+import { hasStarted } from '@scheduling/domain/shifts/period';
+
+import { withSystemAccess } from '../../db/database';
+import { pageArray } from '../../db/page-array';
+import type { CallerContext, Input } from '../../operation';
+import { judgeAssignments, loadRosterFacts, releaseBooking } from '../roster/roster-facts';
+import { getOwnShift } from '../shifts/read-own-shifts';
+import { findCandidates } from '../vacancies/candidates';
+import { lockSiteCover } from '../vacancies/vacancies';
+import { buildExchangeChanges } from './decide-exchange';
+import { notifyGuardsOfOffer, notifyManagersOfOffer } from './offer-messages';
+import { getOwnOffer } from './read-offers';
+import { insertOffer, sendOffer } from './send-offer';
+import {
+  getColleague,
+  getCurrentState,
+  selectOffers,
+  type StoredOffer,
+  updateOffer,
+} from './stored-offers';
+
+async function getExchangeableShift(context: CallerContext, id: string) {
+  const shift = await getOwnShift(context, { id });
+  // Checked here too, because this also runs with row-level security lifted.
+  if (shift.userId !== context.caller.userId) throw new ApiError('not_found');
+  if (shift.state === 'cancelled') throw new ApiError('shift_cancelled');
+  if (hasStarted(shift, context.now)) throw new ApiError('shift_started');
+  return shift;
+}
+
+export async function listEligibleColleagues(
+  context: CallerContext,
+  { id, search = '', ...page }: Input<'listEligibleColleagues'>,
+) {
+  const shift = await getExchangeableShift(context, id);
+  const candidates = await withSystemAccess(context.db, () => findCandidates(context, shift));
+  const { compare } = new Intl.Collator('en');
+  const colleagues = candidates
+    .filter(
+      ({ eligible, fullName }) => eligible && fullName.toLowerCase().includes(search.toLowerCase()),
+    )
+    .map(({ userId, fullName }) => ({ id: userId, fullName }))
+    // The ranking would give away their hours.
+    .sort((first, second) => compare(first.fullName, second.fullName));
+  return pageArray(colleagues, page);
+}
+
+export async function proposeExchange(
+  context: CallerContext,
+  { id: shiftId, kind, userId }: Input<'proposeExchange'>,
+): Promise<OwnOffer> {
+  const shift = await getExchangeableShift(context, shiftId);
+  const { site, startAt, endAt, version: shiftVersion } = shift;
+
+  const offer = await withSystemAccess(context.db, async () => {
+    await lockSiteCover(context, site.id);
+    for (const earlierOffer of await selectOffers(context)
+      .where((eb) => eb.and({ shiftId, endAt }))
+      .execute()) {
+      if (isUndecided({ state: await getCurrentState(context, earlierOffer) }))
+        throw new ApiError('exchange_pending');
+    }
+    const newOffer = await insertOffer(context, {
+      kind,
+      site,
+      startAt,
+      endAt,
+      shiftId,
+      shiftVersion,
+    });
+    const candidates = await findCandidates(context, shift);
+    await sendOffer(
+      context,
+      newOffer,
+      candidates.filter((candidate) => candidate.userId === userId),
+    );
+    return newOffer;
+  });
+  return getOwnOffer(context, offer);
+}
+
+/** The caller, as the colleague, agrees. Needs the system's access. */
+export async function acceptExchange(
+  context: CallerContext,
+  openOffer: StoredOffer,
+  returnShiftId?: string,
+): Promise<void> {
+  const returnShift =
+    openOffer.kind === 'swap' ? await copyReturnShift(context, returnShiftId) : null;
+  const offer = { ...openOffer, returnShift };
+  await assertExchangePossible(context, offer);
+  await updateOffer(context, offer.id, { state: 'awaiting_approval', returnShift });
+
+  const { userName } = await getColleague(context, offer.id);
+  await notifyGuardsOfOffer(
+    context,
+    offer,
+    [offer.userId],
+    `${userName} agreed; a manager decides next`,
+  );
+  await notifyManagersOfOffer(
+    context,
+    offer,
+    `${offer.userName} and ${userName} ask to ${returnShift ? 'swap shifts' : 'hand over a shift'}`,
+  );
+}
+
+async function copyReturnShift(context: CallerContext, shiftId = ''): Promise<ReturnShift> {
+  if (!shiftId) assertNoProblem('returnShiftId', 'Choose the shift that you give in return');
+  const { id, version, site, startAt, endAt } = await getExchangeableShift(context, shiftId);
+  return { id, version, siteName: site.name, siteAddress: site.address, startAt, endAt };
+}
+
+/** The refusal names no rule, since that could be about the other guard. */
+async function assertExchangePossible(context: CallerContext, offer: StoredOffer): Promise<void> {
+  const changes = await buildExchangeChanges(context, offer);
+  const facts = await loadRosterFacts(
+    context,
+    changes.flatMap(({ before, assignment }) => [before, assignment]),
+  );
+  for (const { before } of changes) releaseBooking(facts, before);
+  const judgements = judgeAssignments(
+    facts,
+    changes.map(({ assignment }) => assignment),
+  );
+  if (judgements.some(({ blockers }) => blockers.length > 0))
+    throw new ApiError('exchange_not_possible');
+}

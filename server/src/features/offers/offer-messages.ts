@@ -1,0 +1,61 @@
+import type { AddressedNotification } from '@scheduling/domain/api/notifications';
+import { groupBy } from '@scheduling/domain/collections/group-by';
+import { describeDatedShift } from '@scheduling/domain/shifts/messages';
+
+import { anyOf } from '../../db/expressions';
+import type { CallerContext } from '../../operation';
+import { getCompany } from '../company/company';
+import { notifyManagers } from '../notifications/notify-managers';
+import { notifyUsers } from '../notifications/notify-users';
+import type { StoredOffer } from './stored-offers';
+
+function describeOffer({ returnShift, note, ...offer }: StoredOffer, zone: string): string {
+  const inReturn =
+    returnShift && `In return: ${describeDatedShift(returnShift, returnShift.siteName, zone)}`;
+  return [describeDatedShift(offer, offer.siteName, zone), inReturn, note]
+    .filter(Boolean)
+    .join('. ');
+}
+
+/** Tells guards about an offer, each in their own time zone. */
+export async function notifyGuardsOfOffer(
+  context: CallerContext,
+  offer: StoredOffer,
+  userIds: string[],
+  title: string,
+): Promise<void> {
+  const [company, users] = await Promise.all([
+    getCompany(context),
+    context.db
+      .selectFrom('users')
+      .select(['id', 'timeZone'])
+      .where('id', '=', anyOf(userIds))
+      .execute(),
+  ]);
+  const messages = [...groupBy(users, ({ timeZone }) => timeZone ?? company.timeZone)].flatMap(
+    ([zone, usersInZone]) => {
+      const content = {
+        title,
+        body: describeOffer(offer, zone),
+        data: { offerId: offer.id },
+        namedUserIds: [context.caller.userId],
+      };
+      return usersInZone.map(({ id }): AddressedNotification => ({ userId: id, ...content }));
+    },
+  );
+  await notifyUsers(context, messages);
+}
+
+export async function notifyManagersOfOffer(
+  context: CallerContext,
+  offer: StoredOffer,
+  title: string,
+): Promise<void> {
+  const body = describeOffer(offer, (await getCompany(context)).timeZone);
+  await notifyManagers(context, {
+    title,
+    body,
+    data: { offerId: offer.id },
+    namedUserIds: [context.caller.userId, offer.userId],
+  });
+}

@@ -1,0 +1,123 @@
+import type { NotNull } from 'kysely';
+
+import type { ManagedOffer, OwnOffer } from '@scheduling/domain/api/offers';
+import { isExchange, isUndecided } from '@scheduling/domain/offers/offer-kinds';
+
+import { withSystemAccess } from '../../db/database';
+import { countRows } from '../../db/expressions';
+import type { CallerContext, Input } from '../../operation';
+import {
+  getCurrentState,
+  getStoredOffer,
+  selectOffers,
+  selectRecipients,
+  type StoredOffer,
+} from './stored-offers';
+
+function listUnendedOffers(context: CallerContext): Promise<StoredOffer[]> {
+  return selectOffers(context)
+    .where('endAt', '>', context.now.toISOString())
+    .orderBy('startAt')
+    .orderBy('createdAt')
+    .execute();
+}
+
+async function describeOffer(context: CallerContext, offer: StoredOffer) {
+  const {
+    id,
+    kind,
+    userName,
+    siteName,
+    siteAddress,
+    startAt,
+    endAt,
+    headcount,
+    note,
+    vacancyId,
+    returnShift,
+  } = offer;
+  const colleague = isExchange(offer)
+    ? await selectRecipients(context, id).select('userName').executeTakeFirst()
+    : undefined;
+  const state = await getCurrentState(context, offer);
+  return {
+    id,
+    kind,
+    state,
+    userName,
+    siteName,
+    siteAddress,
+    startAt,
+    endAt,
+    headcount,
+    note,
+    vacancyId,
+    returnShift,
+    colleagueName: colleague?.userName ?? null,
+  };
+}
+
+async function describeOwnOffer(context: CallerContext, offer: StoredOffer): Promise<OwnOffer> {
+  const { userId } = context.caller;
+  const description = await describeOffer(context, offer);
+  if (offer.userId === userId) {
+    const shiftId = offer.state === 'filled' ? (offer.returnShift?.id ?? null) : offer.shiftId;
+    return { ...description, isMadeByCaller: true, answer: null, shiftId };
+  }
+  const reply = await selectRecipients(context, offer.id)
+    .select(['answer', 'shiftId'])
+    .where('userId', '=', userId)
+    .executeTakeFirstOrThrow();
+  return { ...description, isMadeByCaller: false, ...reply };
+}
+
+async function describeManagedOffer(
+  context: CallerContext,
+  offer: StoredOffer,
+): Promise<ManagedOffer> {
+  const [description, recipientCount, answers] = await Promise.all([
+    describeOffer(context, offer),
+    countRows(selectRecipients(context, offer.id)),
+    selectRecipients(context, offer.id)
+      .innerJoin('users', 'users.id', 'userId')
+      .select(['id', 'userName', 'phone', 'answer', 'answeredAt', 'minutesToArrival', 'shiftId'])
+      .where('answer', 'is not', null)
+      .orderBy('answer')
+      .orderBy('answeredAt')
+      .$narrowType<{ answer: NotNull; answeredAt: NotNull }>()
+      .execute(),
+  ]);
+  return { ...description, recipientCount, answers };
+}
+
+export async function listOwnOffers(context: CallerContext): Promise<OwnOffer[]> {
+  const offers = await listUnendedOffers(context);
+  if (offers.length === 0) return [];
+  return withSystemAccess(context.db, () =>
+    Promise.all(offers.map((offer) => describeOwnOffer(context, offer))),
+  );
+}
+
+export async function getOwnOffer(
+  context: CallerContext,
+  { id }: Input<'getOwnOffer'>,
+): Promise<OwnOffer> {
+  const offer = await getStoredOffer(context, id);
+  return withSystemAccess(context.db, () => describeOwnOffer(context, offer));
+}
+
+export async function listManagedOffers(context: CallerContext): Promise<ManagedOffer[]> {
+  const isCurrent = (offer: Pick<ManagedOffer, 'kind' | 'state'>) =>
+    isUndecided(offer) || (offer.kind === 'call_out' && offer.state === 'filled');
+  const offers = (await listUnendedOffers(context)).filter(isCurrent);
+  return (await Promise.all(offers.map((offer) => describeManagedOffer(context, offer)))).filter(
+    isCurrent,
+  );
+}
+
+export async function getManagedOffer(
+  context: CallerContext,
+  { id }: Input<'getManagedOffer'>,
+): Promise<ManagedOffer> {
+  return describeManagedOffer(context, await getStoredOffer(context, id));
+}
