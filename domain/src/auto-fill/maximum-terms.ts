@@ -1,0 +1,40 @@
+import type { AutoFillPerson, Demand, ShiftKind, WorkingTerms } from './problem';
+import type { DaySpan } from '../roster/facts';
+import { MILLISECONDS_PER_HOUR } from '../time/calendar';
+import { getWeekday, getWeekNumber } from '../time/day-number';
+
+export const SATURDAY = 6;
+
+export const TERM_BY_KIND = {
+  day: 'maxDayShifts',
+  late: 'maxLateShifts',
+  night: 'maxNightShifts',
+} as const satisfies Record<ShiftKind, keyof WorkingTerms>;
+
+/** The maximum terms that `person` would exceed by working `demand` on top of their bookings. */
+export function findExceededTerms(
+  { slot, kind }: Demand,
+  person: AutoFillPerson,
+  month: DaySpan,
+): (keyof WorkingTerms)[] {
+  const bookings = [...person.bookings, { ...slot, kind }];
+  const inMonth = bookings.filter(({ day }) => month.firstDay <= day && day <= month.lastDay);
+  const duration = inMonth.reduce((total, { start, end }) => total + end - start, 0);
+  const weekends = new Set(
+    inMonth.filter(({ day }) => getWeekday(day) >= SATURDAY).map(({ day }) => getWeekNumber(day)),
+  );
+  const workingDays = new Set(bookings.map(({ day }) => day));
+  let runLength = 1;
+  for (let day = slot.day - 1; workingDays.has(day); day--) runLength++;
+  for (let day = slot.day + 1; workingDays.has(day); day++) runLength++;
+
+  const amounts = [
+    ['maxHours', duration / MILLISECONDS_PER_HOUR],
+    ['maxWorkingRun', runLength],
+    ['maxWeekends', getWeekday(slot.day) >= SATURDAY ? weekends.size : 0],
+    [TERM_BY_KIND[kind], inMonth.filter((booking) => booking.kind === kind).length],
+  ] as const;
+  return amounts
+    .filter(([term, amount]) => amount > (person.terms?.[term] ?? Infinity))
+    .map(([term]) => term);
+}
