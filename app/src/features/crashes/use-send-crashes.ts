@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
-import { crashEndpoints } from '@scheduling/domain/api/crashes';
 import { useIsOnline } from '@/data/connection-store';
 import { useCrashStore } from '@/data/crash-store';
 import { hasErrorCode } from '@/data/request-error';
 import { useServices } from '@/data/services';
+import { crashEndpoints } from '@scheduling/domain/api/crashes';
 
 /** Sends the held crashes one by one, whenever the server can be reached. */
 export function useSendCrashes(): void {
