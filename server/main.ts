@@ -20,7 +20,7 @@ import { createLogger } from './src/logger';
 import type { Services } from './src/operation';
 import { loadServerSecret } from './src/server-secrets';
 import { loadEnvironment, readSettings, type Settings } from './src/settings';
-import { runEntryPoint } from './src/startup-error';
+import { runEntryPoint, StartupError } from './src/startup-error';
 
 const SHUTDOWN_TIMEOUT_MS = 30_000;
 
@@ -64,8 +64,11 @@ await runEntryPoint(async () => {
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS }, async ({ err: error }) => {
     if (error) reportServerError(services, error, 'process');
+    services.logger.info('Shutting down');
     await server.close();
   });
-  const address = await server.listen({ host, port: settings.PORT });
+  const address = await server.listen({ host, port: settings.PORT }).catch((error: unknown) => {
+    throw new StartupError(`Cannot listen on PORT and LISTEN_HOST: ${String(error)}`);
+  });
   services.logger.info({ address }, 'Listening');
 });

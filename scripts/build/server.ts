@@ -10,7 +10,7 @@ import serverManifest from '../../server/package.json';
 
 const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 
-const dependencies = Object.fromEntries(
+export const dependencies = Object.fromEntries(
   Object.entries({ ...domainManifest.dependencies, ...serverManifest.dependencies }).filter(
     ([name]) => name !== domainManifest.name,
   ),

@@ -1,5 +1,6 @@
 import nodemailer from 'nodemailer';
 
+import { isLoopbackUrl } from '../src/is-loopback-url';
 import type { CodeSender } from '../src/ports';
 
 // Below the app's 10 s request timeout, so that a stalled mail server gets its own message.
@@ -8,6 +9,8 @@ const SMTP_TIMEOUT_MS = 4_000;
 export function createSmtpCodeSender(url: string, from: string): CodeSender {
   const transport = nodemailer.createTransport({
     url,
+    // By default nodemailer sends in clear text when the server offers no STARTTLS.
+    requireTLS: !isLoopbackUrl(url),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,

@@ -10,6 +10,7 @@ export interface Settings {
   APP_SECRET: string;
   PUBLIC_URL: string;
   PORT: number;
+  LISTEN_HOST: string;
   FILES_DIR: string;
   MAP_TILE_URL: string;
   TLS_CERT_FILE?: string;
@@ -52,6 +53,7 @@ const settingsSchema = Joi.object<Settings>({
   APP_SECRET: appSecret.required(),
   PUBLIC_URL: httpUrl.replace(/\/$/, '').required(),
   PORT: Joi.number().port().default(3000),
+  LISTEN_HOST: Joi.string().hostname().default('0.0.0.0'),
   FILES_DIR: Joi.string()
     .custom((directory: string) => path.resolve(directory))
     .required(),

@@ -32,14 +32,31 @@ export interface Database {
 
 const POOL_SIZES = { caller: 10, system: 6, job: 3 };
 
+// pg closes the connection when a query times out.
+/** For statements that do no real work, where a timeout means that the connection hangs. */
+const SHORT_QUERY_TIMEOUT_MS = 8_000;
+/** Must outlast the largest planning operation. */
+const LONG_QUERY_TIMEOUT_MS = 300_000;
+
 /** Migrates the database and connects to it. */
 export async function openDatabase(url: string, logger: Logger): Promise<Database> {
   await migrate(url, logger);
 
-  const callerPool = createPool(url, POOL_SIZES.caller, logger);
+  const openPool = (max: number, queryTimeoutMs = LONG_QUERY_TIMEOUT_MS) =>
+    createPool(
+      {
+        connectionString: url,
+        max,
+        query_timeout: queryTimeoutMs,
+        // Releases the locks of a server that has disappeared without closing its connections.
+        idle_in_transaction_session_timeout: LONG_QUERY_TIMEOUT_MS,
+      },
+      logger,
+    );
+  const callerPool = openPool(POOL_SIZES.caller);
   // Sign-in holds its connection while it hashes, and must not starve signed-in users.
-  const systemPool = createPool(url, POOL_SIZES.system, logger);
-  const jobPool = createPool(url, POOL_SIZES.job, logger);
+  const systemPool = openPool(POOL_SIZES.system);
+  const jobPool = openPool(POOL_SIZES.job, SHORT_QUERY_TIMEOUT_MS);
 
   return {
     runAsCaller: (caller, now, operation) =>
@@ -96,12 +113,12 @@ async function runTransaction<Result>(
     throw translateDatabaseError(error, { isConnected: false });
   });
   const { db, unbind } = bindDb(client);
+  const beginQuery = { text: `begin ${accessMode}`, query_timeout: SHORT_QUERY_TIMEOUT_MS };
   try {
     coalesceWrites(client);
-    const [, result] = await Promise.all([
-      client.query(`begin ${accessMode}`),
-      operation(db, client),
-    ]).finally(unbind);
+    const [, result] = await Promise.all([client.query(beginQuery), operation(db, client)]).finally(
+      unbind,
+    );
     if (accessMode === 'read only') commitInBackground(client);
     else await client.query('commit');
     client.release();

@@ -7,14 +7,14 @@ import pg from 'pg';
 import { createWorkerLogger } from '../jobs/worker-logger';
 import type { Logger } from '../logger';
 import { StartupError } from '../startup-error';
-import { createPool } from './pool';
+import { CONNECT_TIMEOUT_MS, createPool } from './pool';
 
 const MIGRATIONS_DIRECTORY = new URL('migrations/', import.meta.url);
 
 /** Brings the schema up to date. Processes that start together take turns. */
 export async function migrate(url: string, logger: Logger): Promise<void> {
   const loginClient = await connectAsLoginRole(url);
-  const pool = createPool(url, 2, logger);
+  const pool = createPool({ connectionString: url, max: 2 }, logger);
   try {
     // Held until `loginClient` disconnects.
     await loginClient.query(`select pg_advisory_lock(hashtext('migrate'))`);
@@ -28,7 +28,7 @@ export async function migrate(url: string, logger: Logger): Promise<void> {
 }
 
 async function connectAsLoginRole(connectionString: string): Promise<pg.Client> {
-  const client = new pg.Client({ connectionString });
+  const client = new pg.Client({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
   try {
     await client.connect();
     return client;

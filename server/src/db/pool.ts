@@ -2,7 +2,8 @@ import pg from 'pg';
 
 import type { Logger } from '../logger';
 
-const CONNECT_TIMEOUT_MS = 5_000;
+export const CONNECT_TIMEOUT_MS = 5_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 // The built-in owner role is never a superuser, so forced row-level security binds it even when
 // DATABASE_URL names one. JIT compilation costs more than it saves on queries this short.
@@ -18,14 +19,14 @@ typeParsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, parseUtcTimestamp);
 // By default pg turns a date into local midnight.
 typeParsers.setTypeParser(pg.types.builtins.DATE, (value) => value);
 
-export function createPool(connectionString: string, size: number, logger: Logger): pg.Pool {
+export function createPool(config: pg.PoolConfig, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
-    connectionString,
-    max: size,
+    ...config,
     options: SESSION_OPTIONS,
     types: typeParsers,
     pipeline: true,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     // Idle connections keep their prepared statements.
     idleTimeoutMillis: 0,

@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import fastify, { type FastifyInstance } from 'fastify';
@@ -11,21 +9,17 @@ import { limits } from '@scheduling/domain/api/limits';
 
 import type { Services } from '../operation';
 import { operations } from '../operations';
-import type { Settings } from '../settings';
 import { type AnyOperation, registerEndpoint } from './endpoint-route';
 import { createErrorHandler } from './error-handler';
 import { serveApiReference } from './api-reference';
 import { registerRateLimit } from './rate-limit';
 import { acceptAnyFile, acceptOnlyJson } from './read-input';
 import { registerSecurityHeaders } from './security-headers';
+import { readTlsOptions } from './tls-options';
 
 /** A smaller response fits into TCP's first round trip as it is. */
 const MIN_COMPRESSED_BYTES = 14_000;
-
-function readTlsOptions({ TLS_CERT_FILE, TLS_KEY_FILE }: Settings) {
-  if (!TLS_CERT_FILE || !TLS_KEY_FILE) return {};
-  return { https: { cert: readFileSync(TLS_CERT_FILE), key: readFileSync(TLS_KEY_FILE) } };
-}
+const SOCKET_IDLE_TIMEOUT_MS = 120_000;
 
 export async function createHttpServer(services: Services): Promise<FastifyInstance> {
   const { settings, logger } = services;
@@ -35,8 +29,15 @@ export async function createHttpServer(services: Services): Promise<FastifyInsta
     trustProxy: settings.TRUST_PROXY,
     bodyLimit: limits.jsonBodyBytes,
     frameworkErrors: handleError,
+    connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
+    return503OnClosing: false,
   });
 
+  server.addHook('preClose', (done) => {
+    // Otherwise a connection that is busy now would stay open afterwards and block the shutdown.
+    server.server.keepAliveTimeout = 1;
+    done();
+  });
   server.setErrorHandler(handleError);
   server.addHook('onResponse', (request, reply, done) => {
     // The route pattern, never the URL: paths and query strings hold ids and search terms.

@@ -3,10 +3,21 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { type Endpoint, hasQueryInput } from '@scheduling/domain/api/endpoint';
 import { ApiError } from '@scheduling/domain/api/errors';
 import { uuid } from '@scheduling/domain/api/primitives';
-import { object } from '@scheduling/domain/api/shape';
+import { object, type Shape } from '@scheduling/domain/api/shape';
 import { validate } from '@scheduling/domain/api/validate';
 
 const emptyInput = object({});
+
+/** No form is larger than this. */
+const MAX_FULLY_REPORTED_BYTES = 16_384;
+
+/** Collecting every problem of a large body blocks the event loop, and overflows joi's stack. */
+function selectInputShape(endpoint: Endpoint, { body, headers }: FastifyRequest): Shape<object> {
+  const shape = endpoint.input ?? emptyInput;
+  return body === undefined || Number(headers['content-length']) <= MAX_FULLY_REPORTED_BYTES
+    ? shape
+    : { schema: shape.schema.prefs({ abortEarly: true }) };
+}
 
 export function readInput(endpoint: Endpoint, request: FastifyRequest): object {
   const pathParameters: Record<string, string> = {};
@@ -17,7 +28,7 @@ export function readInput(endpoint: Endpoint, request: FastifyRequest): object {
   }
 
   const fields = hasQueryInput(endpoint) ? request.query : request.body;
-  const input = validate(endpoint.input ?? emptyInput, fields ?? {});
+  const input = validate(selectInputShape(endpoint, request), fields ?? {});
   if (!input.isValid) throw new ApiError('invalid_input', { fields: input.problems });
   return { ...input.value, ...pathParameters };
 }

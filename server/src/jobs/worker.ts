@@ -11,6 +11,7 @@ import { checkPushReceipts } from '../features/notifications/push-receipts';
 import { sendConfirmationReminders } from '../features/shifts/confirmation-reminders';
 import type { Services } from '../operation';
 import type { JobName } from './enqueue-job';
+import { superviseRunner } from './supervise-runner';
 import { createWorkerLogger } from './worker-logger';
 
 interface Job {
@@ -42,13 +43,19 @@ function createTask(services: Services, name: string, job: Job): Task {
   };
 }
 
-export async function startWorker(services: Services): Promise<Runner> {
+export function startWorker(services: Services) {
+  return superviseRunner(() => startRunner(services), services.logger);
+}
+
+async function startRunner(services: Services): Promise<Runner> {
   const entries = Object.entries(jobs);
   await resumePushDelivery(services);
   return run({
     pgPool: services.database.jobPool,
     concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
+    // Unbatched, a failure to record a job's result is an unhandled rejection and ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: createWorkerLogger(services.logger),
     taskList: Object.fromEntries(
       entries.map(([name, job]) => [name, createTask(services, name, job)]),

@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 
 import { simpleParser } from 'mailparser';
+import nodemailer from 'nodemailer';
 import { SMTPServer } from 'smtp-server';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 
 import { createSmtpCodeSender } from '../../adapters/smtp-code-sender';
 
@@ -56,4 +57,12 @@ it("times out on a silent server before the app's request does", { timeout: 10_0
   const sender = await connectSender({ onConnect: () => undefined });
 
   await expect(sender.send(message)).rejects.toMatchObject({ code: 'ETIMEDOUT' });
+});
+
+it('requires STARTTLS of a server on another machine', () => {
+  const createTransport = vi.spyOn(nodemailer, 'createTransport');
+
+  createSmtpCodeSender('smtp://mail.example.test:587', 'shifts@example.test');
+
+  expect(createTransport.mock.results[0].value.transporter.options.requireTLS).toBe(true);
 });

@@ -41,3 +41,17 @@ it('describes every endpoint in the OpenAPI document', async () => {
     { name: 'to', required: true },
   ]);
 });
+
+it('reports only the first problem of a large body', async () => {
+  const unknownFields = Object.fromEntries(
+    Array.from({ length: 50_000 }, (_, index) => [`field${index}`, 0]),
+  );
+
+  const { body } = await server.anonymous.request('logIn', {
+    email: 'amira@example.test',
+    password: 'wrong',
+    ...unknownFields,
+  });
+
+  expect(Object.keys(body.fields)).toEqual(['field0']);
+});
