@@ -3,10 +3,21 @@ import { promisify } from 'node:util';
 
 import { expect, it } from 'vitest';
 
+import { createSignedInAccount, PASSWORD } from './support/accounts';
 import { setUpServer } from './support/set-up-server';
 import { createEmail } from './support/test-company';
 
 const server = await setUpServer();
+
+function runAdmin(...commandArguments: string[]) {
+  return promisify(execFile)('npm', ['run', 'admin', '--', ...commandArguments], {
+    env: {
+      ...process.env,
+      DATABASE_URL: server.settings.DATABASE_URL,
+      npm_config_update_notifier: 'false',
+    },
+  });
+}
 
 function runCreateCompany(email: string, timeZone: string) {
   const options = [
@@ -15,13 +26,7 @@ function runCreateCompany(email: string, timeZone: string) {
     '--manager-name=Maria',
     `--manager-email=${email}`,
   ];
-  return promisify(execFile)('npm', ['run', 'admin', '--', 'create-company', ...options], {
-    env: {
-      ...process.env,
-      DATABASE_URL: server.settings.DATABASE_URL,
-      npm_config_update_notifier: 'false',
-    },
-  });
+  return runAdmin('create-company', ...options);
 }
 
 it('prints a temporary password that the manager can sign in with', async () => {
@@ -43,4 +48,35 @@ it('names an invalid option', async () => {
     code: 1,
     stderr: expect.stringContaining('--time-zone: Enter a time zone'),
   });
+});
+
+it('lists its commands under --help', async () => {
+  expect((await runAdmin('--help')).stdout).toMatch(
+    /create-company.*reset-password.*reset-second-factor.*unlock.*erase/s,
+  );
+});
+
+it(
+  'recovers a locked account that has lost its password and second factor',
+  { timeout: 60_000 },
+  async () => {
+    server.clock.set(new Date().toISOString());
+    const { email, logIn } = await createSignedInAccount(server);
+    await Promise.all(Array.from({ length: 5 }, () => logIn('wrong')));
+
+    await runAdmin('unlock', `--email=${email.toUpperCase()}`);
+    await runAdmin('reset-second-factor', `--email=${email}`);
+    const { stdout } = await runAdmin('reset-password', `--email=${email}`);
+
+    const [, password] = /^Temporary password: (\S+)$/m.exec(stdout);
+    expect((await logIn(password)).body.step).toBe('enrol');
+  },
+);
+
+it('erases an account', async () => {
+  const { email, logIn } = await createSignedInAccount(server);
+
+  await runAdmin('erase', `--email=${email}`);
+
+  expect((await logIn(PASSWORD)).body.code).toBe('wrong_credentials');
 });

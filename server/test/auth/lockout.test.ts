@@ -1,8 +1,9 @@
 import { expect, it, onTestFinished } from 'vitest';
 
-import { MILLISECONDS_PER_MINUTE } from '@scheduling/domain/time/calendar';
+import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_MINUTE } from '@scheduling/domain/time/calendar';
 
 import { openDatabase } from '../../src/db/database';
+import { deleteExpiredSignInData } from '../../src/features/auth/delete-expired';
 import { createHttpServer } from '../../src/http/http-server';
 import { createSignedInAccount, PASSWORD } from '../support/accounts';
 import { createApiClient } from '../support/api-client';
@@ -114,4 +115,51 @@ it('evaluates 150 simultaneous logins from one address', async () => {
   expect(responses.flat().map(({ body }) => body.code)).toEqual(
     Array(150).fill('wrong_credentials'),
   );
+});
+
+it('answers a health check ahead of a burst of logins', async () => {
+  let answeredCount = 0;
+  const logins = Array.from({ length: 100 }, () =>
+    sendWrongPasswords(createEmail(), 1).then(() => answeredCount++),
+  );
+  await logins[20];
+
+  await call('getHealth');
+
+  expect(answeredCount).toBeLessThan(80);
+  await Promise.all(logins);
+});
+
+it.each([
+  [0.5, [401, 429, 429]],
+  [2, [401, 401, 401]],
+])('treats known and unknown emails alike after %d days', async (dayCount, expectedStatuses) => {
+  const [account, accountWithWrongCodes] = [
+    await createSignedInAccount(server),
+    await createSignedInAccount(server),
+  ];
+  const unknownEmail = createEmail();
+  await sendWrongPasswords(account.email, 4);
+  await sendWrongPasswords(unknownEmail, 4);
+  await sendWrongCodes(accountWithWrongCodes, 4);
+
+  server.clock.advance(dayCount * MILLISECONDS_PER_DAY);
+  await deleteExpiredSignInData(server.services);
+
+  for (const email of [account.email, accountWithWrongCodes.email, unknownEmail]) {
+    const responses = await sendWrongPasswords(email, 3);
+    expect(responses.map(({ status }) => status).sort()).toEqual(expectedStatuses);
+  }
+});
+
+it('keeps the count of wrong codes over days', async () => {
+  const account = await createSignedInAccount(server);
+  await sendWrongCodes(account, 4);
+
+  server.clock.advance(2 * MILLISECONDS_PER_DAY);
+  await deleteExpiredSignInData(server.services);
+
+  expect(
+    await server.queryAsSystem('select * from sign_in_attempts where email = $1', [account.email]),
+  ).toMatchObject([{ wrongCodeCount: 4 }]);
 });

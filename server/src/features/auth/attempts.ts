@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import { ApiError } from '@scheduling/domain/api/errors';
 import {
   type AttemptCounter,
@@ -10,6 +12,11 @@ import { formatCount } from '@scheduling/domain/text/format-count';
 
 import type { Db } from '../../db/transaction-driver';
 import type { Services } from '../../operation';
+
+// An attempt holds a system connection and one of libuv's four threads while it hashes. A burst
+// queues here, which leaves both to health checks, token refreshes, pushes and file access.
+const limitConcurrency = pLimit(3);
+const MAX_QUEUED_ATTEMPTS = 500;
 
 /** Thrown inside `runAttempt` for a wrong password or code. The client receives `response`. */
 export class FailedAttempt extends Error {
@@ -30,7 +37,9 @@ export async function runAttempt<Result>(
   email: string,
   attempt: (db: Db) => Promise<Result>,
 ): Promise<Result> {
-  const outcome = await services.database.runAsSystem(now, async (db) => {
+  if (limitConcurrency.pendingCount >= MAX_QUEUED_ATTEMPTS) throw new ApiError('rate_limited');
+
+  async function runAndCount(db: Db) {
     const counter = await lockCounter(db, email, now);
     assertNotLocked(counter, now);
     try {
@@ -42,7 +51,9 @@ export async function runAttempt<Result>(
       // Returned, not thrown, so that the count is committed.
       return error;
     }
-  });
+  }
+
+  const outcome = await limitConcurrency(() => services.database.runAsSystem(now, runAndCount));
   if (outcome instanceof FailedAttempt) throw outcome.response;
   return outcome;
 }

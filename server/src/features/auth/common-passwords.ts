@@ -1,5 +1,7 @@
 import { dictionary } from '@zxcvbn-ts/language-common';
 
+import { normalizePassword } from './passwords';
+
 // Ordered by frequency.
 const passwords = dictionary['passwords-common'];
 const commonPasswords = new Set(passwords);
@@ -8,7 +10,7 @@ const commonPasswords = new Set(passwords);
 const commonStems = new Set(passwords.slice(0, 25));
 
 export function isCommonPassword(password: string): boolean {
-  const lowerCasePassword = password.toLowerCase();
+  const lowerCasePassword = normalizePassword(password).toLowerCase();
   return (
     commonPasswords.has(lowerCasePassword) ||
     commonStems.has(lowerCasePassword.replace(/^\P{L}+|\P{L}+$/gu, ''))

@@ -2,7 +2,7 @@ import { MILLISECONDS_PER_DAY } from '@scheduling/domain/time/calendar';
 
 import type { Services } from '../../operation';
 
-/** Deletes expired sessions that no device depends on, and the counters of unknown emails. */
+/** Deletes expired sessions that no device depends on, and forgets day-old failed attempts. */
 export function deleteExpiredSignInData({ database, clock }: Services): Promise<void> {
   const now = clock.now();
   const oneDayAgo = new Date(now.getTime() - MILLISECONDS_PER_DAY).toISOString();
@@ -15,7 +15,15 @@ export function deleteExpiredSignInData({ database, clock }: Services): Promise<
     await db
       .deleteFrom('signInAttempts')
       .where('attemptedAt', '<', oneDayAgo)
-      .where('email', 'not in', db.selectFrom('users').select('email'))
+      .where((eb) =>
+        eb('wrongCodeCount', '=', 0).or('email', 'not in', db.selectFrom('users').select('email')),
+      )
+      .execute();
+    // A kept row must lock after as many attempts as a deleted one, or it reveals the account.
+    await db
+      .updateTable('signInAttempts')
+      .set({ failureCount: 0 })
+      .where('attemptedAt', '<', oneDayAgo)
       .execute();
   });
 }

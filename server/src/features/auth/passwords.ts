@@ -9,7 +9,7 @@ import { MILLISECONDS_PER_DAY } from '@scheduling/domain/time/calendar';
 const ARGON2_OPTIONS = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 
 // Phone and desktop keyboards encode accented letters differently.
-const normalizePassword = (password: string) => password.normalize('NFKC');
+export const normalizePassword = (password: string) => password.normalize('NFKC');
 
 export function hashPassword(password: string): Promise<string> {
   return hash(normalizePassword(password), ARGON2_OPTIONS);

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Db } from '../../db/transaction-driver';
 import type { Transaction } from '../../operation';
 import { clearAttempts } from '../auth/attempts';
-import { scheduleFileDeletion } from '../documents/unattached-files';
+import { getFileKey, scheduleFileDeletion } from '../documents/unattached-files';
 import { recordAccountEvent } from '../history/record-event';
 import { assertManagerRemains } from '../people/edit-users';
 import { PERSONAL_TABLES } from './personal-tables';
@@ -38,12 +38,7 @@ export async function eraseUser(
     .execute();
   await assertManagerRemains(db, companyId);
 
-  const documents = await db
-    .selectFrom('documents')
-    .select('fileKey')
-    .where('userId', '=', id)
-    .execute();
-  for (const { fileKey } of documents) await scheduleFileDeletion({ db, now }, fileKey);
+  await eraseFiles({ db, now }, companyId, id);
   for (const table of [...PERSONAL_TABLES, 'userSecrets'] as const)
     await db.deleteFrom(table).where('userId', '=', id).execute();
   await db
@@ -66,6 +61,22 @@ export async function eraseUser(
   await recordAccountEvent(db, id, 'erased');
 }
 
+/** Includes uploads that never became a document. */
+async function eraseFiles(
+  { db, now }: Transaction,
+  companyId: string,
+  userId: string,
+): Promise<void> {
+  const keyPrefix = getFileKey({ companyId, userId }, '');
+  const files = await db
+    .selectFrom('documents')
+    .select('fileKey')
+    .where('userId', '=', userId)
+    .union(db.selectFrom('unattachedFiles').select('fileKey').where('fileKey', '^@', keyPrefix))
+    .execute();
+  for (const { fileKey } of files) await scheduleFileDeletion({ db, now }, fileKey);
+}
+
 async function eraseHistory(db: Db, userId: string): Promise<void> {
   await db
     .updateTable('history')
@@ -76,7 +87,8 @@ async function eraseHistory(db: Db, userId: string): Promise<void> {
   await db
     .updateTable('history')
     .set({ changes: sql`changes - 'notes' - 'warnings'` })
-    .where('userId', '=', userId)
+    // The entry of a reassignment belongs to the new guard, and holds the previous guard's notes.
+    .where((eb) => eb('userId', '=', userId).or(sql`changes -> 'user_id' ->> 0`, '=', userId))
     .where('recordType', '=', 'shifts')
     .execute();
 }

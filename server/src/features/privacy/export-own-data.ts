@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import { finished, PassThrough } from 'node:stream';
 
 import { ZipFile } from 'yazl';
 
@@ -7,6 +7,7 @@ import { getFileExtension } from '@scheduling/domain/api/documents';
 import { withSystemAccess } from '../../db/database';
 import type { Db } from '../../db/transaction-driver';
 import type { CallerContext, Download } from '../../operation';
+import { reportServerError } from '../crashes/report-error';
 import { PERSONAL_TABLES } from './personal-tables';
 
 async function collectRecords(db: Db, userId: string): Promise<Record<string, unknown>> {
@@ -32,16 +33,23 @@ export async function exportOwnData({ db, caller, services }: CallerContext): Pr
   const records = await withSystemAccess(db, () => collectRecords(db, caller.userId));
 
   const zip = new ZipFile();
-  const content = Readable.from(zip.outputStream, { objectMode: false });
-  zip.on('error', (error: Error) => content.destroy(error));
+  const content = zip.outputStream.pipe(new PassThrough());
+  zip.on('error', (error: Error) => {
+    // The response has usually started by now, so the HTTP error handler does not see this.
+    reportServerError(services, error, 'exportOwnData', caller.userId);
+    content.destroy(error);
+  });
+  const abortZip = (error: unknown) => zip.emit('error', error);
   zip.addBuffer(Buffer.from(JSON.stringify(records, null, 2)), 'data.json');
   for (const { id, fileKey, mimeType } of documents) {
     const name = `documents/${id}.${getFileExtension(mimeType)}`;
     zip.addReadStreamLazy(name, { compress: false }, (provideStream) => {
-      services.files.read(fileKey).then(
-        (stream) => provideStream(null, stream),
-        (error: unknown) => zip.emit('error', error),
-      );
+      services.files.read(fileKey).then((stream) => {
+        // yazl neither handles a source's errors nor closes it when the client disconnects.
+        const removeListeners = finished(content, () => stream.destroy());
+        stream.on('error', abortZip).on('close', removeListeners);
+        provideStream(null, stream);
+      }, abortZip);
     });
   }
   zip.end();
