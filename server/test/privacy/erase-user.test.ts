@@ -53,6 +53,11 @@ it("leaves the person's details in no table", async () => {
   const { id } = await addShift({ userId: person.id, notes: 'Zoltan has the key' });
   await manager.call('updateShift', { id, userId: company.guard.id, notes: '' });
   await addShift({ userId: person.id, notes: 'Zoltan leaves early' });
+  await server.queryAsSystem(
+    `insert into drafts select id, company_id, user_id, site_id, start_at, end_at, notes
+    from shifts where user_id = $1`,
+    [person.id],
+  );
   await person.call('requestDeletion');
   await server.anonymous.request('logIn', { email: person.email, password: 'wrong' });
   const pattern = 'zoltan|varga|40 5550';

@@ -39,7 +39,7 @@ export async function eraseUser(
   await assertManagerRemains(db, companyId);
 
   await eraseFiles({ db, now }, companyId, id);
-  for (const table of [...PERSONAL_TABLES, 'userSecrets'] as const)
+  for (const table of [...PERSONAL_TABLES, 'drafts', 'userSecrets'] as const)
     await db.deleteFrom(table).where('userId', '=', id).execute();
   await db
     .deleteFrom('notifications')
