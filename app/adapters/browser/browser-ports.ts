@@ -6,8 +6,8 @@ import { browserFiles } from './files';
 import { browserNotifications } from './notifications';
 import { PdfView } from './pdf-view';
 import { DatePicker, TimePicker } from './pickers';
-import { browserSharing } from './sharing';
 import { onNewRelease } from './register-service-worker';
+import { browserSharing } from './sharing';
 import { ShortcutScope } from './shortcut-scope';
 
 export const browserPorts: Ports = {
