@@ -2,8 +2,8 @@ import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { Image as Compressor } from 'react-native-compressor';
 
-import { limits } from '@scheduling/domain/api/limits';
 import type { LocalFile } from '@/file-ports';
+import { limits } from '@scheduling/domain/api/limits';
 
 import { createTemporaryLocation } from './temporary-files';
 

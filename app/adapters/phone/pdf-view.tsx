@@ -40,11 +40,7 @@ export function PdfView({ uri, page, zoom, onLoad, onPageChange, onError }: PdfV
       onPageChanged={reportPage}
       renderActivityIndicator={() => <Spinner />}
       // Both platforms report only a message: "Password required or incorrect password."
-      onError={(error) =>
-        onError(
-          'message' in error && /password/i.test(String(error.message)) ? 'password' : 'damaged',
-        )
-      }
+      onError={(error) => onError(/password/i.test(error.message) ? 'password' : 'damaged')}
       style={styles.pdf}
     />
   );

@@ -76,6 +76,7 @@ export function createDevice(origin: string) {
     files: createFiles(),
     camera: { requestAccess: async () => false },
     PdfView: ({ page }) => <Text>PDF page {page}</Text>,
+    ShortcutScope: ({ children }) => children,
     DatePicker: Picker,
     TimePicker: Picker,
   };
