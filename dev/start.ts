@@ -20,6 +20,7 @@ import { createLocalMailbox } from './server/local-mailbox';
 import { createLocalNotifier } from './server/local-notifier';
 import { startMetro } from './server/metro';
 import { describeDemoSignIns, serveSignInHelp } from './server/sign-in-help';
+import { createSourceThreadPool } from './server/source-thread-pool';
 
 const { lan: isOpenToLan } = parseArgs({
   options: { lan: { type: 'boolean', default: false } },
@@ -37,6 +38,7 @@ await runEntryPoint(async () => {
     database: await openDatabase(settings.DATABASE_URL, logger),
     keyring: createKeyring(settings.APP_SECRET),
     clock: systemClock,
+    threads: createSourceThreadPool(),
     files: createDiskFileStore(settings.FILES_DIR),
     notifier,
     webPushPublicKey: null,

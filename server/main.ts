@@ -9,6 +9,7 @@ import { createPlatformNotifier } from './adapters/platform-notifier';
 import { createRaygunReporter } from './adapters/raygun-reporter';
 import { createSmtpCodeSender } from './adapters/smtp-code-sender';
 import { systemClock } from './adapters/system-clock';
+import { createThreadPool } from './adapters/thread-pool';
 import { createWebPushNotifier } from './adapters/web-push-notifier';
 import { createServer } from './src/create-server';
 import { openDatabase } from './src/db/database';
@@ -44,6 +45,7 @@ async function createServices(settings: Settings): Promise<Services> {
   const { SMTP_URL, MAIL_FROM, RAYGUN_API_KEY } = settings;
   return {
     ...core,
+    threads: createThreadPool(new URL('tasks.js', import.meta.url)),
     files: createDiskFileStore(settings.FILES_DIR),
     notifier: createPlatformNotifier(
       createExpoNotifier(settings.EXPO_ACCESS_TOKEN),

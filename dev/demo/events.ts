@@ -1,6 +1,7 @@
 import { addDays } from '@scheduling/domain/time/calendar';
 import { reportAbsence } from '@scheduling/server/src/features/absences/absences';
 import { releaseShift } from '@scheduling/server/src/features/absences/release-shift';
+import { addWish } from '@scheduling/server/src/features/preferences/wishes';
 import { getCompanyToday } from '@scheduling/server/src/features/company/company';
 import {
   grantTimeOff,
@@ -43,6 +44,15 @@ export async function seedEvents(context: CallerContext, guardIds: string[]): Pr
     releaseShifts: true,
   });
   await requestTimeOff(actAsGuard(9), { ...getDates(10, 13), note: 'Moving house' });
+
+  const fromToday = { fromDate: today, untilDate: null };
+  await addWish(actAsGuard(0), { ...fromToday, wantsToWork: false, kind: null, weekdays: [3] });
+  await addWish(actAsGuard(24), {
+    ...fromToday,
+    wantsToWork: true,
+    kind: 'night',
+    weekdays: [5, 6],
+  });
 
   const getNextShift = (index: number) =>
     context.db

@@ -17,7 +17,11 @@ export async function createServer(services: Services): Promise<FastifyInstance>
   const worker = await startWorker(services);
   server.addHook('onClose', async () => {
     await worker.stop();
-    await Promise.all([services.database.close(), services.errorReporter?.flush()]);
+    await Promise.all([
+      services.database.close(),
+      services.threads.close(),
+      services.errorReporter?.flush(),
+    ]);
   });
   return server;
 }

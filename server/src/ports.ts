@@ -2,6 +2,8 @@ import type { Readable } from 'node:stream';
 
 import type { NotificationContent, PushToken } from '@scheduling/domain/api/notifications';
 
+import type { Tasks } from './threads/tasks';
+
 export interface Clock {
   now(): Date;
 }
@@ -62,10 +64,19 @@ export interface ErrorReporter {
   flush(): Promise<void>;
 }
 
+export interface ThreadPool {
+  run<Name extends keyof Tasks>(
+    name: Name,
+    input: Parameters<Tasks[Name]>[0],
+  ): Promise<Awaited<ReturnType<Tasks[Name]>>>;
+  close(): Promise<void>;
+}
+
 /** What an entry point hands in. Nothing under `src/` knows the implementations. */
 export interface Ports {
   clock: Clock;
   files: FileStore;
+  threads: ThreadPool;
   notifier: Notifier;
   /** The key that browsers subscribe with, or null when `notifier` has no Web Push. */
   webPushPublicKey: string | null;

@@ -1,6 +1,6 @@
 import { defineEndpoints } from './endpoint';
-import { integer, number, text, timeZone, uuid } from './primitives';
-import { type Infer, object, optionalFields } from './shape';
+import { clockTime, integer, number, text, timeZone, uuid } from './primitives';
+import { type Infer, nullable, object, optionalFields } from './shape';
 
 export const companyFields = {
   name: text(),
@@ -9,6 +9,10 @@ export const companyFields = {
   minRestHours: number(0, 72),
   maxWeekHours: number(1, 168),
   maxConsecutiveDays: integer(1, 31),
+  nightStartTime: clockTime,
+  nightEndTime: clockTime,
+  /** An id from `/holiday-regions`. */
+  holidayRegion: nullable(text()),
 };
 
 const company = object({ id: uuid, ...companyFields });

@@ -43,6 +43,9 @@ const errorCatalog = {
   },
   shift_overlap: { status: 409, message: 'Overlaps an existing shift' },
   shift_cancelled: { status: 409, message: 'This shift was cancelled.' },
+  auto_fill_exists: { status: 409, message: 'Accept or discard the current auto-fill first.' },
+  auto_fill_unfinished: { status: 409, message: 'The search has not finished.' },
+  too_many_wishes: { status: 409, message: 'Remove some wishes first.' },
   offer_taken: { status: 409, message: 'Too late: this has been taken.' },
   offer_closed: { status: 409, message: 'This is no longer open.' },
   nobody_eligible: {

@@ -16,6 +16,8 @@ export const limits = {
   rangeDays: 3_660,
   planDays: 400,
   boardDays: 42,
+  wishesPerPerson: 200,
+  autoFillSeconds: 16,
   headcount: 500,
   shiftsPerOperation: 150_000,
   /** A preview counts every conflict, and describes this many. */

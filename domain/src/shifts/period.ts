@@ -12,9 +12,13 @@ export function getElapsedHours({ startAt, endAt }: Period): number {
   return (Date.parse(endAt) - Date.parse(startAt)) / MILLISECONDS_PER_HOUR;
 }
 
+export function roundToQuarterHour(hours: number): number {
+  return Math.round(hours * 4) / 4;
+}
+
 /** Elapsed time, so a clock change counts, rounded to a quarter of an hour. */
 export function getDurationHours(period: Period): number {
-  return Math.round(getElapsedHours(period) * 4) / 4;
+  return roundToQuarterHour(getElapsedHours(period));
 }
 
 export function hasStarted({ startAt }: Period, now: Date): boolean {

@@ -1,4 +1,11 @@
-import { type CalendarDate, getToday, MILLISECONDS_PER_DAY } from './calendar';
+import {
+  addDays,
+  addMonths,
+  type CalendarDate,
+  getMonthOfDate,
+  getToday,
+  MILLISECONDS_PER_DAY,
+} from './calendar';
 import { memoizeZoneLookup } from './memoize-zone-lookup';
 
 /** Days since 1970-01-01. The roster's rules count in these, because they run millions of times. */
@@ -42,3 +49,29 @@ export function listDates({ fromDate, untilDate }: DateRange): CalendarDate[] {
 export const getDayNumber = memoizeZoneLookup((time: number, zone: string) =>
   toDayNumber(getToday(new Date(time), zone)),
 );
+
+/** Takes a month, or any day in it. */
+export function getMonthDates(monthOrDate: string): DateRange {
+  const month = getMonthOfDate(monthOrDate);
+  return { fromDate: `${month}-01`, untilDate: addDays(`${addMonths(month, 1)}-01`, -1) };
+}
+
+export const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+/** Some weekdays, from one date and optionally until another. */
+export interface Recurrence {
+  weekdays: number[];
+  fromDate: CalendarDate;
+  untilDate?: CalendarDate | null;
+}
+
+export function recursOn(
+  { weekdays, fromDate, untilDate }: Recurrence,
+  date: CalendarDate,
+): boolean {
+  return (
+    fromDate <= date &&
+    date <= (untilDate ?? date) &&
+    weekdays.includes(getWeekday(toDayNumber(date)))
+  );
+}

@@ -8,7 +8,7 @@ import {
   type Instant,
   toDateTime,
 } from './calendar';
-import type { DateRange } from './day-number';
+import { ALL_WEEKDAYS, type DateRange, type Recurrence } from './day-number';
 import { memoizeZoneLookup } from './memoize-zone-lookup';
 
 /** "18:00" */
@@ -58,4 +58,16 @@ export function formatTimestamp(instant: Instant, now: Date, zone: string): stri
   if (date === today) return time;
   const isThisYear = toDateTime(date).year === toDateTime(today).year;
   return `${isThisYear ? formatDay(date) : formatDate(date)} ${time}`;
+}
+
+export function formatWeekday(weekday: number): string {
+  return ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'][weekday - 1] ?? '';
+}
+
+/** "Mon, Tue, from 1 May 2027" */
+export function formatRecurrence({ weekdays, fromDate, untilDate }: Recurrence): string {
+  if (fromDate === untilDate) return formatDay(fromDate);
+  const names = ALL_WEEKDAYS.filter((weekday) => weekdays.includes(weekday)).map(formatWeekday);
+  const days = names.length === ALL_WEEKDAYS.length ? 'Every day' : names.join(', ');
+  return `${days}, from ${formatDate(fromDate)}${untilDate ? ` to ${formatDate(untilDate)}` : ''}`;
 }

@@ -8,6 +8,7 @@ export type JobName =
   | 'checkPushReceipts'
   | 'deleteExpiredSignInData'
   | 'deleteUnattachedFiles'
+  | 'executeAutoFillRuns'
   | 'sendExpiryWarnings'
   | 'sendConfirmationReminders';
 

@@ -3,6 +3,7 @@ import { parseCronItems, run, type Runner, type Task } from 'graphile-worker';
 import { ApiError } from '@scheduling/domain/api/errors';
 
 import { deleteExpiredSignInData } from '../features/auth/delete-expired';
+import { executeAutoFillRuns } from '../features/auto-fill/execute-runs';
 import { reportServerError } from '../features/crashes/report-error';
 import { sendExpiryWarnings } from '../features/credentials/expiry-warnings';
 import { deleteUnattachedFiles } from '../features/documents/unattached-files';
@@ -24,6 +25,7 @@ const jobs: Record<JobName, Job> = {
   deliverPushes: { run: deliverPushes, schedule: '* * * * *' },
   checkPushReceipts: { run: checkPushReceipts, schedule: '*/15 * * * *' },
   sendConfirmationReminders: { run: sendConfirmationReminders, schedule: '*/5 * * * *' },
+  executeAutoFillRuns: { run: executeAutoFillRuns, schedule: '* * * * *' },
   sendExpiryWarnings: { run: sendExpiryWarnings, schedule: '*/5 * * * *' },
   deleteUnattachedFiles: { run: deleteUnattachedFiles, schedule: '20 * * * *' },
   deleteExpiredSignInData: { run: deleteExpiredSignInData, schedule: '10 3 * * *' },

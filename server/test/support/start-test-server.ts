@@ -6,6 +6,7 @@ import path from 'node:path';
 import { CompiledQuery } from 'kysely';
 
 import { dropDatabase, ensureDatabase } from '@scheduling/dev/server/local-postgres';
+import { createSourceThreadPool } from '@scheduling/dev/server/source-thread-pool';
 
 import { createApiClient } from './api-client';
 import { createRecordingCodeSender, createRecordingNotifier, createTestClock } from './stand-ins';
@@ -45,6 +46,7 @@ export async function startTestServer({ templateName, ports, webDirectory }: Tes
     database: await openDatabase(settings.DATABASE_URL, logger),
     keyring: createKeyring(settings.APP_SECRET),
     clock: createTestClock(),
+    threads: createSourceThreadPool(),
     files: createDiskFileStore(settings.FILES_DIR),
     notifier: createRecordingNotifier(),
     webPushPublicKey: null,

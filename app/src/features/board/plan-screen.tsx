@@ -1,4 +1,5 @@
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import Wrench from 'lucide-react-native/icons/wrench';
 
 import { boardEndpoints } from '@scheduling/domain/api/board';
@@ -44,6 +45,14 @@ export function PlanScreen() {
         onPress={() => void undoLastEdit().catch(showErrorToast)}
       />
       <LinkButton label="Tools" icon={Wrench} variant="masthead" href="/manage/plan-tools" />
+      {isWide && (
+        <LinkButton
+          label="Auto-fill"
+          icon={WandSparkles}
+          variant="masthead"
+          href="/manage/auto-fill"
+        />
+      )}
       {isWide && publishButton}
     </Row>
   );

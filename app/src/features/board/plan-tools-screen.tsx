@@ -3,6 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 
 import { boardEndpoints } from '@scheduling/domain/api/board';
 import { rosterEndpoints } from '@scheduling/domain/api/roster';
@@ -28,6 +29,12 @@ export function PlanToolsScreen() {
     <Screen title="Plan tools" subtitle={`${site?.name ?? 'All sites'}, ${formatDateRange(scope)}`}>
       <ScrollBody>
         <RowGroup>
+          <LinkRow
+            title="Auto-fill"
+            subtitle="Fills the vacancies fairly, within every rule"
+            icon={WandSparkles}
+            href="/manage/auto-fill"
+          />
           <LinkRow
             title="Apply a rotation"
             subtitle="Crews on a repeating pattern"

@@ -1,6 +1,7 @@
 import { type Company, companyEndpoints } from '@scheduling/domain/api/company';
 import { useApiMutation } from '@/data/use-api-mutation';
 import { Section } from '@/ui/card';
+import { TimeField } from '@/ui/form/date-time-fields';
 import { FieldRow } from '@/ui/form/field-row';
 import { FormBody } from '@/ui/form/form-body';
 import { NumberField } from '@/ui/form/number-field';
@@ -14,6 +15,7 @@ import { WhenLoaded } from '@/ui/screen/scroll-body';
 import { TimeZoneOptions } from './time-zone-options';
 import { useCompany } from './use-company';
 import { HistorySection } from '../history/history-screen';
+import { HolidayRegionField } from '../reports/holiday-region-field';
 
 export function SettingsScreen() {
   const query = useCompany();
@@ -55,6 +57,13 @@ function SettingsForm({ company: { id, ...settings } }: { company: Company }) {
           <NumberField form={form} name="maxWeekHours" label="Most hours in a week" hasDecimals />
           <NumberField form={form} name="maxConsecutiveDays" label="Most days in a row" />
         </FieldRow>
+      </Section>
+      <Section title="Hours reports">
+        <FieldRow>
+          <TimeField form={form} name="nightStartTime" label="Night starts" />
+          <TimeField form={form} name="nightEndTime" label="Night ends" />
+        </FieldRow>
+        <HolidayRegionField form={form} name="holidayRegion" label="Public holidays" />
       </Section>
       <HistorySection recordId={id} />
     </FormBody>

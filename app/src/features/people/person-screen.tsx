@@ -1,12 +1,14 @@
 import { useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 
 import { useApiQuery } from '@/data/use-api-query';
 import { CallButton } from '@/ui/call-button';
-import { Card, Section } from '@/ui/card';
+import { Card, RowGroup, Section } from '@/ui/card';
 import { Fact } from '@/ui/fact';
 import { Row } from '@/ui/layout';
 import { LinkButton } from '@/ui/navigation/link-button';
+import { LinkRow } from '@/ui/navigation/link-row';
 import { Screen } from '@/ui/screen/screen';
 import { QueryBody } from '@/ui/screen/scroll-body';
 import { peopleEndpoints } from '@scheduling/domain/api/people';
@@ -53,6 +55,15 @@ export function PersonScreen() {
             <PersonShiftsSection userId={id} />
             <PersonQualifications userId={id} />
             {user.role === 'employee' && <PersonTimeOff userId={id} />}
+            {user.role === 'employee' && (
+              <RowGroup>
+                <LinkRow
+                  title="Working terms and wishes"
+                  icon={SlidersHorizontal}
+                  href={`/manage/employee/${id}/terms`}
+                />
+              </RowGroup>
+            )}
             <PersonDocuments userId={id} />
             <Section title="Personal details">
               <Card>

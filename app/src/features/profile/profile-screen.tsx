@@ -2,6 +2,8 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import Pencil from 'lucide-react-native/icons/pencil';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 
 import { useServices } from '@/data/services';
@@ -50,9 +52,11 @@ export function ProfileScreen() {
               <OwnQualifications qualifications={profile.qualifications} />
             )}
             {profile.role === 'employee' && (
-              <Section title="Availability">
+              <Section title="Your schedule">
                 <RowGroup>
                   <LinkRow title="Time off" icon={TreePalm} href="/time-off" />
+                  <LinkRow title="Wishes" icon={ThumbsUp} href="/wishes" />
+                  <LinkRow title="Calendar link" icon={CalendarPlus} href="/calendar-link" />
                 </RowGroup>
               </Section>
             )}

@@ -2,6 +2,7 @@
 
 export { HomeScreen } from '../attention/home-screen';
 export { ReviewScreen } from '../attention/review-screen';
+export { AutoFillScreen } from '../auto-fill/auto-fill-screen';
 export { PlanScreen } from '../board/plan-screen';
 export { PlanToolsScreen } from '../board/plan-tools-screen';
 export { PrintRosterScreen } from '../board/print-roster-screen';
@@ -15,10 +16,12 @@ export { ManagedOfferScreen } from '../offers/manager/managed-offer-screen';
 export { PeopleScreen } from '../people/people-screen';
 export { EditPersonScreen, NewPersonScreen } from '../people/person-form-screens';
 export { PersonScreen } from '../people/person-screen';
+export { WorkingTermsScreen } from '../preferences/working-terms-screen';
 export {
   NewQualificationScreen,
   QualificationScreen,
 } from '../qualifications/qualification-screens';
+export { ReportsScreen } from '../reports/reports-screen';
 export { DraftScreen } from '../roster/draft-screen';
 export { CopyWeeksScreen, RepeatWeeklyScreen } from '../roster/repeat-screens';
 export { ApplyRotationScreen } from '../rotations/apply-rotation-screen';

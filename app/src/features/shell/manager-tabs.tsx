@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import House from 'lucide-react-native/icons/house';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileCheck from 'lucide-react-native/icons/file-check';
@@ -28,6 +29,7 @@ const managerTabs: Tab[] = [
   { name: 'review', label: 'Review', icon: FileCheck },
   { name: 'sites', label: 'Sites', icon: MapPin, isSecondary: true },
   { name: 'expiring', label: 'Expiring', icon: ShieldAlert, isSecondary: true },
+  { name: 'reports', label: 'Reports', icon: ChartColumn, isSecondary: true },
   { name: 'settings', label: 'Settings', icon: Settings, isSecondary: true },
   { name: 'profile', label: 'Profile', icon: UserRound, isSecondary: true },
   { name: MORE_TAB_NAME, label: 'More', icon: Ellipsis },

@@ -21,7 +21,7 @@ export function SiteField<Values extends FieldValues>(props: FieldProps<Values, 
   return <SelectField {...props} OptionList={SiteOptions} getText={(site) => site.name} />;
 }
 
-function SiteOptions({ onSelect }: OptionListProps<SiteOption>) {
+export function SiteOptions({ onSelect }: OptionListProps<SiteOption>) {
   const [isCreating, setIsCreating] = useState(false);
   if (isCreating) return <InlineSiteForm onSelect={onSelect} />;
   return (

@@ -1,8 +1,10 @@
 import type { Company } from '@scheduling/domain/api/company';
 
+import { assertNoProblem } from '@scheduling/domain/api/errors';
 import { type CalendarDate, getToday } from '@scheduling/domain/time/calendar';
 
 import type { CallerContext, Input } from '../../operation';
+import { listHolidayRegions } from '../reports/holidays';
 
 export function getCompany({ db, caller }: CallerContext): Promise<Company> {
   return db
@@ -20,6 +22,12 @@ export async function updateCompany(
   context: CallerContext,
   changes: Input<'updateCompany'>,
 ): Promise<Company> {
+  if (
+    changes.holidayRegion &&
+    !listHolidayRegions().some(({ id }) => id === changes.holidayRegion)
+  ) {
+    assertNoProblem('holidayRegion', 'Choose a known region, such as DE-HH');
+  }
   if (Object.keys(changes).length > 0) {
     await context.db
       .updateTable('companies')

@@ -6,6 +6,8 @@ export const PERSONAL_TABLES = [
   'absences',
   'offerRecipients',
   'offers',
+  'wishes',
+  'workingTerms',
   'notifications',
   'sessions',
 ] as const;

@@ -1,0 +1,1 @@
+export { NewWishScreen as default } from '@/features/preferences/wish-screens';

@@ -1,0 +1,99 @@
+import { defineEndpoints } from './endpoint';
+import { calendarDate, hours, integer, text, timeZone, uuid } from './primitives';
+import { dateRangeFields, periodFields, withDateRange } from './ranges';
+import { type Infer, list, nullable, object, oneOf, optionalFields, refine } from './shape';
+import { validate } from './validate';
+
+const month = refine(text(), (value) =>
+  validate(calendarDate, `${value}-01`).isValid ? undefined : 'Use a month such as 2027-05',
+);
+
+/** Either `month`, or both dates. `by` is `person` by default. */
+const hoursQuery = withDateRange(
+  object(optionalFields({ month, ...dateRangeFields, by: oneOf('person', 'site') })),
+);
+
+const guardId = text({ allowEmpty: true });
+
+const hoursRow = object({
+  id: uuid,
+  name: text(),
+  guardId,
+  shiftCount: integer(),
+  hours,
+  nightHours: hours,
+  sundayHours: hours,
+  holidayHours: hours,
+});
+export type HoursRow = Infer<typeof hoursRow>;
+
+const proofQuery = withDateRange(object({ siteId: uuid, ...dateRangeFields }));
+
+const proofRow = object({
+  id: uuid,
+  ...periodFields,
+  zone: timeZone,
+  userName: text(),
+  guardId,
+  qualifications: list(
+    object({
+      name: text(),
+      grantedOn: calendarDate,
+      validUntil: nullable(calendarDate),
+      recordedByName: text(),
+    }),
+  ),
+  /** What was lacking, by the site's present requirements. */
+  gaps: list(text()),
+});
+export type ProofRow = Infer<typeof proofRow>;
+
+export const reportEndpoints = defineEndpoints({
+  listHours: {
+    method: 'GET',
+    path: '/reports/hours',
+    access: 'manager',
+    summary: "Total the scheduled hours of a month or a range of days, in the company's time zone.",
+    input: hoursQuery,
+    output: list(hoursRow),
+  },
+  exportHoursCsv: {
+    method: 'GET',
+    path: '/exports/hours.csv',
+    access: 'manager',
+    summary: 'Get the scheduled hours as CSV.',
+    input: hoursQuery,
+    isDownload: true,
+  },
+  exportHoursXlsx: {
+    method: 'GET',
+    path: '/exports/hours.xlsx',
+    access: 'manager',
+    summary: 'Get the scheduled hours as a workbook.',
+    input: hoursQuery,
+    isDownload: true,
+  },
+  listLicensingProof: {
+    method: 'GET',
+    path: '/reports/licensing',
+    access: 'manager',
+    summary: "List a site's shifts with the qualifications that each guard held at the time.",
+    input: proofQuery,
+    output: list(proofRow),
+  },
+  exportLicensingProof: {
+    method: 'GET',
+    path: '/exports/licensing.xlsx',
+    access: 'manager',
+    summary: 'Get the proof of licensing as a workbook.',
+    input: proofQuery,
+    isDownload: true,
+  },
+  listHolidayRegions: {
+    method: 'GET',
+    path: '/holiday-regions',
+    access: 'public',
+    summary: 'List the regions whose public holidays are known.',
+    output: list(object({ id: text(), name: text() })),
+  },
+});
