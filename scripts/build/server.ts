@@ -20,7 +20,8 @@ export const dependencies = Object.fromEntries(
 export async function buildServer(outputDirectory: string): Promise<void> {
   await build({
     absWorkingDir: ROOT_DIRECTORY,
-    entryPoints: ['server/main.ts', 'server/admin.ts'],
+    entryPoints: ['server/main.ts', 'server/admin.ts', 'server/src/threads/tasks.ts'],
+    entryNames: '[name]',
     outdir: outputDirectory,
     bundle: true,
     platform: 'node',

@@ -13,8 +13,21 @@ import { recoverPassword, requestPasswordRecovery } from './features/auth/forgot
 import { endOwnSession, listOwnSessions } from './features/auth/own-sessions';
 import { logOut, refreshSession } from './features/auth/sessions';
 import { logIn, setFirstPassword, verifyMfa } from './features/auth/sign-in';
+import {
+  acceptAutoFill,
+  discardAutoFill,
+  listAutoFillRuns,
+  startAutoFill,
+  stopAutoFill,
+} from './features/auto-fill/runs';
 import { listBoardRows } from './features/board/board-rows';
 import { getBoardSummary } from './features/board/board-summary';
+import { getCalendarFeed } from './features/calendar/calendar-feed';
+import {
+  createCalendarLink,
+  getCalendarLink,
+  revokeCalendarLink,
+} from './features/calendar/calendar-links';
 import { getCompany, updateCompany } from './features/company/company';
 import {
   addCoverNeed,
@@ -54,6 +67,8 @@ import { withdrawOffer } from './features/offers/withdraw-offer';
 import { createUser, updateUser } from './features/people/edit-users';
 import { getUser, listUsers } from './features/people/read-users';
 import { resetPassword, resetSecondFactor, unlockUser } from './features/people/recover-users';
+import { addWish, deleteWish, listPersonWishes, listWishes } from './features/preferences/wishes';
+import { getWorkingTerms, setWorkingTerms } from './features/preferences/working-terms';
 import {
   completeDeletionRequest,
   listDeletionRequests,
@@ -68,6 +83,9 @@ import {
 } from './features/qualifications/edit-qualifications';
 import { listQualificationNames } from './features/qualifications/qualification-names';
 import { listQualifications } from './features/qualifications/read-qualifications';
+import { listHolidayRegions } from './features/reports/holidays';
+import { exportHoursCsv, exportHoursXlsx, listHours } from './features/reports/hours';
+import { exportLicensingProof, listLicensingProof } from './features/reports/licensing-proof';
 import { changeRoster } from './features/roster/apply-changes';
 import { discardDrafts, getDraft, publishDrafts } from './features/roster/drafts';
 import { listEntryObjections } from './features/roster/judged-entries';
@@ -245,4 +263,29 @@ export const operations: Operations = {
   withdrawOffer,
   listManagedOffers,
   getManagedOffer,
+
+  startAutoFill,
+  listAutoFillRuns,
+  stopAutoFill,
+  acceptAutoFill,
+  discardAutoFill,
+
+  getCalendarLink,
+  createCalendarLink,
+  revokeCalendarLink,
+  getCalendarFeed,
+
+  getWorkingTerms,
+  setWorkingTerms,
+  listWishes,
+  listPersonWishes,
+  addWish,
+  deleteWish,
+
+  listHours,
+  exportHoursCsv,
+  exportHoursXlsx,
+  listLicensingProof,
+  exportLicensingProof,
+  listHolidayRegions,
 };

@@ -1,8 +1,8 @@
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import type { PropsWithChildren } from 'react';
+// Not MD3LightTheme or MD3DarkTheme: Paper's Babel plugin would bundle the whole library for them.
 import {
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme as PaperDefaultTheme,
   ThemeProvider as PaperThemeProvider,
 } from 'react-native-paper';
 
@@ -11,9 +11,9 @@ import { RADIUS, useColors, useIsDark } from './theme';
 /** Hands the app's colours to Paper and to the navigators, so neither shows its defaults. */
 export function ThemeProvider({ children }: PropsWithChildren) {
   const colors = useColors();
-  const [paperBase, navigationBase] = useIsDark()
-    ? [MD3DarkTheme, DarkTheme]
-    : [MD3LightTheme, DefaultTheme];
+  const isDark = useIsDark();
+  const paperBase = { ...PaperDefaultTheme, dark: isDark };
+  const navigationBase = isDark ? DarkTheme : DefaultTheme;
 
   const paperColors = {
     ...paperBase.colors,

@@ -1,7 +1,9 @@
 import { absenceEndpoints } from './absences';
 import { attentionEndpoints } from './attention';
 import { authEndpoints } from './auth';
+import { autoFillEndpoints } from './auto-fill';
 import { boardEndpoints } from './board';
+import { calendarEndpoints } from './calendar';
 import { companyEndpoints } from './company';
 import { coverEndpoints } from './cover';
 import { crashEndpoints } from './crashes';
@@ -11,9 +13,11 @@ import { historyEndpoints } from './history';
 import { notificationEndpoints } from './notifications';
 import { offerEndpoints } from './offers';
 import { peopleEndpoints } from './people';
+import { preferenceEndpoints } from './preferences';
 import { privacyEndpoints } from './privacy';
 import { profileEndpoints } from './profile';
 import { qualificationEndpoints } from './qualifications';
+import { reportEndpoints } from './reports';
 import { rosterEndpoints } from './roster';
 import { rotationEndpoints } from './rotations';
 import { shiftEndpoints } from './shifts';
@@ -47,6 +51,10 @@ export const contract = {
   ...vacancyEndpoints,
   ...absenceEndpoints,
   ...offerEndpoints,
+  ...autoFillEndpoints,
+  ...calendarEndpoints,
+  ...preferenceEndpoints,
+  ...reportEndpoints,
 };
 
 export type Contract = typeof contract;

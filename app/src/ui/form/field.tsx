@@ -1,10 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import {
-  type FieldPath,
-  type FieldPathValue,
-  type FieldValues,
-  useController,
-} from 'react-hook-form';
+import { type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Column } from '../layout';
@@ -12,18 +7,10 @@ import { Text } from '../text';
 import { useAnnouncement } from '../use-announcement';
 import type { ShapeForm } from './use-shape-form';
 
-// Not react-hook-form's FieldPathByValue, which finds no path through a record.
-type PathsOfType<Values extends FieldValues, Value, Path = FieldPath<Values>> =
-  Path extends FieldPath<Values>
-    ? FieldPathValue<Values, Path> extends Value
-      ? Path
-      : never
-    : never;
-
 /** `name` must be a field of the form whose value has the type `Value`. */
 export interface FieldProps<Values extends FieldValues, Value> {
   form: ShapeForm<Values>;
-  name: FieldPath<Values> & NoInfer<PathsOfType<Values, Value | undefined>>;
+  name: FieldPathByValue<Values, Value | undefined>;
   label: string;
   hint?: string;
 }
