@@ -4,6 +4,7 @@ import { Linking, Platform } from 'react-native';
 import { createPhonePorts } from '../../adapters/phone/phone-ports';
 import { readServerOrigin } from '../../adapters/phone/server-origin';
 
+jest.mock('@react-native-community/datetimepicker', () => 'NativePicker');
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
 jest.mock('react-native-compressor', () => ({}));
