@@ -47,11 +47,14 @@ async function expectGuardResponse(operationName: string, input: object, expecte
 test('a new overnight shift reaches the guard', async () => {
   await submitNewShift({ Date: '2027-05-15', Start: '18:00', End: '02:00' });
 
-  await expectGuardResponse(
-    'listOwnShifts',
-    { from: '2027-05-15T00:00:00Z', to: '2027-05-16T00:00:00Z' },
-    [{ startAt: '2027-05-15T16:00:00.000Z', endAt: '2027-05-16T00:00:00.000Z' }],
-  );
+  await waitFor(async () => {
+    const [{ startAt, endAt }] = await company.guard.call('listOwnShifts', {
+      from: '2027-05-15T00:00Z',
+      to: '2027-05-16T00:00Z',
+    });
+    expect(new Date(startAt)).toEqual(new Date('2027-05-15T18:00+02:00'));
+    expect(new Date(endAt)).toEqual(new Date('2027-05-16T02:00+02:00'));
+  });
 });
 
 test('an overlapping shift is refused', async () => {
