@@ -1,5 +1,6 @@
 import type { BoardEntry, BoardRow, BoardVacancy } from '../api/board';
 import type { RosterEdit } from '../roster/edits';
+import { isSameAssignment } from '../shifts/assignment';
 import { buildDailyPeriods, getDailyTimes } from '../shifts/daily-period';
 import { addDays, type CalendarDate, countDaysBetween } from '../time/calendar';
 
@@ -33,9 +34,10 @@ export function pickItems(
   ids: readonly string[],
   heldCell?: CellAddress,
 ): PickedItem[] {
+  const idSet = new Set(ids);
   const located = rows.flatMap(({ entries, vacancies }, rowIndex) =>
     [...entries, ...vacancies]
-      .filter(({ id }) => ids.includes(id))
+      .filter(({ id }) => idSet.has(id))
       .map((item) => ({ item, rowIndex, date: item.date })),
   );
   const anchor = heldCell ?? located[0];
@@ -47,13 +49,18 @@ export function pickItems(
   }));
 }
 
+/** `after` gets the version and state that the server will store, so a further edit can build on it. */
 export function buildEdit(before: BoardEntry, after: BoardEntry | null): BoardEdit {
   return {
     id: before.id,
     version: before.version,
     isDraft: before.state === 'draft',
     before,
-    after,
+    after: after && {
+      ...after,
+      version: before.version + 1,
+      state: before.state === 'draft' ? 'draft' : 'assigned',
+    },
   };
 }
 
@@ -66,7 +73,11 @@ function relocateItem(item: BoardItem, row: BoardRow, date: CalendarDate): Board
       : [];
   }
   const owner = row.zone === null ? person : { siteId: row.id, siteName: row.name, zone: row.zone };
-  const periods = buildDailyPeriods(date, getDailyTimes(item, item.zone), row.zone ?? item.zone);
+  const zone = row.zone ?? item.zone;
+  const periods =
+    date === item.date && zone === item.zone
+      ? [{ startAt: item.startAt, endAt: item.endAt }]
+      : buildDailyPeriods(date, getDailyTimes(item, item.zone), zone);
   return periods.map((period) => ({ ...item, ...owner, ...period, date, objections: [] }));
 }
 
@@ -89,9 +100,10 @@ export function placeItems(
     if (!row) return [];
     if (row.id === VACANCY_ROW_ID) return movedEntry ? [buildEdit(movedEntry, null)] : [];
 
-    return relocateItem(item, row, addDays(target.date, dayOffset)).map(
-      (entry, index): BoardEdit => {
-        if (movedEntry && index === 0) return buildEdit(movedEntry, entry);
+    return relocateItem(item, row, addDays(target.date, dayOffset)).flatMap(
+      (entry, index): BoardEdit | [] => {
+        if (movedEntry && index === 0)
+          return isSameAssignment(movedEntry, entry) ? [] : buildEdit(movedEntry, entry);
         const id = createId();
         const vacancyId = item.state === 'vacant' ? item.id : undefined;
         return {
@@ -103,19 +115,5 @@ export function placeItems(
         };
       },
     );
-  });
-}
-
-/** The rows as they will be once `edits` are saved. Untouched rows keep their identity. */
-export function previewEdits(rows: BoardRow[], edits: BoardEdit[]): BoardRow[] {
-  const editedIds = new Set(edits.map(({ id }) => id));
-  return rows.map((row) => {
-    const kept = row.entries.filter(({ id }) => !editedIds.has(id));
-    const added = edits.flatMap(({ after }) =>
-      after && [after.userId, after.siteId].includes(row.id) ? [after] : [],
-    );
-    return kept.length === row.entries.length && added.length === 0
-      ? row
-      : { ...row, entries: [...kept, ...added] };
   });
 }

@@ -10,8 +10,8 @@ export interface RosterEdit<Entry extends Assignment = Assignment> extends Omit<
   after: Entry | null;
 }
 
-/** `restoredVersion` is the version that held the state which the change brings back. */
-export type UndoStep = (RosterChange & { restoredVersion?: number })[];
+/** `restored` is the id and version that held the state which the change brings back. */
+export type UndoStep = (RosterChange & { restored?: Pick<RosterChange, 'id' | 'version'> })[];
 
 type SavedVersions = { id: string; version: number }[];
 
@@ -39,28 +39,30 @@ export function buildUndoStep(
       version: after ? versionById.get(id) : undefined,
       isDraft,
       assignment: before && pickAssignment(before),
-      restoredVersion: version,
+      restored: { id, version },
     }));
 }
 
 /**
- * After an undo, the restored state has a new version. Earlier steps that expect that state take the
- * new version. One that expects any other keeps its own, and fails: somebody else came in between.
+ * After an undo, the restored state has a new version, and a restored shift a new id. Earlier steps
+ * that expect that state take both. Any other stays as it is, and fails: another edit came between.
  */
 export function rebaseUndoSteps(
   steps: UndoStep[],
   undone: UndoStep,
   saved: SavedVersions,
 ): UndoStep[] {
-  const restoredVersionById = new Map(
-    undone.map(({ id, restoredVersion }) => [id, restoredVersion]),
-  );
   const versionById = new Map(saved.map(({ id, version }) => [id, version]));
-  const expectsRestoredState = ({ id, version }: RosterChange) =>
-    version !== undefined && version === restoredVersionById.get(id);
-  return steps.map((step) =>
-    step.map((change) =>
-      expectsRestoredState(change) ? { ...change, version: versionById.get(change.id) } : change,
-    ),
-  );
+  const undoneByFormerId = new Map(undone.map((change) => [change.restored?.id, change]));
+
+  function rebaseChange(change: UndoStep[number]): UndoStep[number] {
+    const restoration = undoneByFormerId.get(change.id);
+    // A restored draft counts from 1 again, so an older change may match the version by chance.
+    undoneByFormerId.delete(change.id);
+    return change.version !== undefined && change.version === restoration?.restored?.version
+      ? { ...change, id: restoration.id, version: versionById.get(restoration.id) }
+      : change;
+  }
+  const latestFirst = [...steps].reverse();
+  return latestFirst.map((step) => step.map(rebaseChange)).reverse();
 }

@@ -56,11 +56,11 @@ export function checkConsecutiveDays(
   { bookings }: PersonFacts,
   { maxConsecutiveDays }: WorkLimits,
 ): string[] {
-  const isWorkingDay = (day: DayNumber) => bookings.some((booking) => booking.day === day);
+  const workingDays = new Set(bookings.map(({ day }) => day));
   let firstDay = slot.day;
   let lastDay = slot.day;
-  while (isWorkingDay(firstDay - 1)) firstDay--;
-  while (isWorkingDay(lastDay + 1)) lastDay++;
+  while (workingDays.has(firstDay - 1)) firstDay--;
+  while (workingDays.has(lastDay + 1)) lastDay++;
 
   const dayCount = lastDay - firstDay + 1;
   return dayCount > maxConsecutiveDays

@@ -1,15 +1,19 @@
 import { groupBy } from '../collections/group-by';
+import { MILLISECONDS_PER_DAY } from '../time/calendar';
 import type { Interval, Post } from './posts';
 import { buildVacancyId } from './vacancy-id';
 
-/** A shift or draft of an active person. */
-export interface Staffing extends Interval {
-  id: string;
+export interface OneOffPost extends Post {
+  /** The shifts with its times that were there when it was added. It asks for one more. */
+  earlierShiftCount: number;
 }
 
-export interface OneOffPost extends Post {
-  /** It asks for somebody in addition to the shifts that were there when it was added. */
-  earlierShiftIds: string[];
+/**
+ * The posts and shifts that start in the result determine the vacancies that start in `window`. A
+ * vacancy's post can start a day before it, and whatever overlaps that post another day earlier.
+ */
+export function getDeterminingWindow({ start, end }: Interval): Interval {
+  return { start: start - 2 * MILLISECONDS_PER_DAY, end: end + MILLISECONDS_PER_DAY };
 }
 
 function subtractInterval(interval: Interval, removed: Interval): Interval[] {
@@ -49,16 +53,20 @@ function coverPartially(posts: Post[], staffing: Interval[]): Post[] {
 }
 
 /** The parts of one site's posts that nobody covers. A one-off post needs a shift with its exact times. */
-export function findUncoveredPosts(posts: Post[], oneOffPosts: OneOffPost[], staffing: Staffing[]) {
+export function findUncoveredPosts(posts: Post[], oneOffPosts: OneOffPost[], staffing: Interval[]) {
   const staffingByStart = groupBy(staffing, ({ start }) => start);
 
-  function takeExactMatch({ start, end }: Post, excludedIds: string[] = []): boolean {
-    const shifts = staffingByStart.get(start) ?? [];
-    const index = shifts.findIndex((shift) => shift.end === end && !excludedIds.includes(shift.id));
-    return index >= 0 && shifts.splice(index, 1).length > 0;
+  function takeExactMatch({ start, end }: Post, reservedCount = 0): boolean {
+    const shifts: Interval[] = staffingByStart.get(start) ?? [];
+    const match = shifts.filter((shift) => shift.end === end)[reservedCount];
+    if (match) shifts.splice(shifts.indexOf(match), 1);
+    return match !== undefined;
   }
 
-  const oneOff = oneOffPosts.filter((post) => !takeExactMatch(post, post.earlierShiftIds));
+  // The latest one-off post has the fewest shifts to choose from, so it is matched first.
+  const oneOff = [...oneOffPosts]
+    .sort((first, second) => second.earlierShiftCount - first.earlierShiftCount)
+    .filter((post) => !takeExactMatch(post, post.earlierShiftCount));
   const unmatchedPosts = posts
     .filter((post) => !takeExactMatch(post))
     .sort((first, second) => first.start - second.start);

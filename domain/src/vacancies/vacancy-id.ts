@@ -1,9 +1,11 @@
-import type { DayNumber } from '../time/day-number';
+import { limits } from '../api/limits';
+import { type DayNumber, toDayNumber } from '../time/day-number';
 
 // A vacancy of a recurring need is computed, not stored. Its UUID is the need's, with the last ten
 // hex digits holding the day (5), the post (3) and the uncovered part of that post (2).
 const SUFFIX_LENGTH = 10;
 const PART_LENGTH = 2;
+const FIRST_DAY = toDayNumber(`${limits.earliestYear}-01-01`);
 
 const toHex = (value: number, length: number) => value.toString(16).padStart(length, '0');
 
@@ -14,7 +16,10 @@ export function getNeedId(vacancyId: string): string {
 
 export function buildPostId(needId: string, day: DayNumber, postIndex: number): string {
   return (
-    needId.slice(0, -SUFFIX_LENGTH) + toHex(day, 5) + toHex(postIndex, 3) + toHex(0, PART_LENGTH)
+    needId.slice(0, -SUFFIX_LENGTH) +
+    toHex(day - FIRST_DAY, 5) +
+    toHex(postIndex, 3) +
+    toHex(0, PART_LENGTH)
   );
 }
 
@@ -22,6 +27,10 @@ export function buildVacancyId(postId: string, partIndex: number): string {
   return postId.slice(0, -PART_LENGTH) + toHex(partIndex, PART_LENGTH);
 }
 
+export function getPostId(vacancyId: string): string {
+  return buildVacancyId(vacancyId, 0);
+}
+
 export function getVacancyDay(vacancyId: string): DayNumber {
-  return parseInt(vacancyId.slice(-SUFFIX_LENGTH, -SUFFIX_LENGTH + 5), 16);
+  return FIRST_DAY + parseInt(vacancyId.slice(-SUFFIX_LENGTH, -SUFFIX_LENGTH + 5), 16);
 }

@@ -1,3 +1,5 @@
+import { useMutation } from '@tanstack/react-query';
+
 import { type RosterChange, rosterEndpoints } from '@scheduling/domain/api/roster';
 import {
   buildUndoStep,
@@ -16,6 +18,8 @@ import { askConfirmation } from '@/ui/overlay/confirmation';
 import { saveUnlessWarned } from './save-unless-warned';
 
 const MAX_UNDO_STEPS = 50;
+/** Mutations that share a scope run in order, so each finds the versions that the last one stored. */
+const EDIT_QUEUE = { id: 'roster-edits' };
 
 const useUndoStore = createSessionScopedStore({ steps: [] as UndoStep[] });
 
@@ -38,10 +42,10 @@ export async function askBeforePublishedChange(changes: { isDraft: boolean }[]):
 /** Saves shifts and drafts. It asks about warnings first, and remembers how to undo each save. */
 export function useRosterEdits({ onSaved }: { onSaved?: () => void } = {}) {
   const { createUuid } = useServices();
-  const { mutateAsync: changeRoster, isPending } = useApiMutation(rosterEndpoints.changeRoster, {
+  const { mutateAsync: changeRoster } = useApiMutation(rosterEndpoints.changeRoster, {
     onSuccess: ({ isSaved }) => isSaved && onSaved?.(),
   });
-  const lastStep = useUndoStore(({ steps }) => steps.at(-1));
+  const canUndo = useUndoStore(({ steps }) => steps.length > 0);
 
   const sendChanges = (changes: RosterChange[]) =>
     saveUnlessWarned((stopOnWarnings) => changeRoster({ changes, stopOnWarnings }));
@@ -54,11 +58,12 @@ export function useRosterEdits({ onSaved }: { onSaved?: () => void } = {}) {
   }
 
   async function undoLastEdit(): Promise<void> {
-    if (!lastStep || isPending || !(await askBeforePublishedChange(lastStep))) return;
+    const lastStep = useUndoStore.getState().steps.at(-1);
+    if (!lastStep || !(await askBeforePublishedChange(lastStep))) return;
     const earlierSteps = useUndoStore.getState().steps.slice(0, -1);
     try {
       const { isSaved, saved } = await sendChanges(
-        lastStep.map(({ restoredVersion, ...change }) => change),
+        lastStep.map(({ restored, ...change }) => change),
       );
       if (isSaved) useUndoStore.setState({ steps: rebaseUndoSteps(earlierSteps, lastStep, saved) });
     } catch (error) {
@@ -68,7 +73,9 @@ export function useRosterEdits({ onSaved }: { onSaved?: () => void } = {}) {
     }
   }
 
-  return { saveEdits, undoLastEdit, canUndo: lastStep !== undefined, isPending };
+  const save = useMutation({ mutationFn: saveEdits, scope: EDIT_QUEUE });
+  const undo = useMutation({ mutationFn: undoLastEdit, scope: EDIT_QUEUE });
+  return { saveEdits: save.mutateAsync, undoLastEdit: undo.mutateAsync, canUndo };
 }
 
 export function clearUndoSteps(): void {

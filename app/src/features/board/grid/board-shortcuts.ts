@@ -12,6 +12,7 @@ const stepsByArrow = {
 export function buildShortcuts(cursor: BoardCursor, edits: BoardEdits): Record<string, () => void> {
   const shortcuts: Record<string, () => void> = {
     Enter: cursor.openAtCursor,
+    ' ': cursor.selectNextItem,
     Escape: () => useSelectionStore.setState({ selectedIds: [], clipboard: null, drag: null }),
     Delete: edits.removeSelection,
     Backspace: edits.removeSelection,

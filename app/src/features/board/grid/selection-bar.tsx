@@ -13,7 +13,7 @@ import { useSelectionStore } from './selection-store';
 import type { BoardEdits } from './use-board-edits';
 
 const HINT =
-  'Drag to move, with Alt to copy. Shift selects several. Arrows, Enter, Delete and Ctrl+C, X, V, Z work too.';
+  'Drag to move, with Alt to copy. Shift selects several. Arrows, Space, Enter, Delete and Ctrl+C, X, V, Z work too.';
 
 /** Describes the selection, and offers as buttons what the mouse and keyboard can do. */
 export function SelectionBar({ edits, onOpen }: { edits: BoardEdits; onOpen: () => void }) {

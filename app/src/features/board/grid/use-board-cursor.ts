@@ -73,5 +73,14 @@ export function useBoardCursor(rows: BoardRow[], dates: CalendarDate[]) {
     });
   }
 
-  return { pressCell, moveCursor, openAtCursor, openVacancies };
+  /** The arrows select a whole cell. This steps through its items. */
+  function selectNextItem() {
+    const { cursor, selectedIds } = useSelectionStore.getState();
+    const cellIds = cursor ? listCellItems(cursor).map(({ id }) => id) : [];
+    const index = selectedIds.length === 1 ? cellIds.findIndex((id) => id === selectedIds[0]) : -1;
+    const nextId = cellIds[index + 1] ?? cellIds[0];
+    if (nextId) useSelectionStore.setState({ selectedIds: [nextId] });
+  }
+
+  return { pressCell, moveCursor, selectNextItem, openAtCursor, openVacancies };
 }

@@ -8,8 +8,8 @@ import {
   type PickedItem,
   pickItems,
   placeItems,
-  previewEdits,
 } from '@scheduling/domain/board/place-items';
+import { previewEdits } from '@scheduling/domain/board/preview-edits';
 import { useServices } from '@/data/services';
 import { showErrorToast } from '@/ui/action-button';
 
