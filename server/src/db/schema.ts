@@ -10,7 +10,10 @@ interface Views {
     warnDays: number;
     isRenewed: boolean;
   };
-  rosterEntries: Selectable<Tables['drafts']> & { state: 'draft' | 'assigned' | 'confirmed' };
+  rosterEntries: Selectable<Tables['drafts']> & {
+    state: 'draft' | 'assigned' | 'confirmed';
+    isDraft: boolean;
+  };
   datedCredentials: Omit<ExpiringCredential, 'userName'> & { companyId: string };
 }
 

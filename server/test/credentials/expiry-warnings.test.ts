@@ -83,6 +83,16 @@ it('sends a warning that downtime delayed on the next day', async () => {
   ]);
 });
 
+it("warns from a qualification's longer warnDays", async () => {
+  const company = await createGuardWithDevice();
+  await addQualification(company, { validUntil: '2027-09-30', warnDays: 120 });
+
+  expect(await company.collectWarnings('2027-06-01T10:00Z')).toEqual([]);
+  expect(await company.collectWarnings('2027-06-02T10:00Z')).toMatchObject([
+    { body: 'Expires in 120 days, on 30 Sep 2027' },
+  ]);
+});
+
 it('sends only the latest stage that is due', async () => {
   const { addCertificate, collectWarnings } = await createGuardWithDevice();
   const { id } = await addCertificate();

@@ -45,6 +45,14 @@ it('suggests only the names in use', async () => {
   expect(await manager.call('listQualificationNames')).toEqual(['Door supervisor']);
 });
 
+it('suggests a name that only a site requires', async () => {
+  const { manager, addSite } = await createTestCompany(server);
+
+  await addSite({ requiredQualifications: ['Dog handler'] });
+
+  expect(await manager.call('listQualificationNames')).toEqual(['Dog handler']);
+});
+
 it('corrects one field and keeps the others', async () => {
   const { id, manager } = await createLicensedGuard();
 

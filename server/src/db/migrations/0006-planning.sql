@@ -57,11 +57,12 @@ create index on drafts (company_id, start_at);
 create index on drafts (user_id, start_at);
 call protect_company_table('drafts');
 
+-- A condition on is_draft, unlike one on state, lets the planner skip the other table.
 create view roster_entries with (security_invoker) as
-select id, company_id, user_id, site_id, start_at, end_at, notes, version, state::text
+select id, company_id, user_id, site_id, start_at, end_at, notes, version, state::text, false as is_draft
 from shifts where state <> 'cancelled'
 union all
-select id, company_id, user_id, site_id, start_at, end_at, notes, version, 'draft' from drafts;
+select id, company_id, user_id, site_id, start_at, end_at, notes, version, 'draft', true from drafts;
 
 create type time_off_state as enum ('requested', 'approved', 'declined');
 

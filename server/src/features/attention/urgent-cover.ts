@@ -44,6 +44,6 @@ export function listUrgentUnconfirmedShifts(
 export async function countUrgentDrafts(context: CallerContext) {
   const drafts = selectEntries(context, getUrgentRange(context.now))
     .where('endAt', '>', context.now.toISOString())
-    .where('state', '=', 'draft');
+    .where((eb) => eb.ref('isDraft'));
   return { count: await countRows(drafts) };
 }

@@ -98,9 +98,7 @@ async function listSiteRows(
     active: true,
     zone: cover.zone,
     entries: entriesBySite.get(cover.site.id) ?? [],
-    vacancies: toBoardVacancies([cover]).filter(
-      ({ date }) => fromDate <= date && date <= untilDate,
-    ),
+    vacancies: toBoardVacancies(cover).filter(({ date }) => fromDate <= date && date <= untilDate),
     timeOff: [],
   }));
   return { items, nextCursor };

@@ -5,11 +5,22 @@ import { getNeedId } from '@scheduling/domain/vacancies/vacancy-id';
 import type { CallerContext, Input } from '../../operation';
 import { getSite } from '../sites/read-sites';
 
+const needColumns = [
+  'id',
+  'siteId',
+  'weekdays',
+  'startTime',
+  'endTime',
+  'headcount',
+  'fromDate',
+  'untilDate',
+] as const;
+
 export async function listCoverNeeds(context: CallerContext, input: Input<'listCoverNeeds'>) {
   const { id: siteId, companyId } = await getSite(context, input);
   return context.db
     .selectFrom('coverNeeds')
-    .selectAll()
+    .select(needColumns)
     .where((eb) => eb.and({ companyId, siteId }))
     .orderBy('fromDate')
     .orderBy('startTime')
@@ -24,7 +35,7 @@ export async function addCoverNeed(
   return context.db
     .insertInto('coverNeeds')
     .values({ ...need, id: getNeedId(randomUUID()), companyId, siteId })
-    .returningAll()
+    .returning(needColumns)
     .executeTakeFirstOrThrow();
 }
 
@@ -36,7 +47,7 @@ export function replaceCoverNeed(
     .updateTable('coverNeeds')
     .set({ untilDate: null, ...need })
     .where((eb) => eb.and({ id, companyId }))
-    .returningAll()
+    .returning(needColumns)
     .executeTakeFirstOrThrow();
 }
 

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import { getNameKey } from '@scheduling/domain/qualifications/validity';
 
 import type { CallerContext } from '../../operation';
@@ -11,7 +13,16 @@ export async function listQualificationNames({ db, caller }: CallerContext): Pro
     .where(
       'name',
       'in',
-      db.selectFrom('qualifications').select('name').where('companyId', '=', caller.companyId),
+      db
+        .selectFrom('qualifications')
+        .select('name')
+        .where('companyId', '=', caller.companyId)
+        .unionAll(
+          db
+            .selectFrom('sites')
+            .select(sql<string>`unnest(required_qualifications)`.as('name'))
+            .where('companyId', '=', caller.companyId),
+        ),
     )
     .orderBy('nameKey')
     .execute();

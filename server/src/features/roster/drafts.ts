@@ -13,7 +13,7 @@ export function getDraft({ db, caller }: CallerContext, { id }: Input<'getDraft'
     .selectFrom('drafts')
     .innerJoin('sites', 'sites.id', 'siteId')
     .innerJoin('users', 'users.id', 'userId')
-    .selectAll('drafts')
+    .select(['drafts.id', 'userId', 'siteId', 'startAt', 'endAt', 'notes', 'version'])
     .select((eb) => [
       buildSiteJson(eb).as('site'),
       jsonBuildObject({ id: eb.ref('userId'), fullName: eb.ref('fullName') }).as('user'),

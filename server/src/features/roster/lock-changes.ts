@@ -45,6 +45,8 @@ export async function lockChanges(
     const before = (isDraft ? draftById : shiftById).get(id) ?? null;
     if (before && 'state' in before && before.state === 'cancelled')
       throw new ApiError('shift_cancelled');
+    if (!before && version !== undefined)
+      throw new ApiError(isDraft ? 'drafts_changed' : 'not_found');
     if (before?.version !== version) throw new ApiError('shift_changed');
 
     const isUnchanged = before && after ? isSameAssignment(before, after) : before === after;

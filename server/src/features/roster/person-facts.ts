@@ -70,7 +70,7 @@ export async function loadPeople(
       .select(
         sql<
           [number, number, boolean][]
-        >`json_agg(json_build_array(${toEpochMilliseconds('startAt')}, ${toEpochMilliseconds('endAt')}, state = 'draft'))`.as(
+        >`json_agg(json_build_array(${toEpochMilliseconds('startAt')}, ${toEpochMilliseconds('endAt')}, is_draft))`.as(
           'times',
         ),
       )

@@ -16,8 +16,9 @@ export function getEnclosingRange({ fromDate, untilDate }: DateRange): InstantRa
   return { from: `${fromDate}T00:00+14:00`, to: `${addDays(untilDate, 1)}T00:00-12:00` };
 }
 
+/** Select it inside JSON only: pg returns a bigint column as a string. */
 export function toEpochMilliseconds(column: string) {
-  return sql<number>`round(date_part('epoch', ${sql.ref(column)}) * 1000)`;
+  return sql<number>`(date_part('epoch', ${sql.ref(column)}) * 1000)::bigint`;
 }
 
 /** Shifts that are not cancelled, and drafts. */
@@ -57,7 +58,7 @@ export async function listEntries(context: CallerContext, filter: EntryFilter) {
   if (siteId) query = query.where('siteId', '=', siteId);
   if (siteIds) query = query.where('siteId', '=', anyOf(siteIds));
   if (userIds) query = query.where('userId', '=', anyOf(userIds));
-  if (isDraft) query = query.where('state', '=', 'draft');
+  if (isDraft) query = query.where((eb) => eb.ref('isDraft'));
 
   const [company, rows] = await Promise.all([getCompany(context), query.execute()]);
   return rows

@@ -53,6 +53,7 @@ export async function decideTimeOff(
   context: CallerContext,
   { id, state, releaseShifts }: Input<'decideTimeOff'>,
 ): Promise<TimeOff> {
+  await context.db.selectFrom('timeOff').where('id', '=', id).forUpdate().execute();
   const timeOff = await getTimeOff(context, { id });
   if (timeOff.state === state) return timeOff;
 

@@ -10,7 +10,7 @@ function selectTimeOff({ db, caller }: CallerContext) {
   return db
     .selectFrom('timeOff')
     .innerJoin('users', 'users.id', 'userId')
-    .selectAll('timeOff')
+    .select(['timeOff.id', 'userId', 'fromDate', 'untilDate', 'note', 'state'])
     .select('fullName as userName')
     .where('timeOff.companyId', '=', caller.companyId);
 }

@@ -1,0 +1,73 @@
+import { sql } from 'kysely';
+
+import { groupBy } from '@scheduling/domain/collections/group-by';
+import type { InstantRange } from '@scheduling/domain/time/calendar';
+
+import { anyOf } from '../../db/expressions';
+import type { CallerContext } from '../../operation';
+import { getCompany } from '../company/company';
+import { selectEntries, toEpochMilliseconds } from '../roster/roster-entries';
+import { selectSites } from '../sites/read-sites';
+
+/** The shifts and drafts that count as cover: those of people who are not disabled. */
+function selectStaffing(context: CallerContext, range: InstantRange) {
+  const disabledUserIds = context.db
+    .selectFrom('users')
+    .select('id')
+    .where((eb) => eb.and({ companyId: context.caller.companyId, active: false }));
+  return selectEntries(context, range).where('userId', 'not in', disabledUserIds);
+}
+
+function selectOneOffNeeds(context: CallerContext, range: InstantRange) {
+  const earlierShifts = selectStaffing(context, range)
+    .select(sql`count(*)::integer`.as('count'))
+    .where(
+      sql<boolean>`id = any(need.earlier_shift_ids)
+        and (site_id, start_at, end_at) = (need.site_id, need.start_at, need.end_at)`,
+    );
+  return context.db
+    .selectFrom('oneOffNeeds as need')
+    .select(['id', 'siteId', 'startAt', 'endAt'])
+    .select(sql<number>`${earlierShifts}`.as('earlierShiftCount'))
+    .where('startAt', '>=', range.from)
+    .where('startAt', '<', range.to);
+}
+
+/** Loads the needs and the staffing that start within `range`, in one round trip. */
+export async function loadCoverFacts(
+  context: CallerContext,
+  range: InstantRange,
+  siteIds?: string[],
+) {
+  const { db, caller } = context;
+  const isIncluded = (column: string) =>
+    sql<boolean>`company_id = ${caller.companyId} ${siteIds ? sql`and ${sql.ref(column)} = ${anyOf(siteIds)}` : sql``}`;
+  const times = sql<[number, number][]>`json_agg(
+    array[${toEpochMilliseconds('startAt')}, ${toEpochMilliseconds('endAt')}])`;
+
+  const [company, sites, needs, oneOffNeeds, staffing] = await Promise.all([
+    getCompany(context),
+    selectSites(context).where(isIncluded('id')).orderBy('name').orderBy('id').execute(),
+    db.selectFrom('coverNeeds').selectAll().where(isIncluded('siteId')).orderBy('id').execute(),
+    selectOneOffNeeds(context, range).where(isIncluded('siteId')).orderBy('id').execute(),
+    selectStaffing(context, range)
+      .select(['siteId', times.as('times')])
+      .where(isIncluded('siteId'))
+      .groupBy('siteId')
+      .execute(),
+  ]);
+  const oneOffPosts = oneOffNeeds.map(({ startAt, endAt, ...need }) => ({
+    ...need,
+    start: Date.parse(startAt),
+    end: Date.parse(endAt),
+  }));
+  return {
+    company,
+    sites,
+    needsBySite: groupBy(needs, ({ siteId }) => siteId),
+    oneOffPostsBySite: groupBy(oneOffPosts, ({ siteId }) => siteId),
+    staffingBySite: new Map(
+      staffing.map((row) => [row.siteId, row.times.map(([start, end]) => ({ start, end }))]),
+    ),
+  };
+}
