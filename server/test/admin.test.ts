@@ -1,11 +1,14 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { createSignedInAccount, PASSWORD } from './support/accounts';
 import { setUpServer } from './support/set-up-server';
 import { createEmail } from './support/test-company';
+
+// Each command starts npm and tsx, which is slow on a busy machine.
+vi.setConfig({ testTimeout: 120_000 });
 
 const server = await setUpServer();
 
@@ -56,22 +59,18 @@ it('lists its commands under --help', async () => {
   );
 });
 
-it(
-  'recovers a locked account that has lost its password and second factor',
-  { timeout: 60_000 },
-  async () => {
-    server.clock.set(new Date().toISOString());
-    const { email, logIn } = await createSignedInAccount(server);
-    await Promise.all(Array.from({ length: 5 }, () => logIn('wrong')));
+it('recovers a locked account that has lost its password and second factor', async () => {
+  server.clock.set(new Date().toISOString());
+  const { email, logIn } = await createSignedInAccount(server);
+  await Promise.all(Array.from({ length: 5 }, () => logIn('wrong')));
 
-    await runAdmin('unlock', `--email=${email.toUpperCase()}`);
-    await runAdmin('reset-second-factor', `--email=${email}`);
-    const { stdout } = await runAdmin('reset-password', `--email=${email}`);
+  await runAdmin('unlock', `--email=${email.toUpperCase()}`);
+  await runAdmin('reset-second-factor', `--email=${email}`);
+  const { stdout } = await runAdmin('reset-password', `--email=${email}`);
 
-    const [, password] = /^Temporary password: (\S+)$/m.exec(stdout);
-    expect((await logIn(password)).body.step).toBe('enrol');
-  },
-);
+  const [, password] = /^Temporary password: (\S+)$/m.exec(stdout);
+  expect((await logIn(password)).body.step).toBe('enrol');
+});
 
 it('erases an account', async () => {
   const { email, logIn } = await createSignedInAccount(server);

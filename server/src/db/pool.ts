@@ -2,7 +2,8 @@ import pg from 'pg';
 
 import type { Logger } from '../logger';
 
-export const CONNECT_TIMEOUT_MS = 5_000;
+/** Also bounds the wait for a free connection, so it is just below the app's request timeout. */
+export const CONNECT_TIMEOUT_MS = 9_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 
 // The built-in owner role is never a superuser, so forced row-level security binds it even when

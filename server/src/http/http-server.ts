@@ -9,9 +9,9 @@ import { limits } from '@scheduling/domain/api/limits';
 
 import type { Services } from '../operation';
 import { operations } from '../operations';
+import { serveApiReference } from './api-reference';
 import { type AnyOperation, registerEndpoint } from './endpoint-route';
 import { createErrorHandler } from './error-handler';
-import { serveApiReference } from './api-reference';
 import { registerRateLimit } from './rate-limit';
 import { acceptAnyFile, acceptOnlyJson } from './read-input';
 import { registerSecurityHeaders } from './security-headers';

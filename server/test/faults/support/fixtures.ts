@@ -1,3 +1,4 @@
+/* eslint no-empty-pattern: off -- Vitest reads a fixture's dependencies from its pattern. */
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
