@@ -43,7 +43,7 @@ const proofRow = object({
       recordedByName: text(),
     }),
   ),
-  /** What was lacking, by the site's present requirements. */
+  /** What was lacking, by the site's requirements at the start of the shift. */
   gaps: list(text()),
 });
 export type ProofRow = Infer<typeof proofRow>;
@@ -92,7 +92,7 @@ export const reportEndpoints = defineEndpoints({
   listHolidayRegions: {
     method: 'GET',
     path: '/holiday-regions',
-    access: 'public',
+    access: 'manager',
     summary: 'List the regions whose public holidays are known.',
     output: list(object({ id: text(), name: text() })),
   },

@@ -24,10 +24,14 @@ export async function updateCompany(
 ): Promise<Company> {
   if (
     changes.holidayRegion &&
-    !listHolidayRegions().some(({ id }) => id === changes.holidayRegion)
+    !(await listHolidayRegions()).some(({ id }) => id === changes.holidayRegion)
   ) {
     assertNoProblem('holidayRegion', 'Choose a known region, such as DE-HH');
   }
+  const { nightStartTime, nightEndTime } = { ...(await getCompany(context)), ...changes };
+  // Equal times would mean a window of 24 hours, and every hour would be paid as night.
+  if (nightStartTime === nightEndTime)
+    assertNoProblem('nightEndTime', 'Must differ from the start');
   if (Object.keys(changes).length > 0) {
     await context.db
       .updateTable('companies')

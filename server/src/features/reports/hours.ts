@@ -53,7 +53,7 @@ export async function listHours(context: CallerContext, query: HoursQuery): Prom
   const splitHours = createHourSplitter({
     zone: company.timeZone,
     night,
-    holidays: listPublicHolidays(company, dates),
+    holidays: await listPublicHolidays(company, dates),
   });
 
   const groups = selectCountedShifts(context, dates, company.timeZone)
