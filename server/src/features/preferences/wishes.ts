@@ -1,4 +1,4 @@
-import { ApiError } from '@scheduling/domain/api/errors';
+import { ApiError, assertNoProblem } from '@scheduling/domain/api/errors';
 import { limits } from '@scheduling/domain/api/limits';
 import type { Wish } from '@scheduling/domain/api/preferences';
 
@@ -32,6 +32,8 @@ export function listWishes(context: CallerContext): Promise<Wish[]> {
 }
 
 export async function addWish(context: CallerContext, wish: Input<'addWish'>): Promise<Wish> {
+  if (wish.untilDate && wish.untilDate < (await getCompanyToday(context)))
+    assertNoProblem('untilDate', 'Must not be in the past');
   if ((await listWishes(context)).length >= limits.wishesPerPerson)
     throw new ApiError('too_many_wishes');
   const { companyId, userId } = context.caller;

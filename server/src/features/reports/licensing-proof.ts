@@ -8,6 +8,7 @@ import type { CallerContext, Download, Input } from '../../operation';
 import { writeSpreadsheet } from '../../spreadsheets/write-spreadsheet';
 import { getSite, getSiteZone } from '../sites/read-sites';
 import { selectCountedShifts } from './counted-shifts';
+import { loadRequirementHistory } from './requirement-history';
 
 export async function listLicensingProof(
   context: CallerContext,
@@ -18,7 +19,7 @@ export async function listLicensingProof(
     getSiteZone(context, siteId),
   ]);
   const siteShifts = selectCountedShifts(context, dates, zone).where('siteId', '=', siteId);
-  const [shifts, qualifications] = await Promise.all([
+  const [shifts, qualifications, getRequirements] = await Promise.all([
     siteShifts
       .innerJoin('users', 'users.id', 'userId')
       .select(['shifts.id', 'userId', 'startAt', 'endAt', 'fullName as userName', 'guardId'])
@@ -39,6 +40,7 @@ export async function listLicensingProof(
       .where('userId', 'in', siteShifts.select('userId'))
       .orderBy('grantedOn')
       .execute(),
+    loadRequirementHistory(context, site),
   ]);
   const qualificationsByUser = groupBy(
     qualifications.map((row) => ({ ...row, ...toHeldQualification(row) })),
@@ -46,7 +48,8 @@ export async function listLicensingProof(
   );
 
   return shifts.map(({ userId, ...shift }) => {
-    const slot = toSlot(shift, site, zone);
+    const requiredQualifications = getRequirements(shift.startAt);
+    const slot = toSlot(shift, { timeZone: zone, requiredQualifications }, zone);
     const held = qualificationsByUser.get(userId) ?? [];
     return {
       ...shift,
@@ -76,9 +79,10 @@ export async function exportLicensingProof(
   context: CallerContext,
   query: Input<'exportLicensingProof'>,
 ): Promise<Download> {
+  const site = await getSite(context, { id: query.siteId });
   const rows = await listLicensingProof(context, query);
   return writeSpreadsheet('xlsx', `licensing-${query.fromDate}-to-${query.untilDate}`, [
-    PROOF_COLUMNS,
-    ...rows.map(toProofCells),
+    ['Site', ...PROOF_COLUMNS],
+    ...rows.map((row) => [site.name, ...toProofCells(row)]),
   ]);
 }
