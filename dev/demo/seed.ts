@@ -10,10 +10,12 @@ import { seedSites } from './sites';
 import { seedPeople } from './people';
 import { seedShifts } from './shifts';
 
-/** Fills an empty database with a company dated around today, in this machine's time zone. */
-export function seedDemoCompany(services: Services): Promise<void> {
+/** Fills an empty database with a company dated around today, by default in this machine's time zone. */
+export function seedDemoCompany(
+  services: Services,
+  timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone,
+): Promise<void> {
   const now = services.clock.now();
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
 
   return services.database.runAsSystem(now, async (db) => {
     // The demo's passwords are public, so it never joins a database that holds any company.

@@ -1,9 +1,11 @@
 import type { Objection } from '../api/roster';
 import { groupBy } from '../collections/group-by';
 import { checkQualifications } from '../roster/blocking-rules';
-import type { PersonFacts, Slot, WorkLimits } from '../roster/facts';
+import type { WorkLimits } from '../roster/facts';
 import { findObjections } from '../roster/rule-engine';
 import { formatCount } from '../text/format-count';
+import { exceedsTerms } from './allowed-assignments';
+import type { AutoFillPerson, Demand } from './problem';
 
 const hindrances: Partial<Record<Objection['code'], string>> = {
   shift_overlap: 'working then',
@@ -15,9 +17,12 @@ const hindrances: Partial<Record<Objection['code'], string>> = {
 
 const FEW_PEOPLE = 5;
 
-function describeHindrance(slot: Slot, person: PersonFacts, limits: WorkLimits): string {
-  const [objection] = findObjections(slot, person, limits);
-  return (objection && hindrances[objection.code]) ?? 'held back by their working terms';
+function describeHindrance(demand: Demand, person: AutoFillPerson, limits: WorkLimits): string {
+  const [objection] = findObjections(demand.slot, person, limits);
+  if (objection) return hindrances[objection.code] ?? 'not available';
+  return exceedsTerms(demand, person)
+    ? 'held back by their working terms'
+    : 'free but not placed by the search';
 }
 
 function describeShare(count: number, total: number): string {
@@ -27,10 +32,11 @@ function describeShare(count: number, total: number): string {
 
 /** "Only 2 people hold First aid, and both are resting" */
 export function explainVacancy(
-  slot: Slot,
-  people: readonly PersonFacts[],
+  demand: Demand,
+  people: readonly AutoFillPerson[],
   limits: WorkLimits,
 ): string {
+  const { slot } = demand;
   const names = slot.requiredQualifications.join(' and ');
   const holders = people.filter((person) => checkQualifications(slot, person).length === 0);
   if (holders.length === 0)
@@ -39,7 +45,7 @@ export function explainVacancy(
   const who = names
     ? `${formatCount(holders.length, 'person holds', 'people hold')} ${names}`
     : formatCount(holders.length, 'person is employed', 'people are employed');
-  const shares = [...groupBy(holders, (person) => describeHindrance(slot, person, limits))].map(
+  const shares = [...groupBy(holders, (person) => describeHindrance(demand, person, limits))].map(
     ([hindrance, { length }]) => `${describeShare(length, holders.length)} ${hindrance}`,
   );
   return `${holders.length <= FEW_PEOPLE ? 'Only ' : ''}${who}${shares.length === 1 ? ', and' : ':'} ${shares.join(', ')}`;

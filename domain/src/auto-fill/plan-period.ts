@@ -3,6 +3,7 @@ import { limits } from '../api/limits';
 import { groupBy } from '../collections/group-by';
 import { type Booking, type DaySpan, toDaySpan, type WorkLimits } from '../roster/facts';
 import type { Assignment } from '../shifts/assignment';
+import { roundToQuarterHour } from '../shifts/period';
 import { getMonthOfDate, MILLISECONDS_PER_HOUR } from '../time/calendar';
 import { fromDayNumber, getMonthDates } from '../time/day-number';
 import { explainVacancy } from './explain-vacancy';
@@ -73,7 +74,10 @@ export function planPeriod(
 
 function sumHours({ bookings }: AutoFillPerson, { firstDay, lastDay }: DaySpan): number {
   const inPeriod = bookings.filter(({ day }) => firstDay <= day && day <= lastDay);
-  return inPeriod.reduce((total, { start, end }) => total + end - start, 0) / MILLISECONDS_PER_HOUR;
+  return inPeriod.reduce(
+    (total, { start, end }) => total + roundToQuarterHour((end - start) / MILLISECONDS_PER_HOUR),
+    0,
+  );
 }
 
 function summarizePlan(
@@ -107,12 +111,12 @@ function summarizePlan(
     unfilled: openDemands
       .filter(({ headcount }) => headcount > 0)
       .slice(0, limits.reportedConflicts)
-      .map(({ slot, siteName, zone, headcount }) => ({
-        siteName,
-        zone,
-        ...toPeriod(slot),
-        count: headcount,
-        reason: explainVacancy(slot, plannedPeople, problem.limits),
+      .map((demand) => ({
+        siteName: demand.siteName,
+        zone: demand.zone,
+        ...toPeriod(demand.slot),
+        count: demand.headcount,
+        reason: explainVacancy(demand, plannedPeople, problem.limits),
       })),
   };
 }

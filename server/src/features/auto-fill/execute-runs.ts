@@ -3,21 +3,29 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { type Selectable, sql, type Updateable } from 'kysely';
 
 import type { AutoFillRuns } from '../../db/schema.generated';
+import { enqueueJob } from '../../jobs/enqueue-job';
 import type { Services } from '../../operation';
 import { loadProblem } from './load-problem';
 import { PERCENT_INDEX, STOP_INDEX } from './search-roster';
 
 const HEARTBEAT_INTERVAL_MS = 250;
+const RETRY_DELAY_SECONDS = 1;
 
 /** One search at a time per server, so that searches never hold every job slot that pushes need. */
 const searchingServers = new WeakSet<Services>();
 
+/** Executes the oldest queued run. Each run enqueues one job, so a busy server defers its job. */
 export async function executeAutoFillRuns(services: Services): Promise<void> {
-  if (searchingServers.has(services)) return;
+  if (searchingServers.has(services)) {
+    await services.database.runAsSystem(services.clock.now(), (db) =>
+      enqueueJob(db, 'executeAutoFillRuns', RETRY_DELAY_SECONDS),
+    );
+    return;
+  }
   searchingServers.add(services);
   try {
-    for (let run = await claimRun(services); run; run = await claimRun(services))
-      await executeRun(services, run);
+    const run = await claimRun(services);
+    if (run) await executeRun(services, run);
   } finally {
     searchingServers.delete(services);
   }

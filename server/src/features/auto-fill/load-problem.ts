@@ -4,8 +4,8 @@ import { toDayWishes } from '@scheduling/domain/auto-fill/wishes';
 import { groupBy } from '@scheduling/domain/collections/group-by';
 import { toDaySpan, toSlot } from '@scheduling/domain/roster/facts';
 import { getStartDate } from '@scheduling/domain/shifts/daily-period';
-import { hasStarted, type Period } from '@scheduling/domain/shifts/period';
-import { addDays } from '@scheduling/domain/time/calendar';
+import { hasStarted } from '@scheduling/domain/shifts/period';
+import { addDays, getToday } from '@scheduling/domain/time/calendar';
 import { type DateRange, getMonthDates, listDates } from '@scheduling/domain/time/day-number';
 
 import type { CallerContext } from '../../operation';
@@ -15,37 +15,48 @@ import { loadPeople } from '../roster/person-facts';
 import { getEnclosingRange, selectEntries } from '../roster/roster-entries';
 import { computeCover, toVacancies } from '../vacancies/compute-cover';
 
-export interface RunScope extends DateRange {
+interface RunScope extends DateRange {
+  seed: number;
   siteIds: string[] | null;
 }
 
 /** A site counts as known for this long after a shift there. */
 const KNOWN_SITE_DAYS = 90;
 
-export const getPostKey = ({ siteId, startAt, endAt }: Period & { siteId: string }) =>
-  `${siteId} ${startAt} ${endAt}`;
-
-/** The scope's future vacancies, with the interchangeable ones grouped under one `getPostKey`. */
-export async function groupOpenVacancies(context: CallerContext, scope: RunScope) {
+/** The scope's future vacancies, with the interchangeable ones merged into one demand. */
+async function loadDemands(context: CallerContext, scope: RunScope, companyZone: string) {
   const covers = await computeCover(context, getEnclosingRange(scope), scope.siteIds ?? undefined);
-  const vacancies = toVacancies(covers).filter((vacancy) => {
-    const date = getStartDate(vacancy, vacancy.zone);
-    return scope.fromDate <= date && date <= scope.untilDate && !hasStarted(vacancy, context.now);
+  const groups = groupBy(
+    toVacancies(covers),
+    ({ siteId, startAt, endAt }) => `${siteId} ${startAt} ${endAt}`,
+  );
+  return [...groups.values()].flatMap((vacancies) => {
+    const [{ site, ...period }] = vacancies;
+    const zone = site.timeZone ?? companyZone;
+    const date = getStartDate(period, zone);
+    if (date < scope.fromDate || date > scope.untilDate || hasStarted(period, context.now))
+      return [];
+
+    const slot = toSlot(period, site, companyZone);
+    return {
+      slot,
+      kind: getShiftKind(slot, companyZone),
+      siteId: site.id,
+      siteName: site.name,
+      zone,
+      headcount: vacancies.length,
+    };
   });
-  return groupBy(vacancies, getPostKey);
 }
 
-export async function loadProblem(
-  context: CallerContext,
-  scope: RunScope & { seed: number },
-): Promise<PeriodProblem> {
+export async function loadProblem(context: CallerContext, scope: RunScope): Promise<PeriodProblem> {
   const company = await getCompany(context);
   const { from, to } = getEnclosingRange({
     fromDate: getMonthDates(scope.fromDate).fromDate,
     untilDate: getMonthDates(scope.untilDate).untilDate,
   });
-  const [vacancyGroups, people, terms, wishes, knownSites] = await Promise.all([
-    groupOpenVacancies(context, scope),
+  const [demands, people, terms, wishes, knownSites] = await Promise.all([
+    loadDemands(context, scope, company.timeZone),
     loadPeople(context, {
       company,
       periods: [from, to].map((instant) => ({ startAt: instant, endAt: instant })),
@@ -60,24 +71,14 @@ export async function loadProblem(
   const termsByUser = groupBy(terms, ({ userId }) => userId);
   const wishesByUser = groupBy(wishes, ({ userId }) => userId);
   const knownSitesByUser = groupBy(knownSites, ({ userId }) => userId);
-  const dates = listDates(scope);
+  const today = getToday(context.now, company.timeZone);
+  const dates = listDates(scope).filter((date) => date >= today);
 
   return {
     period: toDaySpan(scope),
     limits: company,
     seed: scope.seed,
-    demands: [...vacancyGroups.values()].map((vacancies) => {
-      const [{ site, zone, ...period }] = vacancies;
-      const slot = toSlot(period, site, company.timeZone);
-      return {
-        slot,
-        kind: getShiftKind(slot, company.timeZone),
-        siteId: site.id,
-        siteName: site.name,
-        zone,
-        headcount: vacancies.length,
-      };
-    }),
+    demands,
     people: people
       .filter(({ role, active }) => role === 'employee' && active)
       .map((person) => ({

@@ -1,15 +1,16 @@
 import type { AutoFillRun } from '@scheduling/domain/api/auto-fill';
 import { ApiError } from '@scheduling/domain/api/errors';
 import type { DraftingResult } from '@scheduling/domain/api/roster';
+import { filterAllowedAssignments } from '@scheduling/domain/auto-fill/allowed-assignments';
 import type { Assignment } from '@scheduling/domain/shifts/assignment';
 
 import { anyOf, countRows } from '../../db/expressions';
 import { enqueueJob } from '../../jobs/enqueue-job';
 import type { CallerContext, Input } from '../../operation';
 import { insertJudgedDrafts } from '../roster/create-drafts';
-import { judgeAssignments, lockRosterFacts } from '../roster/roster-facts';
+import { lockPeople } from '../roster/person-facts';
 import { selectSites } from '../sites/read-sites';
-import { getPostKey, groupOpenVacancies } from './load-problem';
+import { loadProblem } from './load-problem';
 
 const RUN_COLUMNS = ['id', 'fromDate', 'untilDate', 'state', 'progress', 'summary'] as const;
 
@@ -62,6 +63,7 @@ function deleteRun({ db, caller: { companyId } }: CallerContext, id: string) {
       'fromDate',
       'untilDate',
       'siteIds',
+      'seed',
       ref('assignments').$castTo<Assignment[] | null>().as('assignments'),
     ])
     .executeTakeFirstOrThrow();
@@ -74,7 +76,7 @@ export async function discardAutoFill(
   await deleteRun(context, id);
 }
 
-/** The plan may have changed since the search, so each shift needs its vacancy and the rules again. */
+/** The plan may have changed since the search, so each shift is checked again. */
 export async function acceptAutoFill(
   context: CallerContext,
   { id }: Input<'acceptAutoFill'>,
@@ -88,18 +90,11 @@ export async function acceptAutoFill(
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
-  const vacancyGroups = await groupOpenVacancies(context, scope);
-  const stillNeeded = assignments.filter((assignment) =>
-    vacancyGroups.get(getPostKey(assignment))?.pop(),
-  );
-
-  const judgements = judgeAssignments(await lockRosterFacts(context, stillNeeded), stillNeeded);
-  const unobjected = judgements.filter(
-    ({ blockers, warnings }) => blockers.length + warnings.length === 0,
-  );
+  await lockPeople(context, [...new Set(assignments.map(({ userId }) => userId))]);
+  const problem = await loadProblem(context, scope);
   const draftIds = await insertJudgedDrafts(
     context,
-    unobjected.map(({ assignment }) => assignment),
+    filterAllowedAssignments(problem, assignments),
   );
   return {
     draftIds,
