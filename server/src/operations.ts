@@ -1,4 +1,14 @@
 import { listAbsences, reportAbsence, retractAbsence } from './features/absences/absences';
+import {
+  downloadImportTemplate,
+  exportPeople,
+  exportShifts,
+  exportSites,
+} from './features/imports/exports';
+import { importPeople } from './features/imports/import-people';
+import { deleteImportRun, listImportRuns } from './features/imports/import-runs';
+import { importShifts } from './features/imports/import-shifts';
+import { importSites } from './features/imports/import-sites';
 import { releaseShift } from './features/absences/release-shift';
 import { listCoverageGaps } from './features/attention/coverage-gaps';
 import { countPendingReviews } from './features/attention/pending-reviews';
@@ -288,4 +298,14 @@ export const operations: Operations = {
   listLicensingProof,
   exportLicensingProof,
   listHolidayRegions,
+
+  importPeople,
+  importSites,
+  importShifts,
+  listImportRuns,
+  deleteImportRun,
+  downloadImportTemplate,
+  exportPeople,
+  exportSites,
+  exportShifts,
 };

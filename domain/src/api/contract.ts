@@ -10,6 +10,7 @@ import { crashEndpoints } from './crashes';
 import { credentialEndpoints } from './credentials';
 import { documentEndpoints } from './documents';
 import { historyEndpoints } from './history';
+import { importEndpoints } from './imports';
 import { notificationEndpoints } from './notifications';
 import { offerEndpoints } from './offers';
 import { peopleEndpoints } from './people';
@@ -55,6 +56,7 @@ export const contract = {
   ...calendarEndpoints,
   ...preferenceEndpoints,
   ...reportEndpoints,
+  ...importEndpoints,
 };
 
 export type Contract = typeof contract;

@@ -82,6 +82,25 @@ const errorCatalog = {
     message: 'The photo is damaged or incomplete. Choose another one.',
   },
 
+  import_too_large: {
+    status: 413,
+    message: 'The file has more than {limit}. Split it into smaller files.',
+  },
+  import_type_unsupported: {
+    status: 415,
+    message: 'This file cannot be read. Save it without a password, as .xlsx or as CSV UTF-8.',
+  },
+  import_not_utf8: {
+    status: 422,
+    message:
+      'The text in this file is not UTF-8, so names could come out wrong. In Excel, choose Save As, then “CSV UTF-8” or .xlsx.',
+  },
+  import_quotes_unbalanced: {
+    status: 422,
+    message: 'A value in row {row} starts with a quotation mark and does not end with one.',
+  },
+  import_not_ready: { status: 422, message: 'Nothing was saved. {reason}' },
+
   payload_too_large: { status: 413, message: 'The request is too large.' },
   unsupported_media_type: { status: 415, message: 'Send the request as application/json.' },
   invalid_input: { status: 422, message: 'Some fields need correcting.' },

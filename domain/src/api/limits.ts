@@ -22,6 +22,15 @@ export const limits = {
   shiftsPerOperation: 150_000,
   /** A preview counts every conflict, and describes this many. */
   reportedConflicts: 200,
+  importBytes: 20_971_520,
+  importUnpackedBytes: 104_857_600,
+  importRows: 100_000,
+  /** Rows times columns, empty cells included. */
+  importCells: 20_000_000,
+  importNewPeople: 10_000,
+  importShiftsPerPerson: 1_500,
+  importCodes: 100,
+  importAnswersLength: 8_000,
   earliestYear: 1950,
   latestYear: 2199,
 } as const;

@@ -1,7 +1,19 @@
 import { searchRoster } from '../features/auto-fill/search-roster';
+import {
+  planPeopleFile,
+  planSitesFile,
+  readShiftsFile,
+  writeSpreadsheetBytes,
+} from '../features/imports/file-tasks';
 
 /** The work that would block the event loop. Inputs and results must be plain data. */
-const tasks = { searchRoster };
+const tasks = {
+  searchRoster,
+  planPeopleFile,
+  planSitesFile,
+  readShiftsFile,
+  writeSpreadsheetBytes,
+};
 
 export type Tasks = typeof tasks;
 

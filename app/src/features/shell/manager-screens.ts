@@ -11,6 +11,7 @@ export { NeedScreen, NewNeedScreen } from '../cover/need-screens';
 export { ExpiringScreen } from '../credentials/expiring-screen';
 export { ManagedDocumentScreen } from '../documents/manager/managed-document-screen';
 export { HistoryScreen } from '../history/history-screen';
+export { ImportScreen } from '../imports/import-screen';
 export { CallOutScreen } from '../offers/manager/call-out-screen';
 export { ManagedOfferScreen } from '../offers/manager/managed-offer-screen';
 export { PeopleScreen } from '../people/people-screen';

@@ -5,6 +5,7 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import House from 'lucide-react-native/icons/house';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FileCheck from 'lucide-react-native/icons/file-check';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
@@ -29,6 +30,7 @@ const managerTabs: Tab[] = [
   { name: 'review', label: 'Review', icon: FileCheck },
   { name: 'sites', label: 'Sites', icon: MapPin, isSecondary: true },
   { name: 'expiring', label: 'Expiring', icon: ShieldAlert, isSecondary: true },
+  { name: 'import', label: 'Import', icon: FileSpreadsheet, isSecondary: true },
   { name: 'reports', label: 'Reports', icon: ChartColumn, isSecondary: true },
   { name: 'settings', label: 'Settings', icon: Settings, isSecondary: true },
   { name: 'profile', label: 'Profile', icon: UserRound, isSecondary: true },

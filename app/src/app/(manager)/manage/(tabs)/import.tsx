@@ -1,0 +1,3 @@
+import { loadManagerScreen } from '@/features/shell/load-manager-screen';
+
+export default loadManagerScreen('ImportScreen');

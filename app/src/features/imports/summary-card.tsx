@@ -1,0 +1,42 @@
+import { Button } from '@/ui/button';
+import { Card, Section } from '@/ui/card';
+import { Column } from '@/ui/layout';
+import { ListRow, RowWithActions } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+
+interface SummaryCardProps {
+  title: string;
+  lines: string[];
+  onEdit: () => void;
+}
+
+/** A settled part of the preview, kept short so that the rows stay in view. */
+export function SummaryCard({ title, lines, onEdit }: SummaryCardProps) {
+  const summary = (
+    <Column gap="xs">
+      {lines.map((line) => (
+        <Text key={line} variant="small">
+          {line}
+        </Text>
+      ))}
+    </Column>
+  );
+  return (
+    <Section title={title}>
+      <Card isFlush>
+        <RowWithActions
+          actions={
+            <Button
+              label="Change"
+              accessibilityLabel={`Change ${title.toLowerCase()}`}
+              variant="plain"
+              onPress={onEdit}
+            />
+          }
+        >
+          <ListRow title={summary} />
+        </RowWithActions>
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,46 @@
+import { limits } from '../api/limits';
+import type { DailyTimes } from '../shifts/daily-period';
+import { isPlaceholder, quoteText } from './cells';
+import { IGNORE_ANSWER, type Questionnaire, TIME_OFF_ANSWER } from './questions';
+import { assertWithinLimit } from './table';
+import { parseTimeRanges } from './times';
+
+export type Duty = DailyTimes | typeof TIME_OFF_ANSWER;
+
+// Not "X" or "O": some firms mark a free day with them, and others a working one.
+const FREE_DAY_PATTERN = /^(?:off|day off|rest|rest day|free|frei|[./])$/i;
+
+export function parseCodeAnswer(answer: string): Duty[] | undefined {
+  if (answer === IGNORE_ANSWER) return [];
+  return answer === TIME_OFF_ANSWER ? [TIME_OFF_ANSWER] : parseTimeRanges(answer);
+}
+
+/** "9-5" and "7-7" are more often meant on a 12-hour clock than as 20 and 24 hours. */
+function mayUseTwelveHourClock(text: string): boolean {
+  const [, startHour, endHour] =
+    /^([1-9]|1[0-2])(?:[:.]\d\d)? ?[-–] ?([1-9]|1[0-2])(?:[:.]\d\d)?$/.exec(text) ?? [];
+  return Number(endHour) <= Number(startHour);
+}
+
+/** Returns a function that gives the duties in a grid's cell. An unanswered code has none. */
+export function createDutyReader({ askQuestion }: Questionnaire) {
+  const dutiesByCode = new Map<string, Duty[]>();
+
+  function askCode(code: string): Duty[] {
+    assertWithinLimit(dutiesByCode.size + 1, limits.importCodes, 'different codes');
+    const answer = askQuestion(
+      { id: `code:${code}`, type: 'code', text: `What does ${quoteText(code)} mean?`, options: [] },
+      (candidate) => parseCodeAnswer(candidate) !== undefined,
+    );
+    const duties = parseCodeAnswer(answer ?? IGNORE_ANSWER) ?? [];
+    dutiesByCode.set(code, duties);
+    return duties;
+  }
+
+  return (text: string): Duty[] => {
+    if (isPlaceholder(text) || FREE_DAY_PATTERN.test(text)) return [];
+    const code = text.toUpperCase();
+    const ranges = mayUseTwelveHourClock(text) ? undefined : parseTimeRanges(text);
+    return ranges ?? dutiesByCode.get(code) ?? askCode(code);
+  };
+}

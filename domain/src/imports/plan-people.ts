@@ -1,0 +1,150 @@
+import type { CellLocation, ImportRow } from '../api/import-report';
+import { limits } from '../api/limits';
+import { type User, userFields } from '../api/people';
+import type { CalendarDate } from '../time/calendar';
+import { createPersonLookup, getFullName, getPersonKey, type Lookup } from './directory';
+import { pickChanges, readDigits, readPhone } from './field-readers';
+import {
+  createQualificationPlanner,
+  type QualificationWrites,
+  type StoredQualification,
+} from './plan-qualifications';
+import { buildPreview, type ImportSource } from './preview';
+import { UNANSWERED_PROBLEM } from './questions';
+import { readRows, type RowReader } from './row-reader';
+import { differsFromStored, markAsNew } from './rows';
+import { assertWithinLimit, PERSON_FIELDS, type Table } from './table';
+
+const DETAIL_FIELDS = ['fullName', 'guardId', 'phone', 'address', 'emergencyContact'] as const;
+
+type Details = Partial<Pick<User, (typeof DETAIL_FIELDS)[number]>>;
+type StoredPerson = Required<Details> & Pick<User, 'id' | 'email'>;
+
+export interface StoredPeople {
+  people: StoredPerson[];
+  qualifications: StoredQualification[];
+  today: CalendarDate;
+}
+
+interface NewPerson {
+  email: string;
+  fullName: string;
+  /** Gathered from all the person's rows. */
+  details: Details;
+  firstRow: ImportRow;
+  emailLocation: CellLocation;
+}
+
+export interface PeopleWrites extends QualificationWrites {
+  newPeople: NewPerson[];
+  changedPeople: (Details & { id: string })[];
+}
+
+function readDetails(reader: RowReader): Details {
+  return {
+    fullName: reader.readValue('fullName', userFields.fullName, getFullName(reader)),
+    guardId: readDigits(reader, 'guardId', userFields.guardId),
+    phone: readPhone(reader),
+    address: reader.readMultilineValue('address', userFields.address),
+    emergencyContact: reader.readMultilineValue('emergencyContact', userFields.emergencyContact),
+  };
+}
+
+/** A row without an email can still name somebody who has an account. */
+function findEmail(reader: RowReader, details: Details, findPerson: Lookup<StoredPerson>) {
+  const { guardId = '', fullName = '' } = details;
+  const hasKnownGuardId = findPerson(guardId).match !== undefined;
+  const { match, isAmbiguous } = findPerson(hasKnownGuardId ? guardId : fullName);
+  const isNamesake = !hasKnownGuardId && Boolean(guardId) && Boolean(match?.guardId);
+  if (match && !isNamesake) {
+    if (!fullName || getPersonKey(fullName) === getPersonKey(match.fullName)) return match.email;
+    reader.reportProblem('guardId', `This is the guard ID of ${match.fullName}`);
+  } else if (isAmbiguous) reader.reportProblem('fullName', UNANSWERED_PROBLEM);
+  else reader.reportProblem('email', 'Required for a new person, who signs in with it');
+  return undefined;
+}
+
+/** A person has a row for each qualification. Adds to `gathered` and returns what is new to it. */
+function gatherDetails(reader: RowReader, gathered: Details, details: Details): Details {
+  const addedDetails: Details = {};
+  for (const field of DETAIL_FIELDS) {
+    const earlierValue = gathered[field];
+    if (earlierValue === undefined) addedDetails[field] = details[field];
+    else if (differsFromStored(earlierValue, details[field]))
+      reader.reportProblem(field, `An earlier row with the same email has “${earlierValue}”`);
+  }
+  Object.assign(gathered, addedDetails);
+  return addedDetails;
+}
+
+function readPeople(table: Table, stored: StoredPeople, writes: PeopleWrites) {
+  const findPerson = createPersonLookup(stored.people, table.questionnaire);
+  const planQualification = createQualificationPlanner(table, stored, writes);
+  const personByEmail = new Map(stored.people.map((person) => [person.email, person]));
+  const emailByGuardId = new Map(stored.people.map(({ guardId, email }) => [guardId, email]));
+  const detailsByEmail = new Map<string, Details>();
+
+  function planNewPerson(reader: RowReader, email: string, details: Details) {
+    const { fullName, guardId } = details;
+    if (!fullName) return reader.reportProblem('fullName', 'Required for a new person');
+    writes.newPeople.push({
+      email,
+      fullName,
+      details,
+      firstRow: reader.row,
+      emailLocation: reader.locateField('email'),
+    });
+    if (!guardId) return;
+    const holderEmail = emailByGuardId.get(guardId);
+    if (holderEmail)
+      reader.reportWarning(
+        'guardId',
+        `${holderEmail} has the same guard ID, and keeps a separate account`,
+      );
+    emailByGuardId.set(guardId, email);
+  }
+
+  function planPerson(reader: RowReader, email: string, details: Details) {
+    const isFirstRow = !detailsByEmail.has(email);
+    const gathered = detailsByEmail.get(email) ?? {};
+    detailsByEmail.set(email, gathered);
+    const addedDetails = gatherDetails(reader, gathered, details);
+
+    const person = personByEmail.get(email);
+    if (person) {
+      const changes = pickChanges(reader, person, addedDetails);
+      if (reader.row.action === 'changed') writes.changedPeople.push({ id: person.id, ...changes });
+    } else {
+      if (isFirstRow) planNewPerson(reader, email, gathered);
+      markAsNew(reader.row);
+    }
+  }
+
+  return readRows(table, (reader) => {
+    const details = readDetails(reader);
+    const hasEmail = reader.getText('email') !== '';
+    const email = hasEmail
+      ? reader.readValue('email', userFields.email)
+      : findEmail(reader, details, findPerson);
+    reader.row.values = { email, ...details };
+    // A name that only served to find the person, perhaps as "Haddad, Amira", renames nobody.
+    if (email) planPerson(reader, email, hasEmail ? details : { ...details, fullName: undefined });
+    planQualification(reader, email);
+  });
+}
+
+/** Compares a file with the stored people. `writes` is complete only if the preview has no problem. */
+export function planPeople(source: ImportSource, stored: StoredPeople) {
+  const writes: PeopleWrites = {
+    newPeople: [],
+    changedPeople: [],
+    newQualifications: [],
+    changedQualifications: [],
+  };
+  const preview = buildPreview('people', source, {
+    listRequiredFields: () => [PERSON_FIELDS],
+    readTable: (table) => readPeople(table, stored, writes),
+  });
+  assertWithinLimit(writes.newPeople.length, limits.importNewPeople, 'new people');
+  return { preview, writes };
+}

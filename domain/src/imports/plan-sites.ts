@@ -1,0 +1,143 @@
+import { type Site, siteFields } from '../api/sites';
+import { groupBy } from '../collections/group-by';
+import { getNameKey } from '../qualifications/validity';
+import { type Coordinates, parseCoordinates } from '../sites/coordinates';
+import { toMultilineText, toText } from './cells';
+import { createSiteLookup, getSiteKey, getSiteLabel } from './directory';
+import { pickChanges, readPhone } from './field-readers';
+import { buildPreview, type ImportSource } from './preview';
+import { UNANSWERED_PROBLEM } from './questions';
+import { readRows, type RowReader } from './row-reader';
+import { markAsNew } from './rows';
+import type { Table } from './table';
+
+type SiteValues = Omit<Site, 'id' | 'companyId'>;
+
+export interface StoredSites {
+  sites: Site[];
+  qualificationNames: string[];
+}
+
+export interface SiteWrites {
+  newSites: SiteValues[];
+  changedSites: (Partial<SiteValues> & { id: string })[];
+}
+
+/** Reads "53,5413", "53.5413°" or "9.98 W". */
+function readDegrees(reader: RowReader, field: 'lat' | 'lng'): number | undefined {
+  const text = reader.getText(field).replace(',', '.').replace('−', '-');
+  const [, degrees, direction = ''] = /^([\d.]+) ?°? ?([NESW])$/i.exec(text) ?? [];
+  const sign = /[SW]/i.test(direction) ? '-' : '';
+  const decimalText = degrees ? sign + degrees : text.replace(/(?<=\d)°$/, '');
+  return reader.readValue(field, siteFields[field], decimalText && Number(decimalText));
+}
+
+function readCoordinates(reader: RowReader): Partial<Coordinates> {
+  const text = reader.getText('coordinates');
+  if (!text || reader.getText('lat'))
+    return { lat: readDegrees(reader, 'lat'), lng: readDegrees(reader, 'lng') };
+  const coordinates = parseCoordinates(text);
+  if (!coordinates)
+    reader.reportProblem('coordinates', 'Write them like 53.5413, 9.9845, or paste a map link');
+  return coordinates ?? {};
+}
+
+/** Splits at each separator in turn, but never within a name that the company already uses. */
+function splitNames(
+  text: string,
+  nameByKey: Map<string, string>,
+  separators = ['\n', ';', ','],
+): string[] {
+  const [separator, ...laterSeparators] = separators;
+  const key = getNameKey(text);
+  if (!separator && key && !nameByKey.has(key)) nameByKey.set(key, toText(text));
+  const knownName = nameByKey.get(key);
+  if (knownName) return [knownName];
+  return separator
+    ? text.split(separator).flatMap((part) => splitNames(part, nameByKey, laterSeparators))
+    : [];
+}
+
+function readSiteValues(reader: RowReader, nameByKey: Map<string, string>): Partial<SiteValues> {
+  const { getCell, getText, readValue } = reader;
+  const town = `${getText('postcode')} ${getText('city')}`.trim();
+  const street = getText('address') && toMultilineText(getCell('address'));
+  const names = getText('requiredQualifications') && [
+    ...new Set(splitNames(toMultilineText(getCell('requiredQualifications')), nameByKey)),
+  ];
+  return {
+    name: readValue('name', siteFields.name),
+    address: readValue(
+      'address',
+      siteFields.address,
+      street && [street, town].filter(Boolean).join(', '),
+    ),
+    ...readCoordinates(reader),
+    timeZone: readValue('timeZone', siteFields.timeZone),
+    requiredQualifications: readValue(
+      'requiredQualifications',
+      siteFields.requiredQualifications,
+      names,
+    ),
+    instructions: reader.readMultilineValue('instructions', siteFields.instructions),
+    phone: readPhone(reader),
+  };
+}
+
+function completeNewSite(reader: RowReader, values: Partial<SiteValues>): SiteValues | undefined {
+  for (const field of ['address', 'lat', 'lng'] as const) {
+    if (values[field] === undefined) reader.reportProblem(field, 'Required for a new site');
+  }
+  const { name, address, lat, lng } = values;
+  if (!name || !address || lat === undefined || lng === undefined) return undefined;
+  const { timeZone = null, requiredQualifications = [], instructions = '', phone = '' } = values;
+  return { name, address, lat, lng, timeZone, requiredQualifications, instructions, phone };
+}
+
+function readSites(table: Table, stored: StoredSites, writes: SiteWrites) {
+  const findSite = createSiteLookup(stored.sites, table.questionnaire);
+  const nameByKey = new Map(stored.qualificationNames.map((name) => [getNameKey(name), name]));
+  const nameIndex = table.columnIndexByField.get('name') ?? -1;
+  const rowsByName = groupBy(table.rows, ({ cells }) => getSiteKey(toText(cells[nameIndex])));
+  const rowNumberBySite = new Map<string, number>();
+
+  return readRows(table, (reader) => {
+    const values = readSiteValues(reader, nameByKey);
+    reader.row.values = values;
+    const { name, address = '' } = values;
+    if (!name) return reader.reportProblem('name', 'Required');
+
+    const label = getSiteLabel({ name, address });
+    // Between sites with one name, the address decides.
+    const hasNamesake = rowsByName.get(getSiteKey(name))?.length !== 1;
+    const { match: site, isAmbiguous } = findSite(
+      hasNamesake || findSite(label).match ? label : name,
+    );
+    if (isAmbiguous) return reader.reportProblem('name', UNANSWERED_PROBLEM);
+
+    const siteKey = site?.id ?? getSiteKey(label);
+    const earlierRowNumber = rowNumberBySite.get(siteKey);
+    if (earlierRowNumber)
+      return reader.reportProblem('name', `This site is already in row ${earlierRowNumber}`);
+    rowNumberBySite.set(siteKey, reader.row.row);
+
+    if (site) {
+      const changes = pickChanges(reader, site, values);
+      if (reader.row.action === 'changed') writes.changedSites.push({ id: site.id, ...changes });
+    } else {
+      const newSite = completeNewSite(reader, values);
+      if (newSite) writes.newSites.push(newSite);
+      markAsNew(reader.row);
+    }
+  });
+}
+
+/** Compares a file with the stored sites. `writes` is complete only if the preview has no problem. */
+export function planSites(source: ImportSource, stored: StoredSites) {
+  const writes: SiteWrites = { newSites: [], changedSites: [] };
+  const preview = buildPreview('sites', source, {
+    listRequiredFields: () => [['name']],
+    readTable: (table) => readSites(table, stored, writes),
+  });
+  return { preview, writes };
+}

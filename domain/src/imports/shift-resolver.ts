@@ -1,0 +1,137 @@
+import type { CellLocation, ImportRow } from '../api/import-report';
+import { type Role, userFields } from '../api/people';
+import type { Site } from '../api/sites';
+import type { Assignment } from '../shifts/assignment';
+import { getDurationHours } from '../shifts/period';
+import {
+  findCandidateInstants,
+  type Occurrence,
+  type ResolvedPeriod,
+  resolveTypedPeriod,
+  type TypedPeriod,
+} from '../shifts/typed-period';
+import { type CalendarDate, type ClockTime, getCalendarDate, type Instant } from '../time/calendar';
+import { formatDate } from '../time/format';
+import { quoteText } from './cells';
+import { createPersonLookup, createSiteLookup, getFullName, type NamedPerson } from './directory';
+import { readDigits } from './field-readers';
+import { type Questionnaire, UNANSWERED_PROBLEM } from './questions';
+import type { RowReader } from './row-reader';
+import { addProblem } from './rows';
+
+type DirectorySite = Pick<Site, 'id' | 'name' | 'address' | 'timeZone'>;
+
+export interface ShiftDirectory {
+  people: (NamedPerson & { role: Role })[];
+  sites: DirectorySite[];
+  companyZone: string;
+  today: CalendarDate;
+}
+
+/** Where the outcome for a shift or a day off is reported. */
+interface Origin {
+  row: ImportRow;
+  location: CellLocation;
+}
+
+export type ImportedShift = Origin & Assignment;
+export type ImportedDayOff = Origin & { userId: string; date: CalendarDate };
+
+export interface ImportedRoster {
+  shifts: ImportedShift[];
+  daysOff: ImportedDayOff[];
+}
+
+export type ShiftResolver = ReturnType<typeof createShiftResolver>;
+
+/** Turns names into people and sites and typed times into instants, and adds the results to `roster`. */
+export function createShiftResolver(
+  directory: ShiftDirectory,
+  questionnaire: Questionnaire,
+  roster: ImportedRoster,
+) {
+  const findPerson = createPersonLookup(directory.people, questionnaire);
+  const findSite = createSiteLookup(directory.sites, questionnaire);
+  // Time zone lookups are slow, and a roster repeats the same few times.
+  const periodByKey = new Map<string, ResolvedPeriod>();
+
+  /** Only the most exact identifier counts, so that an unknown email never falls to a namesake. */
+  function readPerson(reader: RowReader): Pick<ImportRow['values'], 'userId' | 'fullName'> {
+    const field = (['email', 'guardId'] as const).find(reader.getText) ?? 'fullName';
+    if (field === 'guardId' && !readDigits(reader, field, userFields.guardId)) return {};
+    const text = field === 'fullName' ? getFullName(reader) : reader.getText(field);
+    const { match, isAmbiguous } = findPerson(text);
+
+    if (!text) reader.reportProblem(field, 'Required');
+    else if (isAmbiguous)
+      reader.reportProblem(field, `Several people match ${quoteText(text)}. ${UNANSWERED_PROBLEM}`);
+    else if (!match)
+      reader.reportProblem(
+        field,
+        `Nobody matches ${quoteText(text)}. Check the spelling, or import people first`,
+      );
+    else if (match.role !== 'employee') reader.reportProblem(field, 'Managers have no shifts');
+    return { userId: match?.id, fullName: match?.fullName };
+  }
+
+  function readSite(reader: RowReader): DirectorySite | undefined {
+    const text = reader.getText('site');
+    const { match, isAmbiguous } = findSite(text);
+    if (!text) reader.reportProblem('site', 'Required');
+    else if (isAmbiguous)
+      reader.reportProblem('site', `Several sites match ${quoteText(text)}. ${UNANSWERED_PROBLEM}`);
+    else if (!match)
+      reader.reportProblem(
+        'site',
+        `No site matches ${quoteText(text)}. Check the spelling, or import sites first`,
+      );
+    return match;
+  }
+
+  function askOccurrence(time: ClockTime, [, repeatedInstant]: Instant[], zone: string) {
+    if (!repeatedInstant) return undefined;
+    const date = getCalendarDate(repeatedInstant, zone);
+    return questionnaire.askQuestion({
+      id: `time:${date} ${time}`,
+      type: 'choice',
+      text: `The clocks go back on ${formatDate(date)}. Which ${time} is meant?`,
+      options: [
+        { value: 'first', label: 'Before the change' },
+        { value: 'second', label: 'After the change' },
+      ],
+    }) as Occurrence | undefined;
+  }
+
+  function resolvePeriod(typed: TypedPeriod, zone: string): ResolvedPeriod {
+    const resolved = resolveTypedPeriod(typed, zone);
+    if (resolved.period) return resolved;
+    const { starts, ends } = findCandidateInstants(typed, zone);
+    const startOccurrence = typed.startOccurrence ?? askOccurrence(typed.startTime, starts, zone);
+    const endOccurrence = typed.endOccurrence ?? askOccurrence(typed.endTime, ends, zone);
+    return resolveTypedPeriod({ ...typed, startOccurrence, endOccurrence }, zone);
+  }
+
+  /** `origin.row.values` must already hold the person and the notes. */
+  function addShift(origin: Origin, site: DirectorySite, typed: TypedPeriod): void {
+    const { row, location } = origin;
+    const { date, startTime, endTime, startOccurrence, endOccurrence } = typed;
+    const zone = site.timeZone ?? directory.companyZone;
+    const key = [zone, date, startTime, endTime, startOccurrence, endOccurrence].join();
+    const resolved = periodByKey.get(key) ?? resolvePeriod(typed, zone);
+    periodByKey.set(key, resolved);
+
+    Object.assign(row.values, { siteId: site.id, siteName: site.name, date, startTime, endTime });
+    if (!resolved.period) return addProblem(row, location, Object.values(resolved.problems).join());
+    Object.assign(row.values, resolved.period, { hours: getDurationHours(resolved.period) });
+    const { userId, notes = '' } = row.values;
+    if (userId && row.action !== 'problem')
+      roster.shifts.push({ row, location, userId, siteId: site.id, notes, ...resolved.period });
+  }
+
+  function addDayOff(origin: Origin, date: CalendarDate): void {
+    const { userId } = Object.assign(origin.row.values, { date, isTimeOff: true });
+    if (userId && origin.row.action !== 'problem') roster.daysOff.push({ ...origin, userId, date });
+  }
+
+  return { directory, readPerson, readSite, addShift, addDayOff };
+}

@@ -1,0 +1,127 @@
+import { ApiError } from '../api/errors';
+import type { ImportColumn, ImportKind } from '../api/import-report';
+import { limits } from '../api/limits';
+import { type Cell, getColumnLetter, isPlaceholder, type Sheet, toText } from './cells';
+import {
+  DAY_COLUMN,
+  type Field,
+  getColumnAnswerId,
+  IGNORED_COLUMN,
+  listColumnDefinitions,
+} from './columns';
+import { findHeader } from './headings';
+import type { Questionnaire } from './questions';
+
+export interface TableRow {
+  rowNumber: number;
+  cells: Cell[];
+}
+
+export interface Table {
+  kind: ImportKind;
+  /** The sheet's name and the text above the headings. */
+  title: string;
+  columns: ImportColumn[];
+  columnIndexByField: Map<string, number>;
+  /** The rows under the headings that hold something. */
+  rows: TableRow[];
+  questionnaire: Questionnaire;
+}
+
+type Header = NonNullable<ReturnType<typeof findHeader>>;
+
+export const PERSON_FIELDS: Field[] = ['email', 'guardId', 'fullName', 'lastName'];
+
+const MIN_KNOWN_HEADINGS = 2;
+const TOTAL_ROW_PATTERN = /^(?:(?:grand |sub)?totals?(?: hours)?|summe|gesamt):?$/i;
+
+export function assertWithinLimit(count: number, limit: number, unit: string): void {
+  if (count > limit)
+    throw new ApiError('import_too_large', {
+      values: { limit: `${limit.toLocaleString('en')} ${unit}` },
+    });
+}
+
+export function hasAnyColumn({ columnIndexByField }: Table, fields: Field[]): boolean {
+  return fields.some((field) => columnIndexByField.has(field));
+}
+
+/** Cover sheets and notes are passed over. Between several tables, the manager chooses. */
+function selectSheet(kind: ImportKind, sheets: Sheet[], { askQuestion }: Questionnaire) {
+  const filledSheets = sheets.flatMap((sheet) => {
+    const header = findHeader(kind, sheet.rows);
+    return header ? { ...sheet, name: toText(sheet.name), header } : [];
+  });
+  if (filledSheets.length === 0) throw new ApiError('file_empty');
+
+  const tables = filledSheets.filter(({ header }) => header.matchCount >= MIN_KNOWN_HEADINGS);
+  if (filledSheets.length === 1) return filledSheets[0];
+  if (tables.length === 1) return tables[0];
+  const sheetName = askQuestion({
+    id: 'sheet',
+    type: 'choice',
+    text: `Which sheet holds the ${kind}?`,
+    options: filledSheets.map(({ name }) => ({ value: name, label: name })),
+  });
+  return filledSheets.find(({ name }) => name === sheetName);
+}
+
+function mapColumns(kind: ImportKind, header: Header, { answers }: Questionnaire): ImportColumn[] {
+  const knownFields = new Set<string>(listColumnDefinitions(kind).map(({ field }) => field));
+  const matchedFields = [...header.fields];
+  // A grid's corner is often empty, or holds the month.
+  const lacksPerson = !PERSON_FIELDS.some((field) => matchedFields.includes(field));
+  if (lacksPerson && matchedFields.indexOf(DAY_COLUMN) > 0) {
+    matchedFields[matchedFields.indexOf(DAY_COLUMN) - 1] = 'fullName';
+  }
+
+  const chosenFields = header.headings.map((_, index) => {
+    const answerId = getColumnAnswerId(getColumnLetter(index));
+    const field = answers[answerId];
+    if (field === undefined || field === IGNORED_COLUMN || knownFields.delete(field)) return field;
+    const problem = `For ${answerId}, choose one of: ${[...knownFields, IGNORED_COLUMN].join(', ')}`;
+    throw new ApiError('invalid_input', { fields: { answers: problem } });
+  });
+  return matchedFields.map((field, index) => ({
+    letter: getColumnLetter(index),
+    heading: header.headings[index] ?? '',
+    field: chosenFields[index] ?? (chosenFields.includes(field) ? IGNORED_COLUMN : field),
+  }));
+}
+
+function holdsData({ cells }: TableRow): boolean {
+  const firstValue = cells.find((cell) => !isPlaceholder(toText(cell)));
+  return firstValue !== undefined && !TOTAL_ROW_PATTERN.test(toText(firstValue));
+}
+
+/** Finds the table in a file. Returns undefined while it is open which sheet is meant. */
+export function findTable(
+  kind: ImportKind,
+  sheets: Sheet[],
+  questionnaire: Questionnaire,
+): Table | undefined {
+  const sheet = selectSheet(kind, sheets, questionnaire);
+  if (!sheet) return undefined;
+
+  const firstDataIndex = sheet.header.rowIndex + 1;
+  const rows = sheet.rows
+    .map((cells, index) => ({ rowNumber: index + 1, cells }))
+    .slice(firstDataIndex)
+    .filter(holdsData);
+  assertWithinLimit(rows.length, limits.importRows, 'rows');
+
+  const columns = mapColumns(kind, sheet.header, questionnaire);
+  return {
+    kind,
+    title: toText([sheet.name, ...sheet.rows.slice(0, firstDataIndex).flat()].join(' ')),
+    columns,
+    columnIndexByField: new Map(columns.map(({ field }, index) => [field, index])),
+    rows,
+    questionnaire,
+  };
+}
+
+/** Whether `row` repeats the headings, as a printed list does on every page. */
+export function repeatsHeader({ columns }: Table, { cells }: TableRow): boolean {
+  return columns.every(({ heading }, index) => toText(cells[index]) === heading);
+}

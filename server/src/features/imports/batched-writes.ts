@@ -1,0 +1,33 @@
+import { groupBy } from '@scheduling/domain/collections/group-by';
+
+import type { ProgressListener } from './run-import';
+import { updateRows } from '../../db/expressions';
+import type { CallerContext } from '../../operation';
+import { registerQualificationName } from '../qualifications/qualification-names';
+
+/** Other requests get their turn between batches. */
+export async function writeInBatches<Item>(
+  items: Item[],
+  { batchSize, onProgress }: { batchSize: number; onProgress?: ProgressListener },
+  writeBatch: (batch: Item[]) => Promise<unknown>,
+): Promise<void> {
+  for (let startIndex = 0; startIndex < items.length; startIndex += batchSize) {
+    await writeBatch(items.slice(startIndex, startIndex + batchSize));
+    await onProgress?.(Math.min(1, (startIndex + batchSize) / items.length));
+  }
+}
+
+/** Writes only the columns that each row has, so that a concurrent edit of another one survives. */
+export const updatePartialRows: typeof updateRows = async (db, table, rows) => {
+  const changedRows = rows.filter((row) => Object.keys(row).some((key) => key !== 'id'));
+  for (const group of groupBy(changedRows, (row) => Object.keys(row).join()).values())
+    await updateRows(db, table, group);
+};
+
+/** Returns a function that gives the company's spelling of each of `names`. */
+export async function registerQualificationNames(context: CallerContext, names: string[]) {
+  const spellingByName = new Map<string, string>();
+  for (const name of new Set(names))
+    spellingByName.set(name, await registerQualificationName(context, name));
+  return (name: string) => spellingByName.get(name) ?? name;
+}

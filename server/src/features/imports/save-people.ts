@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+
+import pLimit from 'p-limit';
+
+import type { PasswordSlip } from '@scheduling/domain/api/import-report';
+import type { PeopleWrites, StoredPeople } from '@scheduling/domain/imports/plan-people';
+
+import { registerQualificationNames, updatePartialRows, writeInBatches } from './batched-writes';
+import type { ProgressListener } from './run-import';
+import { withSystemAccess } from '../../db/database';
+import { insertRows } from '../../db/expressions';
+import type { CallerContext } from '../../operation';
+import { issueTemporaryPassword } from '../auth/passwords';
+
+const ACCOUNT_BATCH_SIZE = 50;
+
+// Hashes run on libuv's four threads. Queueing more would put them ahead of every sign-in.
+const limitConcurrentHashes = pLimit(2);
+
+async function insertAccounts(
+  { db, now, caller: { companyId } }: CallerContext,
+  people: PeopleWrites['newPeople'],
+): Promise<PasswordSlip[]> {
+  const createdAt = now.toISOString();
+  const accounts = await Promise.all(
+    people.map(async (person) => ({
+      ...person,
+      userId: randomUUID(),
+      ...(await limitConcurrentHashes(() => issueTemporaryPassword(now))),
+    })),
+  );
+  const users = accounts.map(({ userId: id, email, fullName, details }) => {
+    const { guardId = '', phone = '', address = '', emergencyContact = '' } = details;
+    const profile = { email, fullName, guardId, phone, address, emergencyContact };
+    return { id, companyId, ...profile, createdAt, dutyStatusSince: createdAt };
+  });
+  await insertRows(db, 'users', users);
+  await withSystemAccess(db, () =>
+    insertRows(
+      db,
+      'userSecrets',
+      accounts.map(({ userId, secrets }) => ({ userId, ...secrets })),
+    ),
+  );
+  return accounts.map(({ userId, fullName, email, temporaryPassword }) => ({
+    userId,
+    fullName,
+    email,
+    temporaryPassword,
+  }));
+}
+
+export async function savePeople(
+  context: CallerContext,
+  stored: StoredPeople,
+  writes: PeopleWrites,
+  onProgress?: ProgressListener,
+): Promise<PasswordSlip[]> {
+  const { db, now, caller } = context;
+  const slips: PasswordSlip[] = [];
+  // The slow step comes first, so that stored people's rows are locked only briefly.
+  await writeInBatches(
+    writes.newPeople,
+    { batchSize: ACCOUNT_BATCH_SIZE, onProgress },
+    async (batch) => {
+      slips.push(...(await insertAccounts(context, batch)));
+    },
+  );
+  await updatePartialRows(db, 'users', writes.changedPeople);
+  await updatePartialRows(db, 'qualifications', writes.changedQualifications);
+
+  const userIdByEmail = new Map(stored.people.map(({ email, id }) => [email, id]));
+  for (const { email, userId } of slips) userIdByEmail.set(email, userId);
+  const getSpelling = await registerQualificationNames(
+    context,
+    writes.newQualifications.map(({ name }) => name),
+  );
+  const qualifications = writes.newQualifications.map(({ email, name, ...dates }) => ({
+    ...dates,
+    companyId: caller.companyId,
+    userId: userIdByEmail.get(email) ?? '',
+    name: getSpelling(name),
+    recordedBy: caller.userId,
+    recordedAt: now.toISOString(),
+  }));
+  await insertRows(db, 'qualifications', qualifications);
+  return slips;
+}
