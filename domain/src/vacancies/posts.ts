@@ -1,8 +1,8 @@
 import type { CoverNeed } from '../api/cover';
-import { buildDailyPeriods, type DailyTimes } from '../shifts/daily-period';
+import { buildDailyPeriods } from '../shifts/daily-period';
 import type { CalendarDate } from '../time/calendar';
 import { getWeekday, toDayNumber } from '../time/day-number';
-import { buildPostId } from './vacancy-id';
+import { buildPostIdSuffix, getIdPrefix } from './vacancy-id';
 
 /** Epoch milliseconds. */
 export interface Interval {
@@ -18,34 +18,45 @@ export interface Post extends Interval {
 /** Lists the posts of needs on `dates`. Most needs share their times, which are resolved once. */
 export function createPostLister(
   dates: CalendarDate[],
-): (need: CoverNeed, siteZone: string) => Post[] {
-  const daysByTimes = new Map<string, ReturnType<typeof resolveDay>[]>();
+): (needs: CoverNeed[], siteZone: string) => Post[] {
+  const templatesByKey = new Map<string, ReturnType<typeof listPostTemplates>>();
 
-  return (need, siteZone) => {
-    const { fromDate, untilDate, weekdays, headcount } = need;
-    const key = `${need.startTime} ${need.endTime} ${siteZone}`;
-    const days = daysByTimes.get(key) ?? dates.map((date) => resolveDay(date, need, siteZone));
-    daysByTimes.set(key, days);
+  function getTemplates(need: CoverNeed, zone: string) {
+    const key = [need.startTime, need.endTime, need.headcount, zone].join();
+    const templates =
+      templatesByKey.get(key) ?? dates.flatMap((date) => listPostTemplates(need, date, zone));
+    templatesByKey.set(key, templates);
+    return templates;
+  }
 
+  return (needs, siteZone) => {
     const posts = [];
-    for (const { date, day, intervals } of days) {
-      if (date < fromDate || date > (untilDate ?? date) || !weekdays.includes(getWeekday(day)))
-        continue;
-      let postIndex = 0;
-      for (const { start, end } of intervals) {
-        for (let count = 0; count < headcount; count++) {
-          posts.push({ id: buildPostId(need.id, day, postIndex++), start, end });
-        }
+    for (const need of needs.filter((candidate) =>
+      dates.some((date) => isInForce(candidate, date)),
+    )) {
+      const idPrefix = getIdPrefix(need.id);
+      for (const { date, weekday, idSuffix, start, end } of getTemplates(need, siteZone)) {
+        if (isInForce(need, date) && need.weekdays.includes(weekday))
+          posts.push({ id: idPrefix + idSuffix, start, end });
       }
     }
     return posts;
   };
 }
 
-function resolveDay(date: CalendarDate, times: DailyTimes, zone: string) {
-  const intervals = buildDailyPeriods(date, times, zone).map(({ startAt, endAt }) => ({
-    start: Date.parse(startAt),
-    end: Date.parse(endAt),
-  }));
-  return { date, day: toDayNumber(date), intervals };
+function isInForce({ fromDate, untilDate }: CoverNeed, date: CalendarDate): boolean {
+  return fromDate <= date && (untilDate === null || date <= untilDate);
+}
+
+function listPostTemplates(need: CoverNeed, date: CalendarDate, zone: string) {
+  const day = toDayNumber(date);
+  return buildDailyPeriods(date, need, zone)
+    .flatMap((period) => Array.from({ length: need.headcount }, () => period))
+    .map(({ startAt, endAt }, postIndex) => ({
+      date,
+      weekday: getWeekday(day),
+      idSuffix: buildPostIdSuffix(day, postIndex),
+      start: Date.parse(startAt),
+      end: Date.parse(endAt),
+    }));
 }

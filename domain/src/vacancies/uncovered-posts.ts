@@ -31,9 +31,11 @@ function coverPartially(posts: Post[], staffing: Interval[]): Post[] {
   let spareTime: Interval[] = [];
 
   return posts.flatMap((post) => {
-    spareTime = spareTime.filter(({ end }) => end > post.start);
-    while ((upcomingTime.at(-1)?.start ?? Infinity) < post.end)
-      spareTime.push(...upcomingTime.splice(-1));
+    const laterCount = upcomingTime.findLastIndex(({ start }) => start >= post.end) + 1;
+    spareTime = spareTime
+      .concat(upcomingTime.splice(laterCount))
+      .filter(({ end }) => end > post.start);
+    if (spareTime.length === 0) return post;
 
     let gaps: Interval[] = [post];
     spareTime = spareTime.flatMap((spare) => {

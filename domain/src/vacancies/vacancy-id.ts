@@ -9,18 +9,18 @@ const FIRST_DAY = toDayNumber(`${limits.earliestYear}-01-01`);
 
 const toHex = (value: number, length: number) => value.toString(16).padStart(length, '0');
 
-/** Also turns a random UUID into the id of a new need. */
-export function getNeedId(vacancyId: string): string {
-  return vacancyId.slice(0, -SUFFIX_LENGTH) + toHex(0, SUFFIX_LENGTH);
+/** The part that a need's id shares with those of its posts and vacancies. */
+export function getIdPrefix(id: string): string {
+  return id.slice(0, -SUFFIX_LENGTH);
 }
 
-export function buildPostId(needId: string, day: DayNumber, postIndex: number): string {
-  return (
-    needId.slice(0, -SUFFIX_LENGTH) +
-    toHex(day - FIRST_DAY, 5) +
-    toHex(postIndex, 3) +
-    toHex(0, PART_LENGTH)
-  );
+/** Also turns a random UUID into the id of a new need. */
+export function getNeedId(vacancyId: string): string {
+  return getIdPrefix(vacancyId) + toHex(0, SUFFIX_LENGTH);
+}
+
+export function buildPostIdSuffix(day: DayNumber, postIndex: number): string {
+  return toHex(day - FIRST_DAY, 5) + toHex(postIndex, 3) + toHex(0, PART_LENGTH);
 }
 
 export function buildVacancyId(postId: string, partIndex: number): string {

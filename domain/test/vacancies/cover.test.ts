@@ -5,7 +5,12 @@ import { MILLISECONDS_PER_HOUR } from '../../src/time/calendar';
 import { fromDayNumber, toDayNumber } from '../../src/time/day-number';
 import { createPostLister } from '../../src/vacancies/posts';
 import { findUncoveredPosts, getDeterminingWindow } from '../../src/vacancies/uncovered-posts';
-import { buildPostId, getNeedId, getVacancyDay } from '../../src/vacancies/vacancy-id';
+import {
+  buildPostIdSuffix,
+  getIdPrefix,
+  getNeedId,
+  getVacancyDay,
+} from '../../src/vacancies/vacancy-id';
 import { BERLIN } from '../support/periods';
 
 const NEED_ID = getNeedId('7b0c1c0e-52a1-4f0e-9d55-0123456789ab');
@@ -16,7 +21,10 @@ const toInterval = (startHour: number, endHour: number) => ({
   end: endHour * MILLISECONDS_PER_HOUR,
 });
 const toPosts = (intervals) =>
-  intervals.map((interval, index) => ({ ...interval, id: buildPostId(NEED_ID, 0, index) }));
+  intervals.map((interval, index) => ({
+    ...interval,
+    id: getIdPrefix(NEED_ID) + buildPostIdSuffix(0, index),
+  }));
 
 // Steps of four hours make equal and touching intervals frequent.
 const interval = fc
@@ -119,7 +127,7 @@ describe('the posts of a need', () => {
       fc.property(
         fc.integer({ min: toDayNumber('1950-01-01'), max: toDayNumber('2199-12-31') }),
         (day) => {
-          const { id } = createPostLister([fromDayNumber(day)])(need, BERLIN).at(-1);
+          const { id } = createPostLister([fromDayNumber(day)])([need], BERLIN).at(-1);
 
           expect([getNeedId(id), getVacancyDay(id)]).toEqual([NEED_ID, day]);
         },
@@ -128,7 +136,7 @@ describe('the posts of a need', () => {
   });
 
   it('are split on a 25-hour day, each with its own id', () => {
-    const posts = createPostLister(['2027-10-30'])(need, BERLIN);
+    const posts = createPostLister(['2027-10-30'])([need], BERLIN);
 
     expect(posts.map(({ start, end }) => (end - start) / MILLISECONDS_PER_HOUR)).toEqual([
       12, 12, 13, 13,

@@ -4,12 +4,13 @@ import type { Company } from '@scheduling/domain/api/company';
 import { groupBy } from '@scheduling/domain/collections/group-by';
 import { type Booking, toDaySpan, toHeldQualification } from '@scheduling/domain/roster/facts';
 import type { Period } from '@scheduling/domain/shifts/period';
-import { type InstantRange, MILLISECONDS_PER_DAY } from '@scheduling/domain/time/calendar';
-import { getDayNumber } from '@scheduling/domain/time/day-number';
+import { getDayRange, type InstantRange } from '@scheduling/domain/time/calendar';
+import { fromDayNumber, getDayNumber } from '@scheduling/domain/time/day-number';
 
 import { anyOf } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
-import { selectEntries, toEpochMilliseconds } from './roster-entries';
+import { loadEntryTimes } from './entry-times';
+import { selectEntries } from './roster-entries';
 
 export type RosterPerson = Awaited<ReturnType<typeof loadPeople>>[number];
 
@@ -21,15 +22,18 @@ interface PeopleQuery {
   periods: Period[];
 }
 
-/** The rules look as far as a week, or the longest allowed run of days, to either side. */
-function getRelevantRange(periods: Period[], { maxConsecutiveDays }: Company): InstantRange {
-  const margin = (Math.max(7, maxConsecutiveDays) + 1) * MILLISECONDS_PER_DAY;
-  const starts = periods
-    .map(({ startAt }) => Date.parse(startAt))
+/** The rules look at the rest of the week, or the longest allowed run of days, to either side. */
+function getRelevantRange(
+  periods: Period[],
+  { maxConsecutiveDays, timeZone }: Company,
+): InstantRange {
+  const marginDays = Math.max(6, maxConsecutiveDays);
+  const days = periods
+    .map(({ startAt }) => getDayNumber(Date.parse(startAt), timeZone))
     .sort((first, second) => first - second);
   return {
-    from: new Date((starts.at(0) ?? 0) - margin).toISOString(),
-    to: new Date((starts.at(-1) ?? 0) + margin).toISOString(),
+    from: getDayRange(fromDayNumber((days.at(0) ?? 0) - marginDays), timeZone).from,
+    to: getDayRange(fromDayNumber((days.at(-1) ?? 0) + marginDays), timeZone).to,
   };
 }
 
@@ -43,7 +47,7 @@ export async function loadPeople(
   const isIncluded = (column: string) =>
     sql<boolean>`company_id = ${company.id} ${userIds ? sql`and ${sql.ref(column)} = ${anyOf(userIds)}` : sql``}`;
 
-  const [users, qualifications, timeOff, bookings] = await Promise.all([
+  const [users, qualifications, timeOff, bookingsByUser] = await Promise.all([
     db
       .selectFrom('users')
       .select(['id', 'fullName', 'phone', 'role', 'active', 'dutyStatus', 'timeZone'])
@@ -64,37 +68,29 @@ export async function loadPeople(
       .where('state', '=', 'approved')
       .where('untilDate', '>=', range.from)
       .execute(),
-    // One row per person: reading a row per shift would take longer than the rules themselves.
-    selectEntries(context, range)
-      .select('userId')
-      .select(
-        sql<
-          [number, number, boolean][]
-        >`json_agg(json_build_array(${toEpochMilliseconds('startAt')}, ${toEpochMilliseconds('endAt')}, is_draft))`.as(
-          'times',
-        ),
-      )
-      .where(isIncluded('userId'))
-      .groupBy('userId')
-      .execute(),
+    loadEntryTimes(
+      selectEntries(context, range).where(isIncluded('userId')),
+      'userId',
+      ({ start, end, isDraft }): Booking => ({
+        start,
+        end,
+        isDraft,
+        day: getDayNumber(start, company.timeZone),
+      }),
+    ),
   ]);
 
   const qualificationsByUser = groupBy(qualifications, ({ userId }) => userId);
   const timeOffByUser = groupBy(timeOff, ({ userId }) => userId);
-  const timesByUser = new Map(bookings.map(({ userId, times }) => [userId, times]));
-  const toBooking = ([start, end, isDraft]: [number, number, boolean]): Booking => ({
-    start,
-    end,
-    isDraft,
-    day: getDayNumber(start, company.timeZone),
-  });
 
-  return users.map((user) => ({
-    ...user,
-    qualifications: qualificationsByUser.get(user.id)?.map(toHeldQualification) ?? [],
-    approvedTimeOff: timeOffByUser.get(user.id)?.map(toDaySpan) ?? [],
-    bookings: timesByUser.get(user.id)?.map(toBooking) ?? [],
-  }));
+  // Spreading each user into a new object would take longer than the rules themselves.
+  return users.map((user) =>
+    Object.assign(user, {
+      qualifications: qualificationsByUser.get(user.id)?.map(toHeldQualification) ?? [],
+      approvedTimeOff: timeOffByUser.get(user.id)?.map(toDaySpan) ?? [],
+      bookings: bookingsByUser.get(user.id) ?? [],
+    }),
+  );
 }
 
 /**

@@ -16,9 +16,8 @@ export function getEnclosingRange({ fromDate, untilDate }: DateRange): InstantRa
   return { from: `${fromDate}T00:00+14:00`, to: `${addDays(untilDate, 1)}T00:00-12:00` };
 }
 
-/** Select it inside JSON only: pg returns a bigint column as a string. */
 export function toEpochMilliseconds(column: string) {
-  return sql<number>`(date_part('epoch', ${sql.ref(column)}) * 1000)::bigint`;
+  return sql<number>`round(date_part('epoch', ${sql.ref(column)}) * 1000)`;
 }
 
 /** Shifts that are not cancelled, and drafts. */

@@ -40,9 +40,9 @@ export async function computeCover(
 
   return facts.sites.map((site) => {
     const zone = site.timeZone ?? facts.company.timeZone;
-    const posts = (facts.needsBySite.get(site.id) ?? [])
-      .flatMap((need) => listPosts(need, zone))
-      .filter(createStartFilter(loadedWindow));
+    const posts = listPosts(facts.needsBySite.get(site.id) ?? [], zone).filter(
+      createStartFilter(loadedWindow),
+    );
     const oneOffPosts = facts.oneOffPostsBySite.get(site.id) ?? [];
     const staffing = facts.staffingBySite.get(site.id) ?? [];
     const { recurring, oneOff } = findUncoveredPosts(posts, oneOffPosts, staffing);
@@ -51,8 +51,8 @@ export async function computeCover(
       zone,
       posts: [...posts, ...oneOffPosts].filter(startsWithinRange),
       uncoveredPosts: [
-        ...recurring.map((post) => ({ ...post, isOneOff: false })),
-        ...oneOff.map((post) => ({ ...post, isOneOff: true })),
+        ...recurring.map(({ id, start, end }) => ({ id, start, end, isOneOff: false })),
+        ...oneOff.map(({ id, start, end }) => ({ id, start, end, isOneOff: true })),
       ].filter(startsWithinRange),
     };
   });

@@ -6,7 +6,8 @@ import type { InstantRange } from '@scheduling/domain/time/calendar';
 import { anyOf } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
 import { getCompany } from '../company/company';
-import { selectEntries, toEpochMilliseconds } from '../roster/roster-entries';
+import { loadEntryTimes } from '../roster/entry-times';
+import { selectEntries } from '../roster/roster-entries';
 import { selectSites } from '../sites/read-sites';
 
 /** The shifts and drafts that count as cover: those of people who are not disabled. */
@@ -42,19 +43,17 @@ export async function loadCoverFacts(
   const { db, caller } = context;
   const isIncluded = (column: string) =>
     sql<boolean>`company_id = ${caller.companyId} ${siteIds ? sql`and ${sql.ref(column)} = ${anyOf(siteIds)}` : sql``}`;
-  const times = sql<[number, number][]>`json_agg(
-    array[${toEpochMilliseconds('startAt')}, ${toEpochMilliseconds('endAt')}])`;
 
-  const [company, sites, needs, oneOffNeeds, staffing] = await Promise.all([
+  const [company, sites, needs, oneOffNeeds, staffingBySite] = await Promise.all([
     getCompany(context),
     selectSites(context).where(isIncluded('id')).orderBy('name').orderBy('id').execute(),
     db.selectFrom('coverNeeds').selectAll().where(isIncluded('siteId')).orderBy('id').execute(),
     selectOneOffNeeds(context, range).where(isIncluded('siteId')).orderBy('id').execute(),
-    selectStaffing(context, range)
-      .select(['siteId', times.as('times')])
-      .where(isIncluded('siteId'))
-      .groupBy('siteId')
-      .execute(),
+    loadEntryTimes(
+      selectStaffing(context, range).where(isIncluded('siteId')),
+      'siteId',
+      (times) => times,
+    ),
   ]);
   const oneOffPosts = oneOffNeeds.map(({ startAt, endAt, ...need }) => ({
     ...need,
@@ -66,8 +65,6 @@ export async function loadCoverFacts(
     sites,
     needsBySite: groupBy(needs, ({ siteId }) => siteId),
     oneOffPostsBySite: groupBy(oneOffPosts, ({ siteId }) => siteId),
-    staffingBySite: new Map(
-      staffing.map((row) => [row.siteId, row.times.map(([start, end]) => ({ start, end }))]),
-    ),
+    staffingBySite,
   };
 }
