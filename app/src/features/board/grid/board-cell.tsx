@@ -1,10 +1,6 @@
-import { createContext, memo, use } from 'react';
-import {
-  type GestureResponderEvent,
-  type NativePointerEvent,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { memo, use } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import type { BoardItem, CellAddress } from '@scheduling/domain/board/place-items';
 import { getWeekday, toDayNumber } from '@scheduling/domain/time/day-number';
@@ -12,15 +8,9 @@ import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 
 import { BoardTile } from './board-tile';
+import { CellHandlersContext, hasModifierKey } from './cell-handlers';
 import { hasRoomForNames, TILE_GAP } from './geometry';
 import { continueDrag, isSameCell, startDrag, useSelectionStore } from './selection-store';
-
-interface CellHandlers {
-  onPress: (address: CellAddress, item: BoardItem | null, isExtending: boolean) => void;
-  onDrop: (target: CellAddress, isCopy: boolean) => void;
-}
-
-export const CellHandlersContext = createContext<CellHandlers | null>(null);
 
 interface BoardCellProps extends CellAddress {
   width: number;
@@ -29,12 +19,12 @@ interface BoardCellProps extends CellAddress {
   hasTimeOff: boolean;
 }
 
-/** A touch has no modifier keys; a mouse press does. */
-function hasModifierKey({
-  nativeEvent,
-}: Pick<GestureResponderEvent, 'timeStamp'> & { nativeEvent: object }): boolean {
-  const { altKey, ctrlKey, metaKey, shiftKey } = nativeEvent as Partial<NativePointerEvent>;
-  return [altKey, ctrlKey, metaKey, shiftKey].includes(true);
+/** A row regroups its items on each edit, so `items` is compared by its elements. */
+function arePropsEqual(
+  { items, ...props }: BoardCellProps,
+  { items: nextItems, ...nextProps }: BoardCellProps,
+): boolean {
+  return shallow(props, nextProps) && shallow(items, nextItems);
 }
 
 export const BoardCell = memo(function BoardCell({
@@ -84,7 +74,7 @@ export const BoardCell = memo(function BoardCell({
       )}
     </View>
   );
-});
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   cell: { gap: TILE_GAP, paddingVertical: TILE_GAP, borderWidth: 1 },

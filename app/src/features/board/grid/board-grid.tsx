@@ -58,9 +58,8 @@ export function BoardGrid({ rows, dates, days, onPressDay, onEndReached }: Board
                   scrollX={scrollX}
                 />
               )}
-              initialNumToRender={14}
               maxToRenderPerBatch={4}
-              windowSize={3}
+              windowSize={2}
               onEndReached={onEndReached}
               onEndReachedThreshold={0.5}
               style={styles.frame}

@@ -1,18 +1,16 @@
-import OctagonX from 'lucide-react-native/icons/octagon-x';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 
 import type { BoardItem } from '@scheduling/domain/board/place-items';
 import { getDailyTimes } from '@scheduling/domain/shifts/daily-period';
 import { formatTimeRange } from '@scheduling/domain/shifts/period';
 import { formatDay } from '@scheduling/domain/time/format';
-import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { DISPLAY_FONT, useColors } from '@/ui/theme';
 
 import { itemStateBadges } from '../item-state';
 import { TILE_HEIGHT } from './geometry';
 import { useSelectionStore } from './selection-store';
+import { TileIcon } from './tile-icon';
 
 interface BoardTileProps extends Pick<PressableProps, 'onPress' | 'onPointerDown'> {
   item: BoardItem;
@@ -43,7 +41,7 @@ export function BoardTile({ item, isSiteRow, isRoomy, ...pressable }: BoardTileP
   const isSelected = useSelectionStore(
     ({ selectedIds, drag }) => selectedIds.includes(item.id) || drag?.itemId === item.id,
   );
-  const { tone, icon, label } = itemStateBadges[item.state];
+  const { tone, label } = itemStateBadges[item.state];
   const { startTime, endTime } = getDailyTimes(item, item.zone);
   const [objection] = item.state === 'vacant' ? [] : item.objections;
   const personName = item.state === 'vacant' ? label : item.userName;
@@ -70,23 +68,21 @@ export function BoardTile({ item, isSiteRow, isRoomy, ...pressable }: BoardTileP
         {isRoomy ? `${startTime}–${endTime}` : `${startTime.slice(0, 2)}–${endTime.slice(0, 2)}`}
       </Text>
       <View style={styles.details}>
-        {(isRoomy || !objection) && <Icon glyph={icon} color={tone} size={11} />}
+        {(isRoomy || !objection) && <TileIcon name={item.state} color={tone} />}
         {objection && (
-          <Icon
-            glyph={objection.isBlocking ? OctagonX : TriangleAlert}
-            color={objectionTone}
-            size={12}
-          />
+          <TileIcon name={objection.isBlocking ? 'blocked' : 'warned'} color={objectionTone} />
         )}
-        <Text
-          allowFontScaling={false}
-          color="muted"
-          numberOfLines={1}
-          ellipsizeMode={isRoomy ? 'tail' : 'clip'}
-          style={styles.text}
-        >
-          {isRoomy ? name : isSiteRow && getInitials(name)}
-        </Text>
+        {(isRoomy || isSiteRow) && (
+          <Text
+            allowFontScaling={false}
+            color="muted"
+            numberOfLines={1}
+            ellipsizeMode={isRoomy ? 'tail' : 'clip'}
+            style={styles.text}
+          >
+            {isRoomy ? name : getInitials(name)}
+          </Text>
+        )}
       </View>
       {endTime <= startTime && (
         <View style={[styles.overnightBar, { backgroundColor: colors.muted }]} />

@@ -11,9 +11,9 @@ import { EmptyState } from '@/ui/empty-state';
 import { QueryPlaceholder, StaleDataNotice } from '@/ui/screen/query-status';
 
 import { useBoardView } from '../board-view';
-import { CellHandlersContext } from './board-cell';
 import { BoardGrid } from './board-grid';
 import { buildShortcuts } from './board-shortcuts';
+import { CellHandlersContext } from './cell-handlers';
 import { SelectionBar } from './selection-bar';
 import { useBoardCursor } from './use-board-cursor';
 import { useBoardEdits } from './use-board-edits';

@@ -89,6 +89,9 @@ export function useGridScroll({ rows, dates, dayWidth, size }: Grid) {
     verticalProps: {
       ref: verticalList,
       onScroll: trackVerticalScroll,
+      initialNumToRender: rowLayouts.filter(
+        ({ offset }) => offset < size.height - DAY_HEADER_HEIGHT,
+      ).length,
       getItemLayout: (_rows: unknown, index: number) => getRowLayout(index),
     },
   };
