@@ -8,7 +8,7 @@ import { selectPage } from '../../db/paging';
 import type { CallerContext, Input } from '../../operation';
 import { selectEntries } from '../roster/roster-entries';
 import { selectManagedShifts } from '../shifts/read-managed-shifts';
-import { computeCover, toVacancies } from '../vacancies/compute-cover';
+import { computeCover, omitZone, toVacancies } from '../vacancies/compute-cover';
 
 /** The starts of whatever is running now or begins within 48 hours. */
 function getUrgentRange(now: Date): InstantRange {
@@ -23,7 +23,7 @@ export async function listUrgentVacancies(
 ) {
   const vacancies = toVacancies(await computeCover(context, getUrgentRange(context.now)));
   return pageArray(
-    vacancies.filter((vacancy) => !hasEnded(vacancy, context.now)),
+    vacancies.filter((vacancy) => !hasEnded(vacancy, context.now)).map(omitZone),
     page,
   );
 }

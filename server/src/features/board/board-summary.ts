@@ -25,7 +25,6 @@ export function toBoardVacancies(cover: SiteCover): BoardVacancy[] {
   return toVacancies([cover]).map(({ site, isOneOff, ...vacancy }) => ({
     ...vacancy,
     siteName: site.name,
-    zone: cover.zone,
     date: getStartDate(vacancy, cover.zone),
     state: 'vacant',
   }));

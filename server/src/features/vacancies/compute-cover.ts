@@ -62,17 +62,27 @@ function createStartFilter(window: Interval): (post: Post) => boolean {
   return ({ start }) => window.start <= start && start < window.end;
 }
 
+type ZonedVacancy = Vacancy & { zone: string };
+
+/** The API's shape has no `zone`. */
+export function omitZone({ zone, ...vacancy }: ZonedVacancy): Vacancy {
+  return vacancy;
+}
+
 /** By start, then by site name. */
-export function toVacancies(covers: SiteCover[]): Vacancy[] {
+export function toVacancies(covers: SiteCover[]): ZonedVacancy[] {
   return covers
-    .flatMap(({ site, uncoveredPosts }) => uncoveredPosts.map((post) => ({ site, post })))
+    .flatMap(({ site, zone, uncoveredPosts }) =>
+      uncoveredPosts.map((post) => ({ site, zone, post })),
+    )
     .sort((first, second) => first.post.start - second.post.start)
-    .map(({ site, post: { id, start, end, isOneOff } }) => ({
+    .map(({ site, zone, post: { id, start, end, isOneOff } }) => ({
       id,
       siteId: site.id,
       startAt: new Date(start).toISOString(),
       endAt: new Date(end).toISOString(),
       isOneOff,
       site,
+      zone,
     }));
 }

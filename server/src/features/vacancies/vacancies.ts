@@ -9,14 +9,16 @@ import { pageArray } from '../../db/page-array';
 import type { CallerContext, Input } from '../../operation';
 import { getEnclosingRange, selectEntries } from '../roster/roster-entries';
 import { getSite, getSiteZone } from '../sites/read-sites';
-import { computeCover, toVacancies } from './compute-cover';
+import { computeCover, omitZone, toVacancies } from './compute-cover';
 
 export async function listVacancies(
   context: CallerContext,
   { from, to, siteId, ...page }: Input<'listVacancies'>,
 ) {
   return pageArray(
-    toVacancies(await computeCover(context, { from, to }, siteId ? [siteId] : undefined)),
+    toVacancies(await computeCover(context, { from, to }, siteId ? [siteId] : undefined)).map(
+      omitZone,
+    ),
     page,
   );
 }
@@ -59,7 +61,7 @@ export async function getVacancy(
     (candidate) => candidate.id === id,
   );
   if (!vacancy) throw new ApiError('not_found', { message: 'This vacancy has been filled.' });
-  return vacancy;
+  return omitZone(vacancy);
 }
 
 /** Makes those who fill a site's vacancies take turns. Take it before any lock on shifts or people. */
