@@ -6,9 +6,9 @@ import type { Services } from '@scheduling/server/src/operation';
 import { demoAccounts } from './accounts';
 import { seedCredentials } from './credentials';
 import { seedEvents } from './events';
-import { seedSites } from './sites';
 import { seedPeople } from './people';
 import { seedShifts } from './shifts';
+import { seedSites } from './sites';
 
 /** Fills an empty database with a company dated around today, by default in this machine's time zone. */
 export function seedDemoCompany(

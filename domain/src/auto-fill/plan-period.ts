@@ -1,3 +1,7 @@
+import { explainVacancy } from './explain-vacancy';
+import { fillVacancies } from './fill-vacancies';
+import type { AutoFillPerson, Demand } from './problem';
+import { isWishMet } from './wishes';
 import type { AutoFillSummary } from '../api/auto-fill';
 import { limits } from '../api/limits';
 import { groupBy } from '../collections/group-by';
@@ -6,10 +10,6 @@ import type { Assignment } from '../shifts/assignment';
 import { roundToQuarterHour } from '../shifts/period';
 import { getMonthOfDate, MILLISECONDS_PER_HOUR } from '../time/calendar';
 import { fromDayNumber, getMonthDates } from '../time/day-number';
-import { explainVacancy } from './explain-vacancy';
-import { fillVacancies } from './fill-vacancies';
-import type { AutoFillPerson, Demand } from './problem';
-import { isWishMet } from './wishes';
 
 type NamedPerson = AutoFillPerson & { id: string; fullName: string };
 type NamedDemand = Demand & { siteName: string; zone: string };
@@ -28,22 +28,21 @@ const toPeriod = ({ start, end }: Booking) => ({
   endAt: new Date(end).toISOString(),
 });
 
-/** Terms count per calendar month, so each month is filled in turn, with its share of the budget. */
+/**
+ * Terms count per calendar month, so each month is filled in turn. `startBudget` takes the month's
+ * share of the demands, and returns the `getSpentFraction` of its search.
+ */
 export function planPeriod(
   problem: PeriodProblem,
-  getSpentFraction: () => number,
+  startBudget: (share: number) => (moveCount: number) => number,
 ): { assignments: Assignment[]; summary: AutoFillSummary } {
   const people = problem.people.map((person) => ({ ...person, bookings: [...person.bookings] }));
   const openDemands = problem.demands.map((demand) => ({ ...demand }));
   const assignments: Assignment[] = [];
 
-  let budgetStart = 0;
   for (const [month, demands] of groupBy(openDemands, ({ slot }) =>
     getMonthOfDate(fromDayNumber(slot.day)),
   )) {
-    const budgetShare = demands.length / openDemands.length;
-    const getMonthFraction = () =>
-      getSpentFraction() >= 1 ? 1 : Math.max(0, (getSpentFraction() - budgetStart) / budgetShare);
     const monthProblem = {
       month: toDaySpan(getMonthDates(month)),
       limits: problem.limits,
@@ -53,7 +52,7 @@ export function planPeriod(
 
     for (const { personIndex, demandIndex } of fillVacancies(monthProblem, {
       seed: problem.seed,
-      getSpentFraction: getMonthFraction,
+      getSpentFraction: startBudget(demands.length / openDemands.length),
     })) {
       const [person, demand] = [people[personIndex], demands[demandIndex]];
       if (!person || !demand)
@@ -67,7 +66,6 @@ export function planPeriod(
         ...toPeriod(demand.slot),
       });
     }
-    budgetStart += budgetShare;
   }
   return { assignments, summary: summarizePlan(problem, people, openDemands) };
 }

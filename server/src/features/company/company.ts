@@ -1,5 +1,4 @@
 import type { Company } from '@scheduling/domain/api/company';
-
 import { assertNoProblem } from '@scheduling/domain/api/errors';
 import { type CalendarDate, getToday } from '@scheduling/domain/time/calendar';
 
