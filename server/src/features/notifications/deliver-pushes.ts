@@ -1,6 +1,9 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import type { NotificationContent } from '@scheduling/domain/api/notifications';
 
 import {
+  BULK_CLAIM_SIZE,
   CLAIM_SECONDS,
   claimDeliveries,
   type Delivery,
@@ -17,15 +20,20 @@ const SIGNED_OUT_CONTENT: NotificationContent = {
   data: {},
 };
 
+/** Bulk claims use four of Expo's six requests a second, so an urgent push is not throttled. */
+const BULK_CLAIM_INTERVAL_MS = 250;
+
 /** Sends every due push. Any number of workers can run this at once. */
 export async function deliverPushes(services: Services): Promise<void> {
   const { database, clock } = services;
   for (;;) {
     const deliveries = await database.runAsSystem(clock.now(), claimDeliveries);
     if (deliveries.length === 0) return;
-    const outcomes = await Promise.all(
-      deliveries.map((delivery) => sendDelivery(services, delivery)),
-    );
+    const isFullBulkClaim = deliveries.filter(({ isBulk }) => isBulk).length === BULK_CLAIM_SIZE;
+    const [outcomes] = await Promise.all([
+      Promise.all(deliveries.map((delivery) => sendDelivery(services, delivery))),
+      isFullBulkClaim && sleep(BULK_CLAIM_INTERVAL_MS),
+    ]);
     const now = clock.now();
     await database.runAsSystem(now, (db) => settleDeliveries({ db, now }, outcomes));
   }

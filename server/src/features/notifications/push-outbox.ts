@@ -12,13 +12,33 @@ import type { PushResult } from '../../ports';
 
 /** How long a claim hides a delivery from other workers. It outlasts every adapter's timeout. */
 export const CLAIM_SECONDS = 30;
-const CLAIM_BATCH_SIZE = 100;
+/** Two seconds of Expo's rate limit, so a claim is sent well within `CLAIM_SECONDS`. */
+const URGENT_CLAIM_SIZE = 1_200;
+export const BULK_CLAIM_SIZE = 100;
 const RETRY_DELAY_SECONDS = 5;
 
 const secondsFromNow = (seconds: number) => sql<string>`now() + make_interval(secs => ${seconds})`;
 
 /** If the process dies before `settleDeliveries`, the claimed rows fall due again. */
-export function claimDeliveries(db: Db) {
+export async function claimDeliveries(db: Db) {
+  const urgentDeliveries = await claimDueDeliveries(db, { isBulk: false });
+  // One worker drains the bulk deliveries, which leaves the others free for urgent ones.
+  if (urgentDeliveries.length > 0 || (await hasBulkClaim(db))) return urgentDeliveries;
+  return claimDueDeliveries(db, { isBulk: true });
+}
+
+async function hasBulkClaim(db: Db): Promise<boolean> {
+  const claimedDelivery = await db
+    .selectFrom('pushDeliveries')
+    .select('id')
+    .where((eb) => eb.and({ isBulk: true, failureCount: 0 }))
+    .where('dueAt', '>', sql<string>`clock_timestamp()`)
+    .limit(1)
+    .executeTakeFirst();
+  return claimedDelivery !== undefined;
+}
+
+function claimDueDeliveries(db: Db, { isBulk }: { isBulk: boolean }) {
   return db
     .with(
       (cte) => cte('due').materialized(),
@@ -27,9 +47,9 @@ export function claimDeliveries(db: Db) {
           .selectFrom('pushDeliveries')
           .select('id')
           .where('dueAt', '<=', sql<string>`now()`)
-          .orderBy('isBulk')
+          .where('isBulk', '=', isBulk)
           .orderBy('id')
-          .limit(CLAIM_BATCH_SIZE)
+          .limit(isBulk ? BULK_CLAIM_SIZE : URGENT_CLAIM_SIZE)
           .forUpdate()
           .skipLocked(),
     )
@@ -47,6 +67,7 @@ export function claimDeliveries(db: Db) {
     .select([
       'claimed.id',
       'claimed.token',
+      'isBulk',
       'failureCount',
       'notifications.userId',
       'title',
@@ -56,7 +77,6 @@ export function claimDeliveries(db: Db) {
       ref('data').$castTo<NotificationData>().as('data'),
       'sessions.expiresAt as sessionExpiresAt',
     ])
-    .orderBy('isBulk')
     .orderBy('claimed.id')
     .execute();
 }
