@@ -33,3 +33,11 @@ export async function addExchange({ guard, addUser }, shift, kind = 'handover') 
 export function acceptOffer(guard, { id }, fields = {}) {
   return guard.request('answerOffer', { id, answer: 'accepted', ...fields });
 }
+
+export async function getOwnOfferState(guard, { id }) {
+  return (await guard.call('getOwnOffer', { id })).state;
+}
+
+export async function listPushTitles(device) {
+  return (await device.listPushes()).map(({ title }) => title);
+}

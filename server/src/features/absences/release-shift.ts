@@ -1,5 +1,8 @@
+import { ApiError } from '@scheduling/domain/api/errors';
+import { hasEnded } from '@scheduling/domain/shifts/period';
+
 import type { CallerContext, Input, Output } from '../../operation';
-import { offerVacancy } from '../offers/offer-vacancy';
+import { closeFilledOffers, offerVacancy } from '../offers/offer-vacancy';
 import { applyChanges } from '../roster/apply-changes';
 import { getManagedShift } from '../shifts/read-managed-shifts';
 import { createVacancy, listEqualVacancies, lockSiteCover } from '../vacancies/vacancies';
@@ -9,8 +12,10 @@ export async function releaseShift(
   { id, version, offer, userIds }: Input<'releaseShift'>,
 ): Promise<Output<'releaseShift'>> {
   const shift = await getManagedShift(context, { id });
+  if (hasEnded(shift, context.now)) throw new ApiError('shift_ended');
   await lockSiteCover(context, shift.siteId);
   const earlierIds = (await listEqualVacancies(context, shift)).map((vacancy) => vacancy.id);
+  if (earlierIds.length === 0) await closeFilledOffers(context, shift);
   await applyChanges(context, [
     { id, version: version ?? shift.version, isDraft: false, assignment: null },
   ]);

@@ -5,12 +5,7 @@ import type { OwnOffer } from '@scheduling/domain/api/offers';
 import type { Shift } from '@scheduling/domain/api/shifts';
 import { isExchange } from '@scheduling/domain/offers/offer-kinds';
 
-import { withSystemAccess } from '../../db/database';
-import { countRows } from '../../db/expressions';
-import type { CallerContext, Input } from '../../operation';
-import { applyChanges } from '../roster/apply-changes';
-import { getOwnShift } from '../shifts/read-own-shifts';
-import { lockSiteCover } from '../vacancies/vacancies';
+import { getMinuteStart } from './call-outs';
 import { acceptExchange } from './exchanges';
 import { notifyGuardsOfOffer, notifyManagersOfOffer } from './offer-messages';
 import { getOwnOffer } from './read-offers';
@@ -19,9 +14,16 @@ import {
   lockOffer,
   selectOffers,
   selectRecipients,
+  selectRecipientsWithShift,
   type StoredOffer,
   updateOffer,
 } from './stored-offers';
+import { withSystemAccess } from '../../db/database';
+import { countRows } from '../../db/expressions';
+import type { CallerContext, Input } from '../../operation';
+import { applyChanges } from '../roster/apply-changes';
+import { getOwnShift } from '../shifts/read-own-shifts';
+import { lockSiteCover } from '../vacancies/vacancies';
 
 export async function answerOffer(
   context: CallerContext,
@@ -43,7 +45,7 @@ export async function claimVacancy(
     .orderBy('createdAt', 'desc')
     .executeTakeFirstOrThrow();
   const { shiftId } = await answerOffer(context, { id: offer.id, answer: 'accepted' });
-  if (!shiftId) throw new ApiError('offer_taken');
+  if (!shiftId) throw new ApiError('offer_closed');
   return getOwnShift(context, { id: shiftId });
 }
 
@@ -82,7 +84,7 @@ async function recordAnswer(
     .set({ answer, answeredAt: now.toISOString(), minutesToArrival, shiftId })
     .where((eb) => eb.and({ offerId: offer.id, userId }))
     .execute();
-  if (shiftId) await closeIfFilled(context, offer, recipient.userName);
+  if (!isExchange(offer)) await settleOffer(context, offer, recipient.userName);
 }
 
 async function declineExchange(
@@ -100,7 +102,9 @@ async function declineExchange(
 }
 
 async function createClaimedShift(context: CallerContext, offer: StoredOffer): Promise<string> {
-  const { siteId, startAt, endAt } = offer;
+  const { siteId, endAt } = offer;
+  // A responder's hours count from their answer, which may come long after the call.
+  const startAt = offer.kind === 'call_out' ? getMinuteStart(context.now) : offer.startAt;
   const releasedShift = await context.db
     .selectFrom('shifts')
     .select('notes')
@@ -129,20 +133,26 @@ async function createClaimedShift(context: CallerContext, offer: StoredOffer): P
   return id;
 }
 
-async function closeIfFilled(
+/** Closes a filled offer. The managers are told of that, and of running out of recipients. */
+async function settleOffer(
   context: CallerContext,
   offer: StoredOffer,
-  claimantName: string,
+  callerName: string,
 ): Promise<void> {
-  if (
-    (await countRows(selectRecipients(context, offer.id).where('shiftId', 'is not', null))) <
-    offer.headcount
-  )
-    return;
-  await updateOffer(context, offer.id, { state: 'filled' });
-  const title =
-    offer.kind === 'call_out'
-      ? `Call-out answered: ${offer.headcount} coming`
-      : `${claimantName} took the shift`;
-  await notifyManagersOfOffer(context, offer, title);
+  const recipients = selectRecipientsWithShift(context, offer.id);
+  const [shiftCount, unansweredCount] = await Promise.all([
+    countRows(recipients.where('shifts.id', 'is not', null)),
+    countRows(recipients.where('answer', 'is', null)),
+  ]);
+  if (shiftCount >= offer.headcount) {
+    await updateOffer(context, offer.id, { state: 'filled' });
+    const title =
+      offer.kind === 'call_out'
+        ? `Call-out answered: ${shiftCount} coming`
+        : `${callerName} took the shift`;
+    await notifyManagersOfOffer(context, offer, title);
+  } else if (unansweredCount === 0) {
+    const title = `Everybody has answered: ${offer.headcount - shiftCount} still needed`;
+    await notifyManagersOfOffer(context, offer, title);
+  }
 }

@@ -3,16 +3,16 @@ import type { ManagedOffer } from '@scheduling/domain/api/offers';
 import { findPeriodProblem, hasEnded } from '@scheduling/domain/shifts/period';
 import { MILLISECONDS_PER_MINUTE } from '@scheduling/domain/time/calendar';
 
-import type { CallerContext, Input } from '../../operation';
-import { applyChanges } from '../roster/apply-changes';
-import { getSite, getSiteZone } from '../sites/read-sites';
-import { findCandidates } from '../vacancies/candidates';
 import { notifyGuardsOfOffer } from './offer-messages';
 import { getManagedOffer } from './read-offers';
 import { insertOffer, sendOffer } from './send-offer';
 import { lockOffer, selectOffers, selectRecipients, updateOffer } from './stored-offers';
+import type { CallerContext, Input } from '../../operation';
+import { applyChanges } from '../roster/apply-changes';
+import { getSite, getSiteZone } from '../sites/read-sites';
+import { findCandidates } from '../vacancies/candidates';
 
-function getMinuteStart(now: Date, minuteOffset = 0): string {
+export function getMinuteStart(now: Date, minuteOffset = 0): string {
   return new Date(
     (Math.floor(now.getTime() / MILLISECONDS_PER_MINUTE) + minuteOffset) * MILLISECONDS_PER_MINUTE,
   ).toISOString();
@@ -47,7 +47,7 @@ export async function endCallOut(
     .where((eb) => eb.and({ id, kind: 'call_out' }))
     .executeTakeFirstOrThrow();
   if (hasEnded(callOut, context.now)) return getManagedOffer(context, callOut);
-  const offer = await lockOffer(context, callOut, ['open', 'filled']);
+  const offer = await lockOffer(context, callOut, ['open', 'filled', 'withdrawn']);
 
   const endAt = getMinuteStart(context.now, 1);
   const shifts = await context.db

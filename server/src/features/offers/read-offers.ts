@@ -3,16 +3,17 @@ import type { NotNull } from 'kysely';
 import type { ManagedOffer, OwnOffer } from '@scheduling/domain/api/offers';
 import { isExchange, isUndecided } from '@scheduling/domain/offers/offer-kinds';
 
-import { withSystemAccess } from '../../db/database';
-import { countRows } from '../../db/expressions';
-import type { CallerContext, Input } from '../../operation';
 import {
   getCurrentState,
   getStoredOffer,
   selectOffers,
   selectRecipients,
+  selectRecipientsWithShift,
   type StoredOffer,
 } from './stored-offers';
+import { withSystemAccess } from '../../db/database';
+import { countRows } from '../../db/expressions';
+import type { CallerContext, Input } from '../../operation';
 
 function listUnendedOffers(context: CallerContext): Promise<StoredOffer[]> {
   return selectOffers(context)
@@ -64,9 +65,9 @@ async function describeOwnOffer(context: CallerContext, offer: StoredOffer): Pro
     const shiftId = offer.state === 'filled' ? (offer.returnShift?.id ?? null) : offer.shiftId;
     return { ...description, isMadeByCaller: true, answer: null, shiftId };
   }
-  const reply = await selectRecipients(context, offer.id)
-    .select(['answer', 'shiftId'])
-    .where('userId', '=', userId)
+  const reply = await selectRecipientsWithShift(context, offer.id)
+    .select(['answer', 'shifts.id as shiftId'])
+    .where('offerRecipients.userId', '=', userId)
     .executeTakeFirstOrThrow();
   return { ...description, isMadeByCaller: false, ...reply };
 }
@@ -78,9 +79,10 @@ async function describeManagedOffer(
   const [description, recipientCount, answers] = await Promise.all([
     describeOffer(context, offer),
     countRows(selectRecipients(context, offer.id)),
-    selectRecipients(context, offer.id)
-      .innerJoin('users', 'users.id', 'userId')
-      .select(['id', 'userName', 'phone', 'answer', 'answeredAt', 'minutesToArrival', 'shiftId'])
+    selectRecipientsWithShift(context, offer.id)
+      .innerJoin('users', 'users.id', 'offerRecipients.userId')
+      .select(['users.id', 'userName', 'phone', 'answer', 'answeredAt', 'minutesToArrival'])
+      .select('shifts.id as shiftId')
       .where('answer', 'is not', null)
       .orderBy('answer')
       .orderBy('answeredAt')

@@ -5,7 +5,7 @@ import type { OwnOffer, ReturnShift } from '@scheduling/domain/api/offers';
 import { isExchange, isUndecided } from '@scheduling/domain/offers/offer-kinds';
 import { hasEnded, hasStarted } from '@scheduling/domain/shifts/period';
 
-import { anyOf } from '../../db/expressions';
+import { anyOf, countRows } from '../../db/expressions';
 import type { Offers } from '../../db/schema.generated';
 import type { CallerContext } from '../../operation';
 import { listEqualVacancies, lockSiteCover } from '../vacancies/vacancies';
@@ -36,10 +36,16 @@ export async function getCurrentState(
 ): Promise<OwnOffer['state']> {
   if (!isUndecided(offer)) return offer.state;
   if (hasEnded(offer, context.now)) return 'lapsed';
-  if (isExchange(offer)) return (await areShiftsUnchanged(context, offer)) ? offer.state : 'lapsed';
+  if (isExchange(offer)) return (await isExchangeIntact(context, offer)) ? offer.state : 'lapsed';
   const isFilled =
     offer.kind === 'vacancy' && (await listEqualVacancies(context, offer)).length === 0;
   return isFilled ? 'filled' : offer.state;
+}
+
+async function isExchangeIntact(context: CallerContext, offer: StoredOffer): Promise<boolean> {
+  // Erasing the colleague deletes the recipient row.
+  const hasColleague = (await countRows(selectRecipients(context, offer.id))) > 0;
+  return hasColleague && areShiftsUnchanged(context, offer);
 }
 
 async function areShiftsUnchanged(
@@ -82,6 +88,16 @@ export async function updateOffer(
 
 export function selectRecipients({ db }: CallerContext, offerId: string) {
   return db.selectFrom('offerRecipients').where('offerId', '=', offerId);
+}
+
+/** Joins each recipient to the shift that their answer got them, for as long as they hold it. */
+export function selectRecipientsWithShift(context: CallerContext, offerId: string) {
+  return selectRecipients(context, offerId).leftJoin('shifts', (join) =>
+    join
+      .onRef('shifts.id', '=', 'shiftId')
+      .onRef('shifts.userId', '=', 'offerRecipients.userId')
+      .on('shifts.state', '<>', 'cancelled'),
+  );
 }
 
 /** The one recipient of a hand-over or swap. */

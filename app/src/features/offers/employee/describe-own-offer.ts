@@ -23,6 +23,7 @@ function describeOpenOffer({
 function describeFilledOffer(offer: OwnOffer): string {
   if (isExchange(offer)) return 'Approved.';
   if (offer.shiftId) return 'The shift is yours, and confirmed.';
+  if (offer.answer === 'accepted') return 'This shift is no longer yours.';
   return offer.kind === 'call_out'
     ? 'Enough people are coming. You are not needed.'
     : 'Taken by somebody else.';
@@ -32,7 +33,8 @@ function describeFilledOffer(offer: OwnOffer): string {
 export function describeOwnOffer(offer: OwnOffer): string {
   switch (offer.state) {
     case 'open':
-      return describeOpenOffer(offer);
+      // A call-out stays open for others after this guard has accepted.
+      return offer.answer === 'accepted' ? describeFilledOffer(offer) : describeOpenOffer(offer);
     case 'filled':
       return describeFilledOffer(offer);
     case 'awaiting_approval':

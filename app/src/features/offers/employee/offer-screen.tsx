@@ -1,13 +1,13 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
-import { offerEndpoints, type OwnOffer } from '@scheduling/domain/api/offers';
-import { isUndecided } from '@scheduling/domain/offers/offer-kinds';
 import { useApiQuery } from '@/data/use-api-query';
 import { ActionButton } from '@/ui/action-button';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen/screen';
 import { QueryBody } from '@/ui/screen/scroll-body';
+import { offerEndpoints, type OwnOffer } from '@scheduling/domain/api/offers';
+import { isUndecided } from '@scheduling/domain/offers/offer-kinds';
 
 import { offerKindBadges, OfferSummary } from '../offer-summary';
 import { describeOwnOffer } from './describe-own-offer';
@@ -32,12 +32,11 @@ export function OfferScreen() {
 function OfferDetails({ offer }: { offer: OwnOffer }) {
   const { id, state, shiftId, isMadeByCaller } = offer;
   const hasWon = shiftId !== null && (!isMadeByCaller || state === 'filled');
-  // A call-out stays open for others after this guard has got their shift.
-  const shownOffer: OwnOffer = hasWon && state === 'open' ? { ...offer, state: 'filled' } : offer;
+  const canAnswer = state === 'open' && !isMadeByCaller && offer.answer !== 'accepted';
 
   return (
     <>
-      <Notice tone={hasWon ? 'positive' : 'accent'} message={describeOwnOffer(shownOffer)} />
+      <Notice tone={hasWon ? 'positive' : 'accent'} message={describeOwnOffer(offer)} />
       <OfferSummary offer={offer} />
       {hasWon && (
         <Button
@@ -46,7 +45,7 @@ function OfferDetails({ offer }: { offer: OwnOffer }) {
           onPress={() => router.replace(`/shift/${shiftId}`)}
         />
       )}
-      {shownOffer.state === 'open' && !isMadeByCaller && <OfferAnswers offer={offer} />}
+      {canAnswer && <OfferAnswers offer={offer} />}
       {isMadeByCaller && isUndecided(offer) && (
         <ActionButton
           label="Withdraw request"

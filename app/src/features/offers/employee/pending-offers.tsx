@@ -1,6 +1,3 @@
-import { offerEndpoints, type OwnOffer } from '@scheduling/domain/api/offers';
-import { isUndecided } from '@scheduling/domain/offers/offer-kinds';
-import { getCalendarDate } from '@scheduling/domain/time/calendar';
 import { useDeviceTime } from '@/data/device-time';
 import { useApiQuery } from '@/data/use-api-query';
 import { Badge } from '@/ui/badge';
@@ -8,15 +5,21 @@ import { RowGroup, Section } from '@/ui/card';
 import { Row } from '@/ui/layout';
 import { LinkRow } from '@/ui/navigation/link-row';
 import { Text } from '@/ui/text';
+import { offerEndpoints, type OwnOffer } from '@scheduling/domain/api/offers';
+import { isExchange, isUndecided } from '@scheduling/domain/offers/offer-kinds';
+import { getCalendarDate } from '@scheduling/domain/time/calendar';
 
 import { DateBlock } from '../../shifts/date-block';
 import { TimeRange } from '../../shifts/time-range';
 import { offerKindBadges } from '../offer-summary';
 import { describeOwnOffer } from './describe-own-offer';
 
+/** The offers that await the guard's answer, and their undecided exchanges. */
 export function usePendingOffers(): OwnOffer[] {
   const { data: offers = [] } = useApiQuery(offerEndpoints.listOwnOffers, {});
-  return offers.filter((offer) => isUndecided(offer) && offer.answer !== 'declined');
+  return offers.filter(
+    (offer) => isUndecided(offer) && (offer.answer === null || isExchange(offer)),
+  );
 }
 
 export function OwnOfferRow({ offer }: { offer: OwnOffer }) {

@@ -1,16 +1,17 @@
-import type { ManagedOffer } from '@scheduling/domain/api/offers';
-import { toDateTime } from '@scheduling/domain/time/calendar';
 import { useDeviceTime } from '@/data/device-time';
 import { CallButton } from '@/ui/call-button';
 import { ListRow, RowWithActions } from '@/ui/list-row';
 import { LinkRow } from '@/ui/navigation/link-row';
+import type { ManagedOffer } from '@scheduling/domain/api/offers';
+import { toDateTime } from '@scheduling/domain/time/calendar';
 
 import { ShiftStateBadge } from '../../shifts/shift-state-badge';
 
 export function AnswerRow({ reply }: { reply: ManagedOffer['answers'][number] }) {
   const { zone } = useDeviceTime();
   const { userName, phone, answeredAt, minutesToArrival: minutes, shiftId } = reply;
-  if (!shiftId) return <ListRow title={userName} subtitle="Declined" />;
+  if (reply.answer === 'declined') return <ListRow title={userName} subtitle="Declined" />;
+  if (!shiftId) return <ListRow title={userName} subtitle="No longer has the shift" />;
 
   const arrival =
     minutes === null

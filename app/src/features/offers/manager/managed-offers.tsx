@@ -1,12 +1,12 @@
-import { type ManagedOffer, offerEndpoints } from '@scheduling/domain/api/offers';
-import { isExchange } from '@scheduling/domain/offers/offer-kinds';
-import { describeDatedShift } from '@scheduling/domain/shifts/messages';
-import { formatCount } from '@scheduling/domain/text/format-count';
 import { useDeviceTime } from '@/data/device-time';
 import { useApiQuery } from '@/data/use-api-query';
 import { Badge } from '@/ui/badge';
 import { LinkRow } from '@/ui/navigation/link-row';
 import { PagedSection } from '@/ui/paged-section';
+import { type ManagedOffer, offerEndpoints } from '@scheduling/domain/api/offers';
+import { isExchange } from '@scheduling/domain/offers/offer-kinds';
+import { describeDatedShift } from '@scheduling/domain/shifts/messages';
+import { formatCount } from '@scheduling/domain/text/format-count';
 
 import { offerKindBadges } from '../offer-summary';
 
@@ -27,8 +27,8 @@ export function describeProgress({
   recipientCount,
 }: ManagedOffer): string {
   const takers = answers.filter(({ shiftId }) => shiftId !== null);
-  if (colleagueName)
-    return `${userName} ${kind === 'swap' ? 'swaps with' : 'hands over to'} ${colleagueName}`;
+  if (isExchange({ kind }))
+    return `${userName} ${kind === 'swap' ? 'swaps with' : 'hands over to'} ${colleagueName ?? 'a colleague'}`;
   if (kind === 'call_out')
     return `${takers.length} of ${headcount} coming, ${recipientCount} called`;
   return takers[0]

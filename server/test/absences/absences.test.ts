@@ -1,0 +1,133 @@
+import { describe, expect, it } from 'vitest';
+
+import { registerDevice } from '../support/devices';
+import {
+  acceptOffer,
+  addExchange,
+  addVacancyOffer,
+  getOwnOfferState,
+  listPushTitles,
+  THURSDAY_PERIOD,
+} from '../support/offers';
+import { addNeed, MAY_INSTANTS } from '../support/roster';
+import { setUpServer } from '../support/set-up-server';
+import { createTestCompany } from '../support/test-company';
+
+const server = await setUpServer();
+
+async function createSickCall(shiftFields = {}) {
+  const company = await createTestCompany(server);
+  const managerDevice = await registerDevice(server, company.manager);
+  const shift = await company.addShift(shiftFields);
+  await company.guard.call('reportAbsence', { id: shift.id, reason: 'Fever' });
+  return { ...company, managerDevice, shift, id: shift.id };
+}
+
+describe('reportAbsence', () => {
+  it('notifies the managers once, without the reason', async () => {
+    const { guard, managerDevice, id } = await createSickCall();
+
+    await guard.call('reportAbsence', { id, reason: 'Fever' });
+
+    const pushes = await managerDevice.listPushes();
+    expect(pushes).toMatchObject([
+      { title: "Amira Haddad can't work", data: { uncoveredShiftId: id } },
+    ]);
+    expect(JSON.stringify(pushes)).not.toContain('Fever');
+  });
+
+  it("keeps the shift the guard's, and shows the report to both sides", async () => {
+    const { guard, manager, id } = await createSickCall();
+
+    expect(await guard.call('getOwnShift', { id })).toMatchObject({ state: 'assigned' });
+    for (const user of [guard, manager])
+      expect(await user.call('listAbsences')).toMatchObject([{ shiftId: id, reason: 'Fever' }]);
+  });
+
+  it('hides the reason from the colleague who takes the shift, also in SQL', async () => {
+    const company = await createSickCall();
+    const { colleague, offer } = await addExchange(company, company.shift);
+    await acceptOffer(colleague, offer);
+    await company.manager.call('decideExchange', { id: offer.id, isApproved: true });
+
+    expect(await colleague.call('listAbsences')).toEqual([]);
+    for (const table of ['absences', 'offers', 'shifts', 'notifications', 'history'])
+      expect(
+        JSON.stringify(await server.queryAs(colleague, `select * from ${table}`)),
+      ).not.toContain('Fever');
+  });
+
+  it('can be retracted', async () => {
+    const { guard, manager, managerDevice, id } = await createSickCall();
+
+    await guard.call('retractAbsence', { id });
+
+    expect(await manager.call('listAbsences')).toEqual([]);
+    expect(await listPushTitles(managerDevice)).toContain('Amira Haddad can work after all');
+  });
+});
+
+describe('releaseShift', () => {
+  it.each([true, false])(
+    'cancels the shift and leaves one vacancy (site states its cover: %s)',
+    async (hasNeed) => {
+      const company = await createSickCall();
+      const { guard, manager, id } = company;
+      if (hasNeed) await addNeed(company);
+
+      const { vacancyId } = await manager.call('releaseShift', { id });
+
+      expect(await manager.call('listVacancies', MAY_INSTANTS)).toMatchObject([{ id: vacancyId }]);
+      expect((await guard.call('getOwnShift', { id })).state).toBe('cancelled');
+      expect(await manager.call('listAbsences')).toEqual([]);
+    },
+  );
+
+  it('does not offer the shift to the sick guard', async () => {
+    const { guard, manager, addUser, id } = await createSickCall();
+    const colleague = await addUser();
+
+    const { offerId } = await manager.call('releaseShift', { id, offer: true });
+
+    expect(await colleague.call('listOwnOffers')).toMatchObject([{ id: offerId }]);
+    expect(await guard.call('listOwnOffers')).toEqual([]);
+  });
+
+  it("gives the replacement the shift's notes", async () => {
+    const { manager, addUser, id } = await createSickCall({ notes: 'Keys at gate 2' });
+    const colleague = await addUser();
+
+    const { vacancyId } = await manager.call('releaseShift', { id, offer: true });
+
+    expect((await colleague.call('claimVacancy', { id: vacancyId })).notes).toBe('Keys at gate 2');
+  });
+
+  it('keeps the shift when nobody can be offered it', async () => {
+    const { guard, manager, id } = await createSickCall();
+
+    const { body } = await manager.request('releaseShift', { id, offer: true });
+
+    expect(body.code).toBe('nobody_eligible');
+    expect((await guard.call('getOwnShift', { id })).state).toBe('assigned');
+  });
+
+  it('refuses a shift that has ended', async () => {
+    const { manager, shift, id } = await createSickCall();
+    server.clock.set(shift.endAt);
+
+    expect((await manager.request('releaseShift', { id })).body.code).toBe('shift_ended');
+  });
+
+  it('sends a new offer instead of reopening one that was filled directly', async () => {
+    const company = await createTestCompany(server);
+    const colleagueDevice = await registerDevice(server, await company.addUser());
+    const earlierOffer = await addVacancyOffer(company);
+    const { id } = await company.addShift(THURSDAY_PERIOD);
+    await company.guard.call('reportAbsence', { id, reason: 'Fever' });
+
+    await company.manager.call('releaseShift', { id, offer: true });
+
+    expect(await getOwnOfferState(company.guard, earlierOffer)).toBe('filled');
+    expect(await listPushTitles(colleagueDevice)).toEqual(['Shift on offer', 'Shift on offer']);
+  });
+});

@@ -1,0 +1,202 @@
+import { describe, expect, it } from 'vitest';
+
+import { registerDevice } from '../support/devices';
+import {
+  acceptOffer,
+  addVacancyOffer,
+  getOwnOfferState,
+  listPushTitles,
+  THURSDAY_PERIOD,
+} from '../support/offers';
+import { addDraft, MAY_INSTANTS } from '../support/roster';
+import { setUpServer } from '../support/set-up-server';
+import { createTestCompany } from '../support/test-company';
+
+const server = await setUpServer();
+
+/** A vacancy that is offered to the guard and one colleague. */
+async function createOffer() {
+  const company = await createTestCompany(server);
+  const colleague = await company.addUser();
+  return { ...company, colleague, offer: await addVacancyOffer(company) };
+}
+
+const grantTimeOff = ({ manager, guard }) =>
+  manager.call('grantTimeOff', { id: guard.id, fromDate: '2027-05-20', untilDate: '2027-05-20' });
+
+describe('offerVacancy', () => {
+  it('skips a chosen guard who is not eligible', async () => {
+    const company = await createTestCompany(server);
+    const colleague = await company.addUser();
+    await grantTimeOff(company);
+
+    const offer = await addVacancyOffer(company, [company.guard.id, colleague.id]);
+
+    expect(offer.recipientCount).toBe(1);
+    expect(await company.guard.call('listOwnOffers')).toEqual([]);
+  });
+
+  it('refuses the claim of a guard who was not chosen', async () => {
+    const company = await createTestCompany(server);
+    const colleague = await company.addUser();
+
+    const { vacancyId } = await addVacancyOffer(company, [company.guard.id]);
+
+    expect((await colleague.request('claimVacancy', { id: vacancyId })).status).toBe(404);
+  });
+
+  it('widens an open offer without notifying anybody twice', async () => {
+    const company = await createTestCompany(server);
+    const devices = [
+      await registerDevice(server, company.guard),
+      await registerDevice(server, await company.addUser()),
+    ];
+    const { id, vacancyId } = await addVacancyOffer(company, [company.guard.id]);
+
+    const widenedOffer = await company.manager.call('offerVacancy', { id: vacancyId });
+
+    expect(widenedOffer).toMatchObject({ id, recipientCount: 2 });
+    for (const device of devices) expect(await listPushTitles(device)).toEqual(['Shift on offer']);
+  });
+
+  it('notifies everybody again when the post was filled and vacated meanwhile', async () => {
+    const { manager, colleague, addShift, offer } = await createOffer();
+    const device = await registerDevice(server, colleague);
+    server.clock.advance(1_000);
+    await manager.call('cancelShift', { id: (await addShift(THURSDAY_PERIOD)).id });
+
+    const { id } = await manager.call('offerVacancy', { id: offer.vacancyId });
+
+    expect(await listPushTitles(device)).toEqual(['Shift on offer']);
+    expect(await manager.call('listManagedOffers')).toMatchObject([{ id }]);
+  });
+
+  it("shows the site's name and address, but not its instructions", async () => {
+    const company = await createTestCompany(server);
+    const site = await company.addSite({ name: 'Depot', instructions: 'Alarm code' });
+
+    await addVacancyOffer({ ...company, site });
+
+    const offers = await company.guard.call('listOwnOffers');
+    expect(offers).toMatchObject([{ siteName: 'Depot', siteAddress: site.address }]);
+    expect(JSON.stringify(offers)).not.toContain('Alarm code');
+  });
+
+  it('gives no SQL access to the site or the other recipients', async () => {
+    const { guard } = await createOffer();
+
+    expect(await server.queryAs(guard, 'select from sites')).toEqual([]);
+    expect(await server.queryAs(guard, 'select from offer_recipients')).toHaveLength(1);
+  });
+
+  it('refuses a vacancy that has ended', async () => {
+    const { manager, offer } = await createOffer();
+    server.clock.set(offer.endAt);
+
+    expect((await manager.request('offerVacancy', { id: offer.vacancyId })).body.code).toBe(
+      'shift_ended',
+    );
+  });
+
+  it('notifies the managers once everybody has declined', async () => {
+    const { manager, guard, colleague, offer } = await createOffer();
+    const device = await registerDevice(server, manager);
+
+    for (const user of [guard, colleague])
+      await user.call('answerOffer', { id: offer.id, answer: 'declined' });
+
+    expect(await listPushTitles(device)).toEqual(['Everybody has answered: 1 still needed']);
+  });
+
+  it('cannot be withdrawn by a recipient', async () => {
+    const { guard, offer } = await createOffer();
+
+    expect((await guard.request('withdrawOffer', { id: offer.id })).status).toBe(404);
+  });
+});
+
+describe('claimVacancy', () => {
+  it('fills the vacancy with a confirmed shift, once if repeated', async () => {
+    const { manager, guard, offer } = await createOffer();
+    const device = await registerDevice(server, manager);
+
+    const shift = await guard.call('claimVacancy', { id: offer.vacancyId });
+
+    expect(shift).toMatchObject({ userId: guard.id, state: 'confirmed', startAt: offer.startAt });
+    expect(await guard.call('claimVacancy', { id: offer.vacancyId })).toEqual(shift);
+    expect(await manager.call('listVacancies', MAY_INSTANTS)).toEqual([]);
+    expect(await listPushTitles(device)).toEqual(['Amira Haddad took the shift']);
+  });
+
+  it.each([
+    [
+      "a colleague's claim",
+      'filled',
+      'offer_taken',
+      ({ colleague, offer }) => acceptOffer(colleague, offer),
+    ],
+    [
+      'a direct assignment',
+      'filled',
+      'offer_taken',
+      ({ addShift, colleague }) => addShift({ userId: colleague.id, ...THURSDAY_PERIOD }),
+    ],
+    [
+      'withdrawal',
+      'withdrawn',
+      'offer_closed',
+      ({ manager, offer }) => manager.call('withdrawOffer', { id: offer.id }),
+    ],
+    ["the shift's end", 'lapsed', 'offer_closed', ({ offer }) => server.clock.set(offer.endAt)],
+  ])(
+    'is refused after %s, and the offer is %s',
+    async (_event, expectedState, expectedCode, closeOffer) => {
+      const company = await createOffer();
+      const { manager, guard, offer } = company;
+
+      await closeOffer(company);
+
+      expect((await acceptOffer(guard, offer)).body.code).toBe(expectedCode);
+      expect(await getOwnOfferState(guard, offer)).toBe(expectedState);
+      expect(await manager.call('listManagedOffers')).toEqual([]);
+    },
+  );
+
+  it.each([
+    ['time_off', grantTimeOff],
+    [
+      'qualification_missing',
+      ({ manager, site }) =>
+        manager.call('updateSite', { id: site.id, requiredQualifications: ['First aid'] }),
+    ],
+  ])('checks eligibility again: %s', async (expectedCode, makeIneligible) => {
+    const company = await createOffer();
+
+    await makeIneligible(company);
+
+    expect((await acceptOffer(company.guard, company.offer)).body.code).toBe(expectedCode);
+    expect(await getOwnOfferState(company.colleague, company.offer)).toBe('open');
+  });
+
+  it('does not describe an overlapping draft', async () => {
+    const company = await createOffer();
+    const depot = await company.addSite({ name: 'Depot' });
+    await addDraft(company, { siteId: depot.id, ...THURSDAY_PERIOD });
+
+    const { body } = await acceptOffer(company.guard, company.offer);
+
+    expect(body).toEqual({ code: 'shift_overlap', message: 'Overlaps an existing shift' });
+  });
+
+  it('no longer reports a claimed shift once it is cancelled', async () => {
+    const { manager, guard, offer } = await createOffer();
+    const { id } = await guard.call('claimVacancy', { id: offer.vacancyId });
+
+    await manager.call('cancelShift', { id });
+
+    expect((await guard.request('claimVacancy', { id: offer.vacancyId })).status).toBe(409);
+    expect((await manager.call('getManagedOffer', { id: offer.id })).answers).toMatchObject([
+      { shiftId: null },
+    ]);
+  });
+});
