@@ -31,8 +31,7 @@ async function loadDemands(context: CallerContext, scope: RunScope, companyZone:
     ({ siteId, startAt, endAt }) => `${siteId} ${startAt} ${endAt}`,
   );
   return [...groups.values()].flatMap((vacancies) => {
-    const [{ site, ...period }] = vacancies;
-    const zone = site.timeZone ?? companyZone;
+    const [{ site, zone, ...period }] = vacancies;
     const date = getStartDate(period, zone);
     if (date < scope.fromDate || date > scope.untilDate || hasStarted(period, context.now))
       return [];

@@ -7,9 +7,9 @@ export const STOP_INDEX = 1;
 
 const MIN_SEARCH_MS = 1_500;
 const SEARCH_MS_PER_VACANCY = 0.4;
-const MIN_MONTH_MS = 500;
-/** A stop shortens each month's search to this fraction, so that no later month stays empty. */
-const STOPPED_BUDGET_FRACTION = 0.1;
+const MAX_SEARCH_MS = limits.autoFillSeconds * 1000;
+/** Made even on a busy machine and after a stop, so that no month is left without a first roster. */
+const MIN_MOVES_PER_VACANCY = 10;
 
 /** Runs in a worker thread. The search never yields, so messages could not reach it. */
 export function searchRoster({
@@ -20,20 +20,22 @@ export function searchRoster({
   signals: Int32Array;
 }) {
   const vacancyCount = problem.demands.reduce((total, { headcount }) => total + headcount, 0);
-  const budgetMs = Math.min(
-    Math.max(MIN_SEARCH_MS, vacancyCount * SEARCH_MS_PER_VACANCY),
-    limits.autoFillSeconds * 1000,
-  );
+  const budgetMs = Math.max(MIN_SEARCH_MS, vacancyCount * SEARCH_MS_PER_VACANCY);
   let startedShare = 0;
 
   return planPeriod(problem, (share) => {
     const startTime = performance.now();
     const finishedShare = startedShare;
     startedShare += share;
-    return () => {
-      const budgetFraction = Atomics.load(signals, STOP_INDEX) ? STOPPED_BUDGET_FRACTION : 1;
-      const monthMs = Math.max(MIN_MONTH_MS, budgetMs * share * budgetFraction);
-      const spentFraction = Math.min(1, (performance.now() - startTime) / monthMs);
+    return (moveCount) => {
+      const elapsedMs = performance.now() - startTime;
+      const timeFraction = Atomics.load(signals, STOP_INDEX) ? 1 : elapsedMs / (share * budgetMs);
+      const moveFraction = moveCount / (share * vacancyCount * MIN_MOVES_PER_VACANCY);
+      const limitFraction = elapsedMs / (share * MAX_SEARCH_MS);
+      const spentFraction = Math.min(
+        1,
+        Math.max(Math.min(timeFraction, moveFraction), limitFraction),
+      );
       Atomics.store(signals, PERCENT_INDEX, (finishedShare + share * spentFraction) * 100);
       return spentFraction;
     };
