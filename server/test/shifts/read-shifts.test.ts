@@ -49,5 +49,5 @@ it("continues the manager's list at the cursor", async () => {
     cursor: headers.get('next-cursor'),
   });
 
-  expect(nextPage).toEqual([shifts[2]]);
+  expect(nextPage).toEqual([{ ...shifts[2], warnings: undefined }]);
 });

@@ -1,5 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { hasErrorCode } from '@/data/request-error';
+import { useServices } from '@/data/services';
+import { createSessionScopedStore } from '@/data/session-scoped-store';
+import { useApiMutation } from '@/data/use-api-mutation';
+import { askConfirmation } from '@/ui/overlay/confirmation';
 import { type RosterChange, rosterEndpoints } from '@scheduling/domain/api/roster';
 import {
   buildUndoStep,
@@ -9,11 +14,6 @@ import {
   type UndoStep,
 } from '@scheduling/domain/roster/edits';
 import { formatCount } from '@scheduling/domain/text/format-count';
-import { hasErrorCode } from '@/data/request-error';
-import { useServices } from '@/data/services';
-import { createSessionScopedStore } from '@/data/session-scoped-store';
-import { useApiMutation } from '@/data/use-api-mutation';
-import { askConfirmation } from '@/ui/overlay/confirmation';
 
 import { saveUnlessWarned } from './save-unless-warned';
 

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Rotation } from '@scheduling/domain/api/rotations';
 import { DAY_OFF, getShiftLetter } from '@scheduling/domain/rotations/expand-rotation';
+import type { DailyTimes } from '@scheduling/domain/shifts/daily-period';
 import { Button } from '@/ui/button';
 import { TimeField } from '@/ui/form/date-time-fields';
 import { FieldFrame, type FieldProps, useField } from '@/ui/form/field';
@@ -20,7 +21,12 @@ import { type EmployeeOption, EmployeeOptions } from '../people/employee-options
 
 const PREVIEW_DAYS = 14;
 
-type TimesValues = Pick<Rotation, 'times'>;
+// With `string` keys, the field path `times.D.startTime` would also match `times.${string}`.
+type ShiftLetter = Uppercase<string>;
+
+interface TimesValues {
+  times: Record<ShiftLetter, DailyTimes>;
+}
 
 export function LetterTimeFields<Values extends TimesValues>({
   letters,
@@ -30,7 +36,7 @@ export function LetterTimeFields<Values extends TimesValues>({
   letters: string[];
 }) {
   const form = narrowForm<TimesValues, Values>(props.form);
-  return letters.map((letter) => (
+  return (letters as ShiftLetter[]).map((letter) => (
     <FieldRow key={letter}>
       <TimeField form={form} name={`times.${letter}.startTime`} label={`${letter} starts`} />
       <TimeField form={form} name={`times.${letter}.endTime`} label={`${letter} ends`} />

@@ -8,8 +8,8 @@ import {
   getDeterminingWindow,
 } from '@scheduling/domain/vacancies/uncovered-posts';
 
-import type { CallerContext } from '../../operation';
 import { loadCoverFacts } from './cover-facts';
+import type { CallerContext } from '../../operation';
 
 export interface SiteCover {
   site: Site;

@@ -2,10 +2,10 @@ import { memo, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
-import type { BoardItem, CellAddress } from '@scheduling/domain/board/place-items';
-import { getWeekday, toDayNumber } from '@scheduling/domain/time/day-number';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
+import type { BoardItem, CellAddress } from '@scheduling/domain/board/place-items';
+import { getWeekday, toDayNumber } from '@scheduling/domain/time/day-number';
 
 import { BoardTile } from './board-tile';
 import { CellHandlersContext, hasModifierKey } from './cell-handlers';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { Animated, FlatList, StyleSheet, View } from 'react-native';
 
+import { useColors } from '@/ui/theme';
 import type { BoardRow, DayCover } from '@scheduling/domain/api/board';
 import type { CalendarDate } from '@scheduling/domain/time/calendar';
-import { useColors } from '@/ui/theme';
 
 import { DayHeader } from './day-header';
 import { getDayWidth } from './geometry';

@@ -1,11 +1,11 @@
 import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 
+import { Text } from '@/ui/text';
+import { DISPLAY_FONT, useColors } from '@/ui/theme';
 import type { BoardItem } from '@scheduling/domain/board/place-items';
 import { getDailyTimes } from '@scheduling/domain/shifts/daily-period';
 import { formatTimeRange } from '@scheduling/domain/shifts/period';
 import { formatDay } from '@scheduling/domain/time/format';
-import { Text } from '@/ui/text';
-import { DISPLAY_FONT, useColors } from '@/ui/theme';
 
 import { itemStateBadges } from '../item-state';
 import { TILE_HEIGHT } from './geometry';

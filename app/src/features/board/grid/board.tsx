@@ -2,13 +2,13 @@ import Users from 'lucide-react-native/icons/users';
 import { useMemo } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
-import { boardEndpoints, type BoardRow, type DayCover } from '@scheduling/domain/api/board';
-import { VACANCY_ROW_ID } from '@scheduling/domain/board/place-items';
-import { listDates } from '@scheduling/domain/time/day-number';
 import { useServices } from '@/data/services';
 import { usePagedQuery } from '@/data/use-paged-query';
 import { EmptyState } from '@/ui/empty-state';
 import { QueryPlaceholder, StaleDataNotice } from '@/ui/screen/query-status';
+import { boardEndpoints, type BoardRow, type DayCover } from '@scheduling/domain/api/board';
+import { VACANCY_ROW_ID } from '@scheduling/domain/board/place-items';
+import { listDates } from '@scheduling/domain/time/day-number';
 
 import { useBoardView } from '../board-view';
 import { BoardGrid } from './board-grid';

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-import { pickItems } from '@scheduling/domain/board/place-items';
 import { Badge } from '@/ui/badge';
 import { Button, OnlineButton } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { spacing, useColors } from '@/ui/theme';
+import { pickItems } from '@scheduling/domain/board/place-items';
 
 import { itemStateBadges } from '../item-state';
 import { describeItem } from './board-tile';

@@ -1,3 +1,5 @@
+import { toggleItem } from '@/ui/form/multi-choice-field';
+import { useOpenDetail } from '@/ui/navigation/navigate';
 import type { BoardRow } from '@scheduling/domain/api/board';
 import {
   type BoardItem,
@@ -6,8 +8,6 @@ import {
   VACANCY_ROW_ID,
 } from '@scheduling/domain/board/place-items';
 import { type CalendarDate, getDayRange } from '@scheduling/domain/time/calendar';
-import { toggleItem } from '@/ui/form/multi-choice-field';
-import { useOpenDetail } from '@/ui/navigation/navigate';
 
 import { useCompanyZone } from '../../company/use-company';
 import { useBoardView } from '../board-view';

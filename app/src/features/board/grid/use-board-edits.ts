@@ -1,5 +1,7 @@
 import { useMemo, useState } from 'react';
 
+import { useServices } from '@/data/services';
+import { showErrorToast } from '@/ui/action-button';
 import type { BoardRow } from '@scheduling/domain/api/board';
 import {
   type BoardEdit,
@@ -10,11 +12,9 @@ import {
   placeItems,
 } from '@scheduling/domain/board/place-items';
 import { previewEdits } from '@scheduling/domain/board/preview-edits';
-import { useServices } from '@/data/services';
-import { showErrorToast } from '@/ui/action-button';
 
-import { askBeforePublishedChange, useRosterEdits } from '../../roster/use-roster-edits';
 import { isSameCell, useSelectionStore } from './selection-store';
+import { askBeforePublishedChange, useRosterEdits } from '../../roster/use-roster-edits';
 
 export type BoardEdits = ReturnType<typeof useBoardEdits>;
 
