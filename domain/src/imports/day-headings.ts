@@ -1,10 +1,16 @@
-import { addMonths, type CalendarDate, type CalendarMonth } from '../time/calendar';
+import {
+  addMonths,
+  type CalendarDate,
+  type CalendarMonth,
+  countDaysBetween,
+} from '../time/calendar';
 import { getWeekday, toDayNumber } from '../time/day-number';
 import { type Cell, toText } from './cells';
 import { parseDates, parseWeekday, splitDateWords } from './dates';
 
 /** Completes a date that has no year. It is a leap year, so that 29 February exists. */
 const PLACEHOLDER_YEAR = '2000';
+const MAX_GAP_DAYS = 7;
 
 /**
  * The endings of the ISO dates that a grid's heading can mean: "-25" for "Mon 25", and both
@@ -21,13 +27,16 @@ function listDateSuffixes(heading: string): string[] {
   ];
 }
 
-/** Empty unless two neighbouring headings name consecutive days, which marks a grid. */
+/** Empty unless two headings name consecutive days, which marks a grid. */
 export function findDayColumnIndexes(headings: Cell[]): number[] {
   const daysByColumn = headings.map((heading) =>
     listDateSuffixes(toText(heading)).map((suffix) => Number(suffix.slice(-2))),
   );
-  const isGrid = daysByColumn.some((days, index) =>
-    days.some((day) => daysByColumn[index + 1]?.includes(day + 1)),
+  const columnIndexByDay = new Map(
+    daysByColumn.flatMap((days, index) => days.map((day) => [day, index])),
+  );
+  const isGrid = [...columnIndexByDay].some(
+    ([day, index]) => (columnIndexByDay.get(day + 1) ?? index) !== index,
   );
   return isGrid ? daysByColumn.flatMap((days, index) => (days.length > 0 ? index : [])) : [];
 }
@@ -55,14 +64,16 @@ export function resolveDayHeadings(
   let month = firstMonth;
   let previousDate = '';
   return headings.map((heading) => {
-    let date = findDateInMonth(heading, month);
-    if (!date || date < previousDate) {
-      const nextMonth = addMonths(month, 1);
-      date = findDateInMonth(heading, nextMonth);
-      // A column "31" after "30" is left over from a longer month, and does not start the next.
-      if (!date || date.slice(-2) >= previousDate.slice(-2)) return undefined;
-      month = nextMonth;
-    }
+    // The month turns only where the days run on: "1" after "30" does, a left-over "31" does not.
+    const dateInNextMonth = findDateInMonth(heading, addMonths(month, 1));
+    if (
+      dateInNextMonth &&
+      previousDate &&
+      countDaysBetween(previousDate, dateInNextMonth) <= MAX_GAP_DAYS
+    )
+      month = addMonths(month, 1);
+    const date = findDateInMonth(heading, month);
+    if (!date) return undefined;
     previousDate = date;
     return matchesWeekday(heading, date) ? date : undefined;
   });

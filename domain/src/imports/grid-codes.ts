@@ -3,7 +3,7 @@ import type { DailyTimes } from '../shifts/daily-period';
 import { isPlaceholder, quoteText } from './cells';
 import { IGNORE_ANSWER, type Questionnaire, TIME_OFF_ANSWER } from './questions';
 import { assertWithinLimit } from './table';
-import { parseTimeRanges } from './times';
+import { mayUseTwelveHourClock, parseTimeRanges } from './times';
 
 export type Duty = DailyTimes | typeof TIME_OFF_ANSWER;
 
@@ -13,13 +13,6 @@ const FREE_DAY_PATTERN = /^(?:off|day off|rest|rest day|free|frei|[./])$/i;
 export function parseCodeAnswer(answer: string): Duty[] | undefined {
   if (answer === IGNORE_ANSWER) return [];
   return answer === TIME_OFF_ANSWER ? [TIME_OFF_ANSWER] : parseTimeRanges(answer);
-}
-
-/** "9-5" and "7-7" are more often meant on a 12-hour clock than as 20 and 24 hours. */
-function mayUseTwelveHourClock(text: string): boolean {
-  const [, startHour, endHour] =
-    /^([1-9]|1[0-2])(?:[:.]\d\d)? ?[-–] ?([1-9]|1[0-2])(?:[:.]\d\d)?$/.exec(text) ?? [];
-  return Number(endHour) <= Number(startHour);
 }
 
 /** Returns a function that gives the duties in a grid's cell. An unanswered code has none. */

@@ -55,12 +55,17 @@ function findEmail(reader: RowReader, details: Details, findPerson: Lookup<Store
   const { guardId = '', fullName = '' } = details;
   const hasKnownGuardId = findPerson(guardId).match !== undefined;
   const { match, isAmbiguous } = findPerson(hasKnownGuardId ? guardId : fullName);
-  const isNamesake = !hasKnownGuardId && Boolean(guardId) && Boolean(match?.guardId);
-  if (match && !isNamesake) {
-    if (!fullName || getPersonKey(fullName) === getPersonKey(match.fullName)) return match.email;
+
+  if (isAmbiguous) reader.reportProblem('fullName', UNANSWERED_PROBLEM);
+  else if (!match) reader.reportProblem('email', 'Required for a new person, who signs in with it');
+  else if (hasKnownGuardId && fullName && getPersonKey(fullName) !== getPersonKey(match.fullName))
     reader.reportProblem('guardId', `This is the guard ID of ${match.fullName}`);
-  } else if (isAmbiguous) reader.reportProblem('fullName', UNANSWERED_PROBLEM);
-  else reader.reportProblem('email', 'Required for a new person, who signs in with it');
+  else if (!hasKnownGuardId && guardId && match.guardId)
+    reader.reportProblem(
+      'guardId',
+      `${match.fullName} has ${match.guardId}. Add the email, to show who is meant`,
+    );
+  else return match.email;
   return undefined;
 }
 

@@ -32,10 +32,16 @@ function readDegrees(reader: RowReader, field: 'lat' | 'lng'): number | undefine
   return reader.readValue(field, siteFields[field], decimalText && Number(decimalText));
 }
 
+function readDegreePair(reader: RowReader): Partial<Coordinates> {
+  const [lat, lng] = [readDegrees(reader, 'lat'), readDegrees(reader, 'lng')];
+  if ((lat === undefined) !== (lng === undefined))
+    reader.reportProblem(lat === undefined ? 'lat' : 'lng', 'Give both latitude and longitude');
+  return { lat, lng };
+}
+
 function readCoordinates(reader: RowReader): Partial<Coordinates> {
   const text = reader.getText('coordinates');
-  if (!text || reader.getText('lat'))
-    return { lat: readDegrees(reader, 'lat'), lng: readDegrees(reader, 'lng') };
+  if (!text || reader.getText('lat')) return readDegreePair(reader);
   const coordinates = parseCoordinates(text);
   if (!coordinates)
     reader.reportProblem('coordinates', 'Write them like 53.5413, 9.9845, or paste a map link');

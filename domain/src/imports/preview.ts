@@ -20,15 +20,15 @@ interface TableReader {
 }
 
 function findTableProblems(table: Table, requiredFields: Field[][]): string[] {
-  if (table.rows.length === 0) return ['There are no rows under the headings.'];
-  return requiredFields
-    .filter((fields) => !hasAnyColumn(table, fields))
-    .map((fields) => {
-      const headings = listColumnDefinitions(table.kind)
-        .filter(({ field }) => fields.includes(field))
-        .map(({ heading }) => `“${heading}”`);
-      return `No column was read as ${headings.join(' or ')}. Choose the column that holds it, or add one.`;
-    });
+  const missingFields = requiredFields.filter((fields) => !hasAnyColumn(table, fields));
+  if (missingFields.length + table.rows.length === 0)
+    return ['There are no rows under the headings.'];
+  return missingFields.map((fields) => {
+    const headings = listColumnDefinitions(table.kind)
+      .filter(({ field }) => fields.includes(field))
+      .map(({ heading }) => `“${heading}”`);
+    return `No column was read as ${headings.join(' or ')}. Choose the column that holds it, or add one.`;
+  });
 }
 
 export function buildPreview(

@@ -9,7 +9,7 @@ import { readDate, resolveTableDateOrder } from './field-readers';
 import { readRows, type RowReader } from './row-reader';
 import type { ShiftResolver } from './shift-resolver';
 import { hasAnyColumn, type Table } from './table';
-import { parseTimeCell, parseTimeRange, type TimeCell } from './times';
+import { mayUseTwelveHourClock, parseTimeCell, parseTimeRange, type TimeCell } from './times';
 
 function readTime(reader: RowReader, field: 'startTime' | 'endTime'): TimeCell | undefined {
   const timeCell = parseTimeCell(reader.getCell(field));
@@ -89,6 +89,13 @@ export function readShiftList(table: Table, resolver: ShiftResolver): ImportRow[
     row.values = resolver.readPerson(reader);
     const site = resolver.readSite(reader);
     const typed = readTypedPeriod(reader, order);
+    const rangeText =
+      reader.getText('times') || `${reader.getText('startTime')}-${reader.getText('endTime')}`;
+    if (typed && mayUseTwelveHourClock(rangeText))
+      reader.reportWarning(
+        timeField,
+        `Read as ending at ${typed.endTime} the next morning. Write am and pm if it ends the same day`,
+      );
     row.values.notes = reader.readMultilineValue('notes', assignmentFields.notes);
     if (site && typed)
       resolver.addShift({ row, location: reader.locateField(timeField) }, site, typed);

@@ -1,7 +1,7 @@
 import { ApiError } from '../api/errors';
 import type { ImportColumn, ImportKind } from '../api/import-report';
 import { limits } from '../api/limits';
-import { type Cell, getColumnLetter, isPlaceholder, type Sheet, toText } from './cells';
+import { type Cell, getColumnLetter, type Sheet, toText } from './cells';
 import {
   DAY_COLUMN,
   type Field,
@@ -31,6 +31,7 @@ export interface Table {
 type Header = NonNullable<ReturnType<typeof findHeader>>;
 
 export const PERSON_FIELDS: Field[] = ['email', 'guardId', 'fullName', 'lastName'];
+const GRID_FIELDS = [...PERSON_FIELDS, 'firstName', 'site', DAY_COLUMN];
 
 const MIN_KNOWN_HEADINGS = 2;
 const TOTAL_ROW_PATTERN = /^(?:(?:grand |sub)?totals?(?: hours)?|summe|gesamt):?$/i;
@@ -66,14 +67,21 @@ function selectSheet(kind: ImportKind, sheets: Sheet[], { askQuestion }: Questio
   return filledSheets.find(({ name }) => name === sheetName);
 }
 
+/** A grid's comments are about a person, and must not become the notes of their shifts. */
+function selectGridFields(fields: string[]): string[] {
+  const gridFields = fields.map((field) => (GRID_FIELDS.includes(field) ? field : IGNORED_COLUMN));
+  // The heading over the names is often empty, or holds the month.
+  const cornerIndex = fields.indexOf(DAY_COLUMN) - 1;
+  if (cornerIndex >= 0 && !PERSON_FIELDS.some((field) => fields.includes(field)))
+    gridFields[cornerIndex] = 'fullName';
+  return gridFields;
+}
+
 function mapColumns(kind: ImportKind, header: Header, { answers }: Questionnaire): ImportColumn[] {
   const knownFields = new Set<string>(listColumnDefinitions(kind).map(({ field }) => field));
-  const matchedFields = [...header.fields];
-  // A grid's corner is often empty, or holds the month.
-  const lacksPerson = !PERSON_FIELDS.some((field) => matchedFields.includes(field));
-  if (lacksPerson && matchedFields.indexOf(DAY_COLUMN) > 0) {
-    matchedFields[matchedFields.indexOf(DAY_COLUMN) - 1] = 'fullName';
-  }
+  const matchedFields = header.fields.includes(DAY_COLUMN)
+    ? selectGridFields(header.fields)
+    : header.fields;
 
   const chosenFields = header.headings.map((_, index) => {
     const answerId = getColumnAnswerId(getColumnLetter(index));
@@ -89,9 +97,17 @@ function mapColumns(kind: ImportKind, header: Header, { answers }: Questionnaire
   }));
 }
 
-function holdsData({ cells }: TableRow): boolean {
-  const firstValue = cells.find((cell) => !isPlaceholder(toText(cell)));
-  return firstValue !== undefined && !TOTAL_ROW_PATTERN.test(toText(firstValue));
+/** A site may be called "Total", so only a row with no other words is a total. */
+function isTotalRow({ cells }: TableRow): boolean {
+  const words = cells.filter((cell) => /\p{L}{2}/u.test(String(cell)));
+  return words.length === 1 && TOTAL_ROW_PATTERN.test(toText(words[0]));
+}
+
+/** Ruled lines hold no data, and neither do rows with only a running number in an ignored column. */
+function holdsData({ cells }: TableRow, columns: ImportColumn[]): boolean {
+  return cells.some(
+    (cell, index) => columns[index]?.field !== IGNORED_COLUMN && /[\p{L}\p{N}]/u.test(String(cell)),
+  );
 }
 
 /** Finds the table in a file. Returns undefined while it is open which sheet is meant. */
@@ -103,14 +119,14 @@ export function findTable(
   const sheet = selectSheet(kind, sheets, questionnaire);
   if (!sheet) return undefined;
 
+  const columns = mapColumns(kind, sheet.header, questionnaire);
   const firstDataIndex = sheet.header.rowIndex + 1;
   const rows = sheet.rows
     .map((cells, index) => ({ rowNumber: index + 1, cells }))
     .slice(firstDataIndex)
-    .filter(holdsData);
+    .filter((row) => holdsData(row, columns) && !isTotalRow(row));
   assertWithinLimit(rows.length, limits.importRows, 'rows');
 
-  const columns = mapColumns(kind, sheet.header, questionnaire);
   return {
     kind,
     title: toText([sheet.name, ...sheet.rows.slice(0, firstDataIndex).flat()].join(' ')),

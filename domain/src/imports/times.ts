@@ -53,3 +53,10 @@ export function parseTimeRanges(text: string): DailyTimes[] | undefined {
   const ranges = text.split(/[,;/&+]/).map(parseTimeRange);
   return ranges.every((range) => range !== undefined) ? ranges : undefined;
 }
+
+/** "9-5" and "7-7" are more often meant on a 12-hour clock than as 20 and 24 hours. */
+export function mayUseTwelveHourClock(text: string): boolean {
+  const [, startHour, endHour] =
+    /^([1-9]|1[0-2])(?:[:.]\d\d)? ?[-–] ?([1-9]|1[0-2])(?:[:.]\d\d)?$/.exec(text) ?? [];
+  return Number(endHour) <= Number(startHour);
+}

@@ -166,3 +166,10 @@ it('changes the namesake whom the answer names', () => {
 
   expect(writes.changedPeople).toEqual([{ id: 'namesake', phone: '040 555' }]);
 });
+
+it.each([
+  ['Omar Aziz|0073', 'B2 This is the guard ID of Lena Vogt'],
+  ['Lena Vogt|0099', 'B2 Lena Vogt has 0073. Add the email, to show who is meant'],
+])('reports that name and guard ID disagree in %s', (row, expectedProblem) => {
+  expect(listProblems(planRows(['Name|Guard ID', row]).preview)).toEqual([expectedProblem]);
+});

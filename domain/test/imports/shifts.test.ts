@@ -63,6 +63,12 @@ describe('a list', () => {
     ]);
   });
 
+  it('warns that 9 to 5 is read as ending the next morning', () => {
+    expect(previewRows([HEADER, '0073|Mill|2027-05-20|9:00|5:00']).rows[0].warnings).toMatchObject([
+      { message: expect.stringContaining('05:00 the next morning') },
+    ]);
+  });
+
   it('asks which 02:30 is meant when the clocks go back', () => {
     expect(listOpenQuestions(previewRows([HEADER, '0073|Mill|2027-10-30|22:00|02:30']))).toEqual([
       'time:2027-10-31 02:30',
@@ -124,6 +130,18 @@ describe('a grid', () => {
     expect(listOpenQuestions(previewRows(['Name|1|2', '0073|9-5|'], ANSWERS))).toEqual([
       'code:9-5',
     ]);
+  });
+
+  it('keeps days that are out of order within their month', () => {
+    const { rows } = previewRows(['27|Name|25|26', 'N|0073|N|'], ANSWERS);
+
+    expect(rows.map(({ values }) => values.date)).toEqual(['2027-03-27', '2027-03-25']);
+  });
+
+  it('ignores a column of comments', () => {
+    expect(previewRows(['Name|1|2|Comments', '0073|N||Often late'], ANSWERS).columns[3].field).toBe(
+      'ignore',
+    );
   });
 
   it('passes over weekdays, totals and a legend', () => {

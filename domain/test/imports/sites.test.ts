@@ -19,7 +19,7 @@ const planRows = (...rows: string[]) =>
   planSites(buildSource(rows), { sites: [MILL], qualificationNames: ['First aid'] });
 
 it.each(['-0.125', '−0,125', '0.125° W'])('reads the longitude %s', (text) => {
-  expect(planRows('Name|Longitude', `Mill|${text}`).writes.changedSites).toEqual([
+  expect(planRows('Name|Latitude|Longitude', `Mill|48|${text}`).writes.changedSites).toEqual([
     { id: 'mill', lng: -0.125 },
   ]);
 });
@@ -37,7 +37,8 @@ it("uses the company's spelling of a required qualification", () => {
 });
 
 it.each([
-  ['Depot|Ring 2||7', 'C2 Required for a new site'],
+  ['Depot||53|7', 'B2 Required for a new site'],
+  ['Mill|Weg 1||7', 'C2 Give both latitude and longitude'],
   ['Depot|Ring 2|535413|7', 'C2 Enter 90 or less'],
   ['Depot|Ring 2|north|7', 'C2 Enter a number'],
   ['Depot|Ring 2|53|54|9|98', 'E2 This row has more values than there are headings'],
@@ -57,4 +58,12 @@ it('names a missing column', () => {
   expect(planRows('Address|Lat', 'Weg 1|48').preview.problems).toEqual([
     expect.stringContaining('No column was read as “Name”'),
   ]);
+});
+
+it('passes over ruled lines and rows that hold only a running number', () => {
+  expect(planRows('No.|Name', '===|===', '1|Mill', '2|').preview.rows).toMatchObject([{ row: 3 }]);
+});
+
+it('reads a site named Total', () => {
+  expect(planRows('Name|Address|Lat|Lng', 'Total|Ring 2|53|7').writes.newSites).toHaveLength(1);
 });

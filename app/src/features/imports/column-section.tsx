@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { ImportColumn } from '@scheduling/domain/api/import-report';
 import type { ImportAnswers } from '@scheduling/domain/api/imports';
+import { groupBy } from '@scheduling/domain/collections/group-by';
 import {
   DAY_COLUMN,
   getColumnAnswerId,
@@ -18,23 +19,20 @@ import { OptionPicker } from './option-picker';
 import { SummaryCard } from './summary-card';
 import type { PreviewedImport } from './use-import-flow';
 
-function summarizeColumns(columns: ImportColumn[], options: Option<string>[]): string[] {
-  const dayCount = columns.filter(({ field }) => field === DAY_COLUMN).length;
-  const ignored = columns.filter(({ field, heading }) => field === IGNORED_COLUMN && heading);
-  const readNames = columns
-    .filter(({ field }) => field !== DAY_COLUMN && field !== IGNORED_COLUMN)
-    .map(({ letter, heading, field }) => {
-      const label = options.find(({ value }) => value === field)?.label ?? field;
-      return heading.toLowerCase() === label.toLowerCase()
-        ? label
-        : `“${heading || letter}” as ${label}`;
-    });
-  if (dayCount > 0) readNames.push(formatCount(dayCount, 'day'));
-
-  const lines = [`Read: ${readNames.join(', ')}`];
-  if (ignored.length > 0)
-    lines.push(`Ignored: ${ignored.map(({ heading }) => heading).join(', ')}`);
-  return lines;
+function summarizeColumns(columns: ImportColumn[], options: Option<string>[]) {
+  const shownColumns = columns.filter(({ field, heading }) => field !== IGNORED_COLUMN || heading);
+  return [...groupBy(shownColumns, ({ field }) => field)].map(([field, group]) => {
+    const headings = group.map(({ letter, heading }) => heading || `Column ${letter}`);
+    if (field === DAY_COLUMN)
+      return {
+        label: `${[headings[0], headings.at(-1)].join(' to ')} →`,
+        value: formatCount(group.length, 'day'),
+      };
+    return {
+      label: `${headings.join(', ')} →`,
+      value: options.find(({ value }) => value === field)?.label ?? field,
+    };
+  });
 }
 
 interface ColumnSectionProps {

@@ -1,15 +1,18 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet } from 'react-native';
 
-import type { ImportRow } from '@scheduling/domain/api/import-report';
+import type { CellMessage, ImportRow } from '@scheduling/domain/api/import-report';
 import { formatCellMessage } from '@scheduling/domain/imports/rows';
 import { formatHours } from '@scheduling/domain/shifts/period';
 import { formatCoordinates } from '@scheduling/domain/sites/coordinates';
 import { formatDate, formatDay } from '@scheduling/domain/time/format';
-import { Badge } from '@/ui/badge';
+import { Badge, type BadgeProps } from '@/ui/badge';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
+import { spacing } from '@/ui/theme';
 
 import { actionBadges } from './row-counts';
 
@@ -58,19 +61,25 @@ export function PreviewRow({
           {before ? `${column}: ${before} → ${after}` : `${column}: ${after} added`}
         </Text>
       ))}
-      {problems.map(formatCellMessage).map((message) => (
-        <Text key={message} variant="label" color="critical">
-          {message}
-        </Text>
-      ))}
-      {warnings.map(formatCellMessage).map((message) => (
-        <Row key={message} gap="xs">
-          <Icon glyph={TriangleAlert} color="caution" size={15} />
-          <Text variant="small" color="caution">
-            {message}
-          </Text>
-        </Row>
-      ))}
+      <CellMessages messages={problems} icon={CircleAlert} tone="critical" />
+      <CellMessages messages={warnings} icon={TriangleAlert} tone="caution" />
     </ListRow>
   );
 }
+
+function CellMessages({
+  messages,
+  icon,
+  tone,
+}: Omit<BadgeProps, 'label'> & { messages: CellMessage[] }) {
+  return messages.map(formatCellMessage).map((message) => (
+    <Row key={message} align="flex-start" style={styles.message}>
+      <Icon glyph={icon} color={tone} size={18} />
+      <Text variant="small" color={tone}>
+        {message}
+      </Text>
+    </Row>
+  ));
+}
+
+const styles = StyleSheet.create({ message: { marginTop: spacing.sm } });

@@ -74,7 +74,7 @@ export function ResultStep({
             <>
               <Notice
                 tone="positive"
-                message="Import saved. Print the slips before you press Done: the passwords are shown only here, and work for 7 days."
+                message="Import saved. Print the slips now: these passwords are shown only here, and work for 7 days."
               />
               <Section title="Temporary passwords" />
             </>

@@ -6,7 +6,7 @@ import { Text } from '@/ui/text';
 
 interface SummaryCardProps {
   title: string;
-  lines: string[];
+  lines: { label: string; value: string }[];
   onEdit: () => void;
 }
 
@@ -14,9 +14,9 @@ interface SummaryCardProps {
 export function SummaryCard({ title, lines, onEdit }: SummaryCardProps) {
   const summary = (
     <Column gap="xs">
-      {lines.map((line) => (
-        <Text key={line} variant="small">
-          {line}
+      {lines.map(({ label, value }) => (
+        <Text key={label + value} variant="small" color="muted">
+          {label} <Text variant="label">{value}</Text>
         </Text>
       ))}
     </Column>
