@@ -1,14 +1,4 @@
 import { listAbsences, reportAbsence, retractAbsence } from './features/absences/absences';
-import {
-  downloadImportTemplate,
-  exportPeople,
-  exportShifts,
-  exportSites,
-} from './features/imports/exports';
-import { importPeople } from './features/imports/import-people';
-import { deleteImportRun, listImportRuns } from './features/imports/import-runs';
-import { importShifts } from './features/imports/import-shifts';
-import { importSites } from './features/imports/import-sites';
 import { releaseShift } from './features/absences/release-shift';
 import { listCoverageGaps } from './features/attention/coverage-gaps';
 import { countPendingReviews } from './features/attention/pending-reviews';
@@ -56,6 +46,16 @@ import {
 } from './features/documents/read-documents';
 import { reviewDocument } from './features/documents/review-document';
 import { listHistory } from './features/history/read-history';
+import {
+  downloadImportTemplate,
+  exportPeople,
+  exportShifts,
+  exportSites,
+} from './features/imports/exports';
+import { importPeople } from './features/imports/import-people';
+import { deleteImportRun, listImportRuns } from './features/imports/import-runs';
+import { importShifts } from './features/imports/import-shifts';
+import { importSites } from './features/imports/import-sites';
 import {
   countUnreadNotifications,
   listNotifications,

@@ -22,7 +22,7 @@ export function toMultilineText(cell: Cell = ''): string {
 }
 
 export function toText(cell?: Cell): string {
-  return toMultilineText(cell).replace(/\s+/g, ' ');
+  return cell === '' ? '' : toMultilineText(cell).replace(/\s+/g, ' ');
 }
 
 /** Whether `text` is empty or stands for "no value". */

@@ -1,9 +1,9 @@
+import { quoteText } from './cells';
+import type { Questionnaire } from './questions';
 import { limits } from '../api/limits';
 import type { CalendarDate } from '../time/calendar';
 import { fromDayNumber } from '../time/day-number';
 import { formatDate } from '../time/format';
-import { quoteText } from './cells';
-import type { Questionnaire } from './questions';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
@@ -37,7 +37,7 @@ const TRAILING_TIME_PATTERN = /^(.{6,40}?)(?:T|,? )(\d{1,2}:\d\d.*|\d{1,2} ?[ap]
 
 /** The position, from 1, of the name that `word` abbreviates. */
 function findNameNumber(names: string[], word: string, minLength: number): number | undefined {
-  if (word.length < minLength) return undefined;
+  if (word.length < minLength || /\d/.test(word)) return undefined;
   const index = names.findIndex((spellings) => ` ${spellings}`.includes(` ${word.toLowerCase()}`));
   return index < 0 ? undefined : index + 1;
 }
@@ -67,7 +67,7 @@ function buildDate(yearText: string, month: number, day: number): CalendarDate |
   const date = new Date(Date.UTC(year, month - 1, day));
   const exists = date.getUTCMonth() === month - 1 && date.getUTCDate() === day;
   return exists && year >= limits.earliestYear && year <= limits.latestYear
-    ? date.toISOString().slice(0, 'YYYY-MM-DD'.length)
+    ? [year, month, day].map((part) => String(part).padStart(2, '0')).join('-')
     : undefined;
 }
 

@@ -1,7 +1,3 @@
-import type { CellLocation, ImportRow } from '../api/import-report';
-import { limits } from '../api/limits';
-import { type User, userFields } from '../api/people';
-import type { CalendarDate } from '../time/calendar';
 import { createPersonLookup, getFullName, getPersonKey, type Lookup } from './directory';
 import { pickChanges, readDigits, readPhone } from './field-readers';
 import {
@@ -14,6 +10,10 @@ import { UNANSWERED_PROBLEM } from './questions';
 import { readRows, type RowReader } from './row-reader';
 import { differsFromStored, markAsNew } from './rows';
 import { assertWithinLimit, PERSON_FIELDS, type Table } from './table';
+import type { CellLocation, ImportRow } from '../api/import-report';
+import { limits } from '../api/limits';
+import { type User, userFields } from '../api/people';
+import type { CalendarDate } from '../time/calendar';
 
 const DETAIL_FIELDS = ['fullName', 'guardId', 'phone', 'address', 'emergencyContact'] as const;
 
@@ -91,7 +91,10 @@ function readPeople(table: Table, stored: StoredPeople, writes: PeopleWrites) {
 
   function planNewPerson(reader: RowReader, email: string, details: Details) {
     const { fullName, guardId } = details;
-    if (!fullName) return reader.reportProblem('fullName', 'Required for a new person');
+    if (!fullName) {
+      reader.reportProblem('fullName', 'Required for a new person');
+      return;
+    }
     writes.newPeople.push({
       email,
       fullName,

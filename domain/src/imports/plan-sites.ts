@@ -1,7 +1,3 @@
-import { type Site, siteFields } from '../api/sites';
-import { groupBy } from '../collections/group-by';
-import { getNameKey } from '../qualifications/validity';
-import { type Coordinates, parseCoordinates } from '../sites/coordinates';
 import { toMultilineText, toText } from './cells';
 import { createSiteLookup, getSiteKey, getSiteLabel } from './directory';
 import { pickChanges, readPhone } from './field-readers';
@@ -10,6 +6,10 @@ import { UNANSWERED_PROBLEM } from './questions';
 import { readRows, type RowReader } from './row-reader';
 import { markAsNew } from './rows';
 import type { Table } from './table';
+import { type Site, siteFields } from '../api/sites';
+import { groupBy } from '../collections/group-by';
+import { getNameKey } from '../qualifications/validity';
+import { type Coordinates, parseCoordinates } from '../sites/coordinates';
 
 type SiteValues = Omit<Site, 'id' | 'companyId'>;
 
@@ -111,7 +111,10 @@ function readSites(table: Table, stored: StoredSites, writes: SiteWrites) {
     const values = readSiteValues(reader, nameByKey);
     reader.row.values = values;
     const { name, address = '' } = values;
-    if (!name) return reader.reportProblem('name', 'Required');
+    if (!name) {
+      reader.reportProblem('name', 'Required');
+      return;
+    }
 
     const label = getSiteLabel({ name, address });
     // Between sites with one name, the address decides.
@@ -119,12 +122,17 @@ function readSites(table: Table, stored: StoredSites, writes: SiteWrites) {
     const { match: site, isAmbiguous } = findSite(
       hasNamesake || findSite(label).match ? label : name,
     );
-    if (isAmbiguous) return reader.reportProblem('name', UNANSWERED_PROBLEM);
+    if (isAmbiguous) {
+      reader.reportProblem('name', UNANSWERED_PROBLEM);
+      return;
+    }
 
     const siteKey = site?.id ?? getSiteKey(label);
     const earlierRowNumber = rowNumberBySite.get(siteKey);
-    if (earlierRowNumber)
-      return reader.reportProblem('name', `This site is already in row ${earlierRowNumber}`);
+    if (earlierRowNumber) {
+      reader.reportProblem('name', `This site is already in row ${earlierRowNumber}`);
+      return;
+    }
     rowNumberBySite.set(siteKey, reader.row.row);
 
     if (site) {

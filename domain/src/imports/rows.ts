@@ -1,5 +1,5 @@
-import type { CellLocation, CellMessage, ImportRow, ImportSummary } from '../api/import-report';
 import { toText } from './cells';
+import type { CellLocation, CellMessage, ImportRow, ImportSummary } from '../api/import-report';
 
 type StoredValue = string | number | string[] | null;
 

@@ -1,23 +1,17 @@
+import { quoteText } from './cells';
+import { createPersonLookup, createSiteLookup, getFullName, type NamedPerson } from './directory';
+import { readDigits } from './field-readers';
+import { createPeriodResolver } from './period-resolver';
+import { type Questionnaire, UNANSWERED_PROBLEM } from './questions';
+import type { RowReader } from './row-reader';
+import { addProblem } from './rows';
 import type { CellLocation, ImportRow } from '../api/import-report';
 import { type Role, userFields } from '../api/people';
 import type { Site } from '../api/sites';
 import type { Assignment } from '../shifts/assignment';
 import { getDurationHours } from '../shifts/period';
-import {
-  findCandidateInstants,
-  type Occurrence,
-  type ResolvedPeriod,
-  resolveTypedPeriod,
-  type TypedPeriod,
-} from '../shifts/typed-period';
-import { type CalendarDate, type ClockTime, getCalendarDate, type Instant } from '../time/calendar';
-import { formatDate } from '../time/format';
-import { quoteText } from './cells';
-import { createPersonLookup, createSiteLookup, getFullName, type NamedPerson } from './directory';
-import { readDigits } from './field-readers';
-import { type Questionnaire, UNANSWERED_PROBLEM } from './questions';
-import type { RowReader } from './row-reader';
-import { addProblem } from './rows';
+import type { TypedPeriod } from '../shifts/typed-period';
+import type { CalendarDate } from '../time/calendar';
 
 type DirectorySite = Pick<Site, 'id' | 'name' | 'address' | 'timeZone'>;
 
@@ -52,8 +46,7 @@ export function createShiftResolver(
 ) {
   const findPerson = createPersonLookup(directory.people, questionnaire);
   const findSite = createSiteLookup(directory.sites, questionnaire);
-  // Time zone lookups are slow, and a roster repeats the same few times.
-  const periodByKey = new Map<string, ResolvedPeriod>();
+  const resolvePeriod = createPeriodResolver(questionnaire);
 
   /** Only the most exact identifier counts, so that an unknown email never falls to a namesake. */
   function readPerson(reader: RowReader): Pick<ImportRow['values'], 'userId' | 'fullName'> {
@@ -88,40 +81,17 @@ export function createShiftResolver(
     return match;
   }
 
-  function askOccurrence(time: ClockTime, [, repeatedInstant]: Instant[], zone: string) {
-    if (!repeatedInstant) return undefined;
-    const date = getCalendarDate(repeatedInstant, zone);
-    return questionnaire.askQuestion({
-      id: `time:${date} ${time}`,
-      type: 'choice',
-      text: `The clocks go back on ${formatDate(date)}. Which ${time} is meant?`,
-      options: [
-        { value: 'first', label: 'Before the change' },
-        { value: 'second', label: 'After the change' },
-      ],
-    }) as Occurrence | undefined;
-  }
-
-  function resolvePeriod(typed: TypedPeriod, zone: string): ResolvedPeriod {
-    const resolved = resolveTypedPeriod(typed, zone);
-    if (resolved.period) return resolved;
-    const { starts, ends } = findCandidateInstants(typed, zone);
-    const startOccurrence = typed.startOccurrence ?? askOccurrence(typed.startTime, starts, zone);
-    const endOccurrence = typed.endOccurrence ?? askOccurrence(typed.endTime, ends, zone);
-    return resolveTypedPeriod({ ...typed, startOccurrence, endOccurrence }, zone);
-  }
-
   /** `origin.row.values` must already hold the person and the notes. */
   function addShift(origin: Origin, site: DirectorySite, typed: TypedPeriod): void {
     const { row, location } = origin;
-    const { date, startTime, endTime, startOccurrence, endOccurrence } = typed;
-    const zone = site.timeZone ?? directory.companyZone;
-    const key = [zone, date, startTime, endTime, startOccurrence, endOccurrence].join();
-    const resolved = periodByKey.get(key) ?? resolvePeriod(typed, zone);
-    periodByKey.set(key, resolved);
+    const { date, startTime, endTime } = typed;
+    const resolved = resolvePeriod(typed, site.timeZone ?? directory.companyZone);
 
     Object.assign(row.values, { siteId: site.id, siteName: site.name, date, startTime, endTime });
-    if (!resolved.period) return addProblem(row, location, Object.values(resolved.problems).join());
+    if (!resolved.period) {
+      addProblem(row, location, Object.values(resolved.problems).join());
+      return;
+    }
     Object.assign(row.values, resolved.period, { hours: getDurationHours(resolved.period) });
     const { userId, notes = '' } = row.values;
     if (userId && row.action !== 'problem')

@@ -1,10 +1,10 @@
+import { type Cell, toText } from './cells';
+import { splitDateAndTime } from './dates';
 import type { DailyTimes } from '../shifts/daily-period';
 import { type Occurrence, toTypedPeriod } from '../shifts/typed-period';
 import { type ClockTime, type Instant, MILLISECONDS_PER_MINUTE } from '../time/calendar';
 import { memoizeZoneLookup } from '../time/memoize-zone-lookup';
 import { parseClockTime } from '../time/wall-clock';
-import { type Cell, toText } from './cells';
-import { splitDateAndTime } from './dates';
 
 export interface TimeCell {
   time: ClockTime;
@@ -33,7 +33,7 @@ export function parseTimeCell(cell: Cell): TimeCell | undefined {
 }
 
 /** "18:00", or "02:30 (second)" on the night that the clocks go back. */
-export const formatTimeCell = memoizeZoneLookup((instant: Instant, zone: string): string => {
+export const formatTimeCell = memoizeZoneLookup((instant: Instant, zone): string => {
   const { startTime, startOccurrence } = toTypedPeriod({ startAt: instant, endAt: instant }, zone);
   return startOccurrence ? `${startTime} (${startOccurrence})` : startTime;
 });

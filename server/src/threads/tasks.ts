@@ -18,6 +18,7 @@ const tasks = {
 export type Tasks = typeof tasks;
 
 /** The entry of a worker thread. */
-export default function runTask({ name, input }: { name: keyof Tasks; input: never }): unknown {
-  return tasks[name](input);
+export default function runTask({ name, input }: { name: keyof Tasks; input: unknown }): unknown {
+  // `ThreadPool.run` has matched the input to the task.
+  return (tasks[name] as (input: unknown) => unknown)(input);
 }

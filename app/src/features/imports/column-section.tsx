@@ -1,5 +1,9 @@
 import { useState } from 'react';
 
+import { Card, Section } from '@/ui/card';
+import type { Option } from '@/ui/choice';
+import { FieldFrame } from '@/ui/form/field';
+import { FieldRow } from '@/ui/form/field-row';
 import type { ImportColumn } from '@scheduling/domain/api/import-report';
 import type { ImportAnswers } from '@scheduling/domain/api/imports';
 import { groupBy } from '@scheduling/domain/collections/group-by';
@@ -10,10 +14,6 @@ import {
   listColumnDefinitions,
 } from '@scheduling/domain/imports/columns';
 import { formatCount } from '@scheduling/domain/text/format-count';
-import { Card, Section } from '@/ui/card';
-import type { Option } from '@/ui/choice';
-import { FieldFrame } from '@/ui/form/field';
-import { FieldRow } from '@/ui/form/field-row';
 
 import { OptionPicker } from './option-picker';
 import { SummaryCard } from './summary-card';

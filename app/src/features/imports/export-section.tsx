@@ -1,16 +1,16 @@
 import { useState } from 'react';
 
-import type { ImportKind } from '@scheduling/domain/api/import-report';
-import { importEndpoints } from '@scheduling/domain/api/imports';
-import { addMonths, getMonthOfDate } from '@scheduling/domain/time/calendar';
-import { getMonthDates } from '@scheduling/domain/time/day-number';
-import { formatMonth } from '@scheduling/domain/time/format';
 import { Card, Section } from '@/ui/card';
 import { toOptions } from '@/ui/choice';
 import { DownloadButton } from '@/ui/download-button';
 import { Row } from '@/ui/layout';
 import { Stepper } from '@/ui/stepper';
 import { Text } from '@/ui/text';
+import type { ImportKind } from '@scheduling/domain/api/import-report';
+import { importEndpoints } from '@scheduling/domain/api/imports';
+import { addMonths, getMonthOfDate } from '@scheduling/domain/time/calendar';
+import { getMonthDates } from '@scheduling/domain/time/day-number';
+import { formatMonth } from '@scheduling/domain/time/format';
 
 import { useCompanyToday } from '../company/use-company';
 

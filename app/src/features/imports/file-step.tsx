@@ -1,7 +1,5 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 
-import type { ImportKind } from '@scheduling/domain/api/import-report';
-import { importEndpoints } from '@scheduling/domain/api/imports';
 import { OnlineButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Choice } from '@/ui/choice';
@@ -11,6 +9,8 @@ import { Notice } from '@/ui/notice';
 import { Progress } from '@/ui/progress';
 import { ScrollBody } from '@/ui/screen/scroll-body';
 import { Text } from '@/ui/text';
+import type { ImportKind } from '@scheduling/domain/api/import-report';
+import { importEndpoints } from '@scheduling/domain/api/imports';
 
 import { ExportSection } from './export-section';
 import { importKinds } from './import-kinds';

@@ -1,7 +1,5 @@
 import { useState } from 'react';
 
-import type { ImportKind } from '@scheduling/domain/api/import-report';
-import { importEndpoints } from '@scheduling/domain/api/imports';
 import { useApiQuery } from '@/data/use-api-query';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -9,6 +7,8 @@ import { Progress } from '@/ui/progress';
 import { Screen } from '@/ui/screen/screen';
 import { ScrollBody } from '@/ui/screen/scroll-body';
 import { Text } from '@/ui/text';
+import type { ImportKind } from '@scheduling/domain/api/import-report';
+import { importEndpoints } from '@scheduling/domain/api/imports';
 
 import { FileStep } from './file-step';
 import { PreviewStep } from './preview-step';

@@ -2,17 +2,17 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
 
-import type { CellMessage, ImportRow } from '@scheduling/domain/api/import-report';
-import { formatCellMessage } from '@scheduling/domain/imports/rows';
-import { formatHours } from '@scheduling/domain/shifts/period';
-import { formatCoordinates } from '@scheduling/domain/sites/coordinates';
-import { formatDate, formatDay } from '@scheduling/domain/time/format';
 import { Badge, type BadgeProps } from '@/ui/badge';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { spacing } from '@/ui/theme';
+import type { CellMessage, ImportRow } from '@scheduling/domain/api/import-report';
+import { formatCellMessage } from '@scheduling/domain/imports/rows';
+import { formatHours } from '@scheduling/domain/shifts/period';
+import { formatCoordinates } from '@scheduling/domain/sites/coordinates';
+import { formatDate, formatDay } from '@scheduling/domain/time/format';
 
 import { actionBadges } from './row-counts';
 

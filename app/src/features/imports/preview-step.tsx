@@ -1,8 +1,6 @@
 import FileSearch from 'lucide-react-native/icons/file-search';
 import { useMemo, useState } from 'react';
 
-import type { ImportRow } from '@scheduling/domain/api/import-report';
-import { formatCount } from '@scheduling/domain/text/format-count';
 import { OnlineButton } from '@/ui/button';
 import { Section } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
@@ -11,6 +9,8 @@ import { QueryList } from '@/ui/screen/query-list';
 import type { QueryState } from '@/ui/screen/query-status';
 import { ScreenFooter } from '@/ui/screen/screen';
 import { Text } from '@/ui/text';
+import type { ImportRow } from '@scheduling/domain/api/import-report';
+import { formatCount } from '@scheduling/domain/text/format-count';
 
 import { ColumnSection } from './column-section';
 import { PreviewRow } from './preview-row';

@@ -1,11 +1,11 @@
-import type { ImportQuestion } from '@scheduling/domain/api/import-report';
-import { IGNORE_ANSWER, TIME_OFF_ANSWER } from '@scheduling/domain/imports/questions';
 import { useServices } from '@/data/services';
 import { Choice, toOptions } from '@/ui/choice';
 import { FieldFrame } from '@/ui/form/field';
 import { Input } from '@/ui/form/input';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import type { ImportQuestion } from '@scheduling/domain/api/import-report';
+import { IGNORE_ANSWER, TIME_OFF_ANSWER } from '@scheduling/domain/imports/questions';
 
 import { OptionPicker } from './option-picker';
 

@@ -1,14 +1,14 @@
 import { type PropsWithChildren, useState } from 'react';
 
-import type { ImportQuestion } from '@scheduling/domain/api/import-report';
-import type { ImportAnswers } from '@scheduling/domain/api/imports';
-import { parseCodeAnswer } from '@scheduling/domain/imports/grid-codes';
 import { OnlineButton } from '@/ui/button';
 import { Card, Section } from '@/ui/card';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { ScreenFooter } from '@/ui/screen/screen';
 import { ScrollBody } from '@/ui/screen/scroll-body';
+import type { ImportQuestion } from '@scheduling/domain/api/import-report';
+import type { ImportAnswers } from '@scheduling/domain/api/imports';
+import { parseCodeAnswer } from '@scheduling/domain/imports/grid-codes';
 
 import { QuestionField } from './question-field';
 import type { ImportFlow } from './use-import-flow';

@@ -1,9 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Printer from 'lucide-react-native/icons/printer';
 
-import type { ImportSummary, PasswordSlip } from '@scheduling/domain/api/import-report';
-import { importEndpoints, type ImportRun } from '@scheduling/domain/api/imports';
-import { formatCount } from '@scheduling/domain/text/format-count';
 import { useServices } from '@/data/services';
 import { ActionButton, showErrorToast } from '@/ui/action-button';
 import { Button } from '@/ui/button';
@@ -18,9 +15,12 @@ import { QueryList } from '@/ui/screen/query-list';
 import type { QueryState } from '@/ui/screen/query-status';
 import { ScreenFooter } from '@/ui/screen/screen';
 import { Text } from '@/ui/text';
+import type { ImportSummary, PasswordSlip } from '@scheduling/domain/api/import-report';
+import { importEndpoints, type ImportRun } from '@scheduling/domain/api/imports';
+import { formatCount } from '@scheduling/domain/text/format-count';
 
-import { setBoardView } from '../board/board-view';
 import { RowCounts } from './row-counts';
+import { setBoardView } from '../board/board-view';
 
 const DISCARD_SLIPS_QUESTION = {
   title: 'Have you printed the slips?',

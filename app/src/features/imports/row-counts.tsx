@@ -3,10 +3,10 @@ import Equal from 'lucide-react-native/icons/equal';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 
-import type { ImportRow, ImportSummary } from '@scheduling/domain/api/import-report';
-import { formatCount } from '@scheduling/domain/text/format-count';
 import { Badge, type BadgeProps } from '@/ui/badge';
 import { Row } from '@/ui/layout';
+import type { ImportRow, ImportSummary } from '@scheduling/domain/api/import-report';
+import { formatCount } from '@scheduling/domain/text/format-count';
 
 export const actionBadges: Record<ImportRow['action'], BadgeProps> = {
   problem: { tone: 'critical', icon: CircleAlert, label: 'Problem' },

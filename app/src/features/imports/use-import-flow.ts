@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 
+import { describeError } from '@/data/request-error';
+import { useServices } from '@/data/services';
+import type { LocalFile } from '@/file-ports';
 import type { ImportKind, ImportReport } from '@scheduling/domain/api/import-report';
 import type { ImportAnswers } from '@scheduling/domain/api/imports';
 import { limits } from '@scheduling/domain/api/limits';
 import { findFileSizeProblem } from '@scheduling/domain/text/format-file-size';
-import { describeError } from '@/data/request-error';
-import { useServices } from '@/data/services';
-import type { LocalFile } from '@/file-ports';
 
 import { type ImportRequest, useImportUpload } from './use-import-upload';
 

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import type { ImportKind } from '@scheduling/domain/api/import-report';
-import type { ImportAnswers } from '@scheduling/domain/api/imports';
-import { MILLISECONDS_PER_MINUTE } from '@scheduling/domain/time/calendar';
 import { useServices } from '@/data/services';
 import { uploadFile } from '@/data/transfers';
 import type { LocalFile } from '@/file-ports';
+import type { ImportKind } from '@scheduling/domain/api/import-report';
+import type { ImportAnswers } from '@scheduling/domain/api/imports';
+import { MILLISECONDS_PER_MINUTE } from '@scheduling/domain/time/calendar';
 
 import { importKinds } from './import-kinds';
 

@@ -9,7 +9,9 @@ import { planPeople } from '@scheduling/domain/imports/plan-people';
 import { planSites } from '@scheduling/domain/imports/plan-sites';
 import type { ImportSource } from '@scheduling/domain/imports/preview';
 import { readShifts } from '@scheduling/domain/imports/read-shifts';
+import type { ShiftDirectory } from '@scheduling/domain/imports/shift-resolver';
 
+import { packRoster } from './roster-chunks';
 import { readCsv } from '../../spreadsheets/read-csv';
 import { readWorkbook } from '../../spreadsheets/read-workbook';
 import { type SpreadsheetFormat, writeSpreadsheet } from '../../spreadsheets/write-spreadsheet';
@@ -56,7 +58,9 @@ function createFileTask<Stored, Result>(
 
 export const planPeopleFile = createFileTask('people', planPeople);
 export const planSitesFile = createFileTask('sites', planSites);
-export const readShiftsFile = createFileTask('shifts', readShifts);
+export const readShiftsFile = createFileTask('shifts', (source, directory: ShiftDirectory) =>
+  packRoster(readShifts(source, directory)),
+);
 
 export function unwrapOutcome<Result>(outcome: TaskOutcome<Result>): Result {
   if ('refusal' in outcome) throw new ApiError(outcome.refusal.code, outcome.refusal);

@@ -7,6 +7,7 @@ import { getToday } from '@scheduling/domain/time/calendar';
 import { writeInBatches } from './batched-writes';
 import { unwrapOutcome } from './file-tasks';
 import { judgeShifts } from './judge-shifts';
+import { unpackRoster } from './roster-chunks';
 import { createImportOperation, type ProgressListener } from './run-import';
 import { loadStoredRoster, lockStoredRoster, type StoredRoster } from './stored-roster';
 import { insertRows } from '../../db/expressions';
@@ -73,9 +74,8 @@ export const importShifts = createImportOperation('shifts', async (context, file
     caller: { companyId },
   } = context;
   const directory = await loadDirectory(context);
-  const { preview, roster } = unwrapOutcome(
-    await services.threads.run('readShiftsFile', { file, stored: directory }),
-  );
+  const outcome = await services.threads.run('readShiftsFile', { file, stored: directory });
+  const { preview, roster } = await unpackRoster(unwrapOutcome(outcome));
 
   if (!dryRun) await lockStoredRoster(context, roster);
   const stored = await loadStoredRoster(context, roster);

@@ -1,5 +1,3 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
-
 import { limits } from '@scheduling/domain/api/limits';
 import { groupBy } from '@scheduling/domain/collections/group-by';
 import {
@@ -11,8 +9,9 @@ import {
 import { addProblem } from '@scheduling/domain/imports/rows';
 import type { ImportedRoster, ImportedShift } from '@scheduling/domain/imports/shift-resolver';
 import { assertWithinLimit } from '@scheduling/domain/imports/table';
-import { toDaySpan } from '@scheduling/domain/roster/facts';
+import { toDaySpan, toSlot } from '@scheduling/domain/roster/facts';
 
+import { createPacer } from './pacer';
 import type { StoredRoster } from './stored-roster';
 import type { CallerContext } from '../../operation';
 import {
@@ -61,12 +60,17 @@ export async function judgeShifts(
   const facts = await loadRosterFacts(context, roster.shifts);
   const daysOffByUser = groupBy(roster.daysOff, ({ userId }) => userId);
 
+  const pauseIfBusy = createPacer();
   const drafts = [];
   for (const [userId, shifts] of groupBy(roster.shifts, (shift) => shift.userId)) {
     for (const { date } of daysOffByUser.get(userId) ?? [])
       facts.getPerson(userId).approvedTimeOff.push(toDaySpan({ fromDate: date, untilDate: date }));
+    // Fills the cache of time zone lookups, the slow part of judging, in steps that can pause.
+    for (const shift of shifts) {
+      toSlot(shift, facts.getSite(shift.siteId), facts.company.timeZone);
+      await pauseIfBusy();
+    }
     drafts.push(...judgePersonShifts(facts, shifts, entriesByUser.get(userId) ?? []));
-    await yieldToEventLoop();
   }
   return drafts;
 }
