@@ -119,6 +119,7 @@ test("a grid's shifts are previewed once its questions are answered", async ({
   await answerCode(page, 'H', 'Time off');
   await getButton(page, 'Show preview').click();
 
+  await expect(getText(page, 'What does “H” mean? Time off')).toBeVisible();
   await expect(getText(page, /^Row 3/)).toHaveText([
     'Row 3 · Tue 1 Jun 2027 · 05:30–13:00 · 7.5 h · Harbour Gate',
     'Row 3 · Wed 2 Jun 2027 · 05:30–13:00 · 7.5 h · Harbour Gate',

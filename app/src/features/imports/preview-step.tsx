@@ -62,7 +62,10 @@ export function PreviewStep({ query, flow, previewed }: PreviewProps & { query: 
       {questions.some(({ answer }) => answer) && (
         <SummaryCard
           title="Answers"
-          lines={questions.map((question) => `${question.text} ${describeAnswer(question)}`)}
+          lines={questions.map((question) => ({
+            label: question.text,
+            value: describeAnswer(question),
+          }))}
           onEdit={() => setReopenedReport(report)}
         />
       )}
