@@ -78,6 +78,11 @@ export default defineConfig(
       ],
     },
   },
+  // The search's loops index arrays that it sized itself, and a check per access would slow them.
+  {
+    files: ['domain/src/auto-fill/search/**'],
+    rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
+  },
   // Metro inlines environment variables only in the app.
   { ignores: ['app/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   // Playwright reads a fixture's dependencies from its destructured first parameter.

@@ -1,27 +1,28 @@
-import { findExceededTerms } from './maximum-terms';
+import { buildModel } from './model/build-model';
 import type { AutoFillProblem, Placement } from './problem';
-import { findObjections } from '../roster/rule-engine';
+import { Budget } from './search/budget';
+import { searchRoster } from './search/search-roster';
 
-/** Gives each vacancy to the eligible person with the fewest bookings. */
+interface FillOptions {
+  seed: number;
+  /**
+   * Called every few milliseconds with the moves made so far, a move being one day of one person's
+   * row planned. The search paces itself by the result, and returns soon after it reaches 1.
+   */
+  getSpentFraction: (moveCount: number) => number;
+}
+
+/** The best placements found. They break no rule of the rule engine and no maximum term. */
 export function fillVacancies(
-  { month, limits, people, demands }: AutoFillProblem,
-  options: { seed: number; getSpentFraction: (moveCount: number) => number },
+  problem: AutoFillProblem,
+  { seed, getSpentFraction }: FillOptions,
 ): Placement[] {
-  const candidates = people.map((person, personIndex) => ({ ...person, personIndex }));
-  const placements: Placement[] = [];
-  for (const [demandIndex, demand] of demands.entries()) {
-    if (options.getSpentFraction(placements.length) >= 1) break;
-    candidates.sort((left, right) => left.bookings.length - right.bookings.length);
-    for (let count = 0; count < demand.headcount; count++) {
-      const chosen = candidates.find(
-        (person) =>
-          findObjections(demand.slot, person, limits).length === 0 &&
-          findExceededTerms(demand, person, month).length === 0,
-      );
-      if (!chosen) break;
-      chosen.bookings = [...chosen.bookings, { ...demand.slot, kind: demand.kind }];
-      placements.push({ personIndex: chosen.personIndex, demandIndex });
-    }
-  }
-  return placements;
+  const budget = new Budget(getSpentFraction);
+  const model = buildModel(problem, budget);
+  if (!model) return [];
+  return searchRoster(model, seed, budget).rows.flatMap(({ shiftIndexes }, personIndex) =>
+    shiftIndexes
+      .flatMap((shiftIndex) => model.shifts[shiftIndex] ?? [])
+      .map(({ demandIndex }) => ({ personIndex, demandIndex })),
+  );
 }

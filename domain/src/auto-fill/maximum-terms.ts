@@ -1,5 +1,5 @@
 import type { AutoFillPerson, Demand, ShiftKind, WorkingTerms } from './problem';
-import type { DaySpan } from '../roster/facts';
+import type { Booking, DaySpan } from '../roster/facts';
 import { MILLISECONDS_PER_HOUR } from '../time/calendar';
 import { getWeekday, getWeekNumber } from '../time/day-number';
 
@@ -11,6 +11,15 @@ export const TERM_BY_KIND = {
   night: 'maxNightShifts',
 } as const satisfies Record<ShiftKind, keyof WorkingTerms>;
 
+export function sumDurations(bookings: readonly Booking[]): number {
+  return bookings.reduce((total, { start, end }) => total + end - start, 0);
+}
+
+export function countWeekends(bookings: readonly Booking[]): number {
+  const weekendBookings = bookings.filter(({ day }) => getWeekday(day) >= SATURDAY);
+  return new Set(weekendBookings.map(({ day }) => getWeekNumber(day))).size;
+}
+
 /** The maximum terms that `person` would exceed by working `demand` on top of their bookings. */
 export function findExceededTerms(
   { slot, kind }: Demand,
@@ -19,19 +28,15 @@ export function findExceededTerms(
 ): (keyof WorkingTerms)[] {
   const bookings = [...person.bookings, { ...slot, kind }];
   const inMonth = bookings.filter(({ day }) => month.firstDay <= day && day <= month.lastDay);
-  const duration = inMonth.reduce((total, { start, end }) => total + end - start, 0);
-  const weekends = new Set(
-    inMonth.filter(({ day }) => getWeekday(day) >= SATURDAY).map(({ day }) => getWeekNumber(day)),
-  );
   const workingDays = new Set(bookings.map(({ day }) => day));
   let runLength = 1;
   for (let day = slot.day - 1; workingDays.has(day); day--) runLength++;
   for (let day = slot.day + 1; workingDays.has(day); day++) runLength++;
 
   const amounts = [
-    ['maxHours', duration / MILLISECONDS_PER_HOUR],
+    ['maxHours', sumDurations(inMonth) / MILLISECONDS_PER_HOUR],
     ['maxWorkingRun', runLength],
-    ['maxWeekends', getWeekday(slot.day) >= SATURDAY ? weekends.size : 0],
+    ['maxWeekends', getWeekday(slot.day) >= SATURDAY ? countWeekends(inMonth) : 0],
     [TERM_BY_KIND[kind], inMonth.filter((booking) => booking.kind === kind).length],
   ] as const;
   return amounts

@@ -1,0 +1,123 @@
+import { type BeamOptions, BeamSearch } from './beam-search';
+import type { CapPrices } from './cap-prices';
+import { listChoices, TIE_NOISE } from './choices';
+import { createCorridor, createDurationScale, type DurationScale } from './corridor';
+import { CostToGo, type RowProblem } from './cost-to-go';
+import { type Effort, QUICK_EFFORT, REPAIR_EFFORT, THOROUGH_EFFORT } from './effort';
+import { Layers } from './layers';
+import type { Budget } from '../budget';
+import type { Model, Person } from '../model';
+import type { Random } from '../random';
+import { evaluateRow, getReducedCost, type Row } from '../row';
+
+const TARGET_SHARES = [1, 0.95, 0.8, 0.6, 0.3, 0];
+
+/** Smaller savings are rounding errors. */
+const MIN_SAVING = 1e-3;
+
+interface PlanRequest {
+  /** A legal row to improve on. */
+  guide: Row;
+  capPrices: CapPrices;
+  effort: Effort;
+  targetShare?: number;
+}
+
+/** Finds one person's cheapest legal row, given what each shift earns at `prices`. */
+export class RowPlanner {
+  private readonly layers = new Layers();
+  private readonly scale: DurationScale;
+
+  constructor(
+    private readonly model: Model,
+    private readonly prices: Float64Array,
+    private readonly random: Random,
+    private readonly budget: Budget,
+  ) {
+    this.scale = createDurationScale(model);
+  }
+
+  /** A row that spreads the person's target over the horizon, or as much of it as fits. */
+  planFirstRow(person: Person, capPrices: CapPrices): Row {
+    const guide = evaluateRow(this.model, person, []);
+    for (const targetShare of TARGET_SHARES) {
+      const row = this.improveRow(person, { guide, capPrices, effort: QUICK_EFFORT, targetShare });
+      if (row) return row;
+    }
+    return guide;
+  }
+
+  /** Improves `row` until it reaches the person's minimum duration, or stops improving. */
+  repairShortfall(person: Person, capPrices: CapPrices, row: Row): Row {
+    let guide = row;
+    while (guide.duration < person.duration.min && !this.budget.isExhausted()) {
+      const improved =
+        this.improveRow(person, { guide, capPrices, effort: THOROUGH_EFFORT }) ??
+        this.improveRow(person, { guide, capPrices, effort: REPAIR_EFFORT });
+      if (!improved) break;
+      guide = improved;
+    }
+    return guide;
+  }
+
+  /** A legal row with a lower reduced cost than the guide, or null if none is found. */
+  improveRow(person: Person, request: PlanRequest): Row | null {
+    const { model, prices, scale, random } = this;
+    const { guide, capPrices, effort, targetShare } = request;
+    const { maxChoiceCount, durationRadius, weekendRadius } = effort;
+    const charges = capPrices.getCharges(guide);
+    const problem = {
+      model,
+      person,
+      choices: listChoices(model, person, {
+        prices,
+        charges,
+        scale,
+        guide,
+        maxChoiceCount,
+        random,
+      }),
+      corridor: createCorridor(model, person, scale, {
+        guide,
+        targetShare,
+        durationRadius,
+        weekendRadius,
+      }),
+    };
+    const costToGo = new CostToGo(problem, this.layers);
+    this.budget.addMoves(model.dayCount);
+
+    // The table's own best row is usually legal, and then its cost prunes the whole second search.
+    const uncappedRows = findRows(problem, costToGo, {
+      width: 1,
+      cutoff: Infinity,
+      bindingKinds: null,
+    });
+    for (const row of uncappedRows) capPrices.adjust(row);
+    const incumbent = this.selectCheapest(guide, uncappedRows);
+    const rows = findRows(problem, costToGo, {
+      width: effort.beamWidth,
+      cutoff: getReducedCost(incumbent, prices) - charges.offset - TIE_NOISE * model.dayCount,
+      bindingKinds: charges.bindingKinds,
+    });
+    const cheapest = this.selectCheapest(incumbent, rows);
+    return cheapest === guide ? null : cheapest;
+  }
+
+  private selectCheapest(incumbent: Row, rows: Row[]): Row {
+    const { prices } = this;
+    return rows.reduce(
+      (cheapest, row) =>
+        getReducedCost(row, prices) < getReducedCost(cheapest, prices) - MIN_SAVING
+          ? row
+          : cheapest,
+      incumbent,
+    );
+  }
+}
+
+function findRows(problem: RowProblem, costToGo: CostToGo, options: BeamOptions): Row[] {
+  return new BeamSearch(problem, costToGo, options)
+    .findRows()
+    .map((shiftIndexes) => evaluateRow(problem.model, problem.person, shiftIndexes));
+}
