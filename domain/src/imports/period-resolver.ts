@@ -18,7 +18,7 @@ import { formatDate } from '../time/format';
 import { memoizeZoneLookup } from '../time/memoize-zone-lookup';
 
 /** Away from a clock change a fixed offset gives the same instants, without asking Intl. */
-const simplifyZone = memoizeZoneLookup((date: CalendarDate, zone: string): string => {
+const simplifyZone = memoizeZoneLookup((date: CalendarDate, zone): string => {
   const formatOffset = (dayCount: number) =>
     toDateTime(addDays(date, dayCount), zone).toFormat('ZZ');
   const offset = formatOffset(-1);
