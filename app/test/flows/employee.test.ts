@@ -12,7 +12,7 @@ const LANDSCAPE = { ...PORTRAIT, width: 932, height: 430 };
 
 let company, device;
 beforeEach(async () => {
-  Dimensions.set({ window: PORTRAIT });
+  Dimensions.set({ window: PORTRAIT, screen: PORTRAIT });
   company = await createCompany();
   device = createDevice(company.origin);
 });
@@ -148,7 +148,7 @@ describe('profile', () => {
     ['landscape', PORTRAIT, LANDSCAPE],
     ['portrait', LANDSCAPE, PORTRAIT],
   ])('rotating to %s keeps what was typed', async (_name, initialWindow, rotatedWindow) => {
-    Dimensions.set({ window: initialWindow });
+    Dimensions.set({ window: initialWindow, screen: initialWindow });
     await enterPhoneNumber();
 
     act(() => Dimensions.set({ window: rotatedWindow }));

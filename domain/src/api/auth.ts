@@ -8,13 +8,14 @@ import { defineShape, type Infer, list, object, oneOf, refine, union } from './s
 import { findPasswordProblem } from '../auth/password-rules';
 
 // Not `text`: a password is never trimmed.
-const password = defineShape<string>(Joi.string().max(limits.passwordLength));
+const password = defineShape<string>(() => Joi.string().max(limits.passwordLength));
 
 const newPassword = refine(password, findPasswordProblem);
 
 // Authenticator apps show and copy "012 345".
-const mfaCode = refine(defineShape<string>(Joi.string().replace(/\s/g, '')), (value) =>
-  /^\d{6}$/.test(value) ? undefined : 'Enter the 6 digits',
+const mfaCode = refine(
+  defineShape<string>(() => Joi.string().replace(/\s/g, '')),
+  (value) => (/^\d{6}$/.test(value) ? undefined : 'Enter the 6 digits'),
 );
 
 const ticket = opaqueString;

@@ -18,8 +18,11 @@ const LAYOUT_CHARACTERS = /[\t\r\n]/g;
 /** Text that a user types. It is trimmed. */
 export function text(options: TextOptions = {}): Shape<string> {
   const { maxLength = limits.lineLength, allowEmpty = false, multiline = false } = options;
-  const schema = Joi.string().trim().max(maxLength);
-  return refine(defineShape<string>(allowEmpty ? schema.allow('') : schema), (value) =>
+  const trimmedText = defineShape<string>(() => {
+    const schema = Joi.string().trim().max(maxLength);
+    return allowEmpty ? schema.allow('') : schema;
+  });
+  return refine(trimmedText, (value) =>
     UNSTORABLE_CHARACTER.test(multiline ? value.replace(LAYOUT_CHARACTERS, '') : value)
       ? 'Remove line breaks and invisible characters'
       : undefined,
@@ -29,16 +32,16 @@ export function text(options: TextOptions = {}): Shape<string> {
 export const reason = text({ maxLength: 500, multiline: true });
 
 /** A string that the server made, such as a token, a cursor or a URL. */
-export const opaqueString = defineShape<string>(
+export const opaqueString = defineShape<string>(() =>
   Joi.string()
     .max(limits.tokenLength)
     .pattern(/^[ -~]+$/),
 );
 
-export const boolean = defineShape<boolean>(Joi.boolean());
+export const boolean = defineShape<boolean>(() => Joi.boolean());
 
 export function number(min: number, max: number): Shape<number> {
-  return defineShape(Joi.number().min(min).max(max));
+  return defineShape(() => Joi.number().min(min).max(max));
 }
 
 export const hours = number(0, Number.MAX_SAFE_INTEGER);
@@ -46,10 +49,10 @@ export const hours = number(0, Number.MAX_SAFE_INTEGER);
 const MAX_POSTGRES_INTEGER = 2 ** 31 - 1;
 
 export function integer(min = 0, max = MAX_POSTGRES_INTEGER): Shape<number> {
-  return defineShape(Joi.number().integer().min(min).max(max));
+  return defineShape(() => Joi.number().integer().min(min).max(max));
 }
 
-export const uuid = defineShape<string>(
+export const uuid = defineShape<string>(() =>
   Joi.string().lowercase().guid({ separator: '-', wrapper: false }),
 );
 
@@ -71,7 +74,7 @@ function isValidInstant(value: string): boolean {
 
 export const instant = refine(
   // Cut to milliseconds, so that PostgreSQL and JavaScript compare the same value.
-  defineShape<Instant>(
+  defineShape<Instant>(() =>
     Joi.string()
       .replace(/(\.\d{3})\d+/, '$1')
       .description('ISO 8601 with an offset'),
@@ -83,7 +86,7 @@ export const instant = refine(
 );
 
 export const calendarDate = refine(
-  defineShape<CalendarDate>(Joi.string().trim().description('YYYY-MM-DD')),
+  defineShape<CalendarDate>(() => Joi.string().trim().description('YYYY-MM-DD')),
   (value) => {
     const dateTime = DateTime.fromFormat(value, 'yyyy-MM-dd', { zone: 'utc' });
     return dateTime.isValid
@@ -92,8 +95,9 @@ export const calendarDate = refine(
   },
 );
 
-export const clockTime = refine(defineShape<ClockTime>(Joi.string().trim()), (value) =>
-  /^([01]\d|2[0-3]):[0-5]\d$/.test(value) ? undefined : 'Enter a time such as 18:00',
+export const clockTime = refine(
+  defineShape<ClockTime>(() => Joi.string().trim()),
+  (value) => (/^([01]\d|2[0-3]):[0-5]\d$/.test(value) ? undefined : 'Enter a time such as 18:00'),
 );
 
 // Intl also accepts bare offsets, which PostgreSQL reads with the opposite sign.
@@ -106,6 +110,6 @@ export const timeZone = refine(text({ maxLength: 64 }), (value) =>
 );
 
 // joi's browser build, which React Native gets, rejects reserved domains unless `tlds` is off.
-export const email = defineShape<string>(
+export const email = defineShape<string>(() =>
   Joi.string().trim().lowercase().max(254).email({ tlds: false }),
 );

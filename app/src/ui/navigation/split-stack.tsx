@@ -1,11 +1,13 @@
 import { Stack } from 'expo-router';
 import { type ComponentProps, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Dimensions, Platform, StyleSheet, View } from 'react-native';
 
 import { useColors } from '../theme';
 import { PlacementContext, placements, useIsWideWindow } from './placement';
 
 type StackLayoutProps = Parameters<NonNullable<ComponentProps<typeof Stack>['layout']>>[0];
+
+const MIN_TABLET_EDGE = 600;
 
 interface SplitStackProps {
   /** The routes whose panel takes most of the window. */
@@ -14,20 +16,21 @@ interface SplitStackProps {
 
 /** A stack on a phone. In a wide window its first screen stays, and the others open beside it. */
 export function SplitStack({ wideRouteNames }: SplitStackProps) {
+  // Chosen once: switching remounts every screen, which would lose the tab and any typed input.
+  const [usesPanes] = useState(canWindowBeWide);
   return (
     <Stack
       screenOptions={{ headerShown: false }}
-      layout={(props) => <StackOrPanes {...props} wideRouteNames={wideRouteNames} />}
+      layout={
+        usesPanes ? (props) => <Panes {...props} wideRouteNames={wideRouteNames} /> : undefined
+      }
     />
   );
 }
 
-function StackOrPanes(props: StackLayoutProps & SplitStackProps) {
-  const isWide = useIsWideWindow();
-  const [usesPanes, setUsesPanes] = useState(isWide);
-  // Switching remounts every screen, so a rotation would empty an open form.
-  if (usesPanes !== isWide && props.state.routes.length === 1) setUsesPanes(isWide);
-  return usesPanes ? <Panes {...props} /> : props.children;
+function canWindowBeWide(): boolean {
+  const { width, height } = Dimensions.get('screen');
+  return Platform.OS === 'web' || Math.min(width, height) >= MIN_TABLET_EDGE;
 }
 
 function Panes({ state, descriptors, wideRouteNames = [] }: StackLayoutProps & SplitStackProps) {
@@ -37,13 +40,13 @@ function Panes({ state, descriptors, wideRouteNames = [] }: StackLayoutProps & S
 
   return (
     <View style={styles.panes}>
-      <View style={[styles.main, isMainCovered && styles.covered]}>
+      <View role="main" style={[styles.main, isMainCovered && styles.covered]}>
         {mainRoute && descriptors[mainRoute.key]?.render()}
       </View>
       {panelRoutes.map((route, index) => (
         <View
           key={route.key}
-          role="complementary"
+          role={isMainCovered ? 'main' : 'complementary'}
           style={[
             styles.panel,
             { borderColor: colors.border },
@@ -52,7 +55,9 @@ function Panes({ state, descriptors, wideRouteNames = [] }: StackLayoutProps & S
             route !== panelRoutes.at(-1) && styles.covered,
           ]}
         >
-          <PlacementContext value={index === 0 ? placements.firstInPanel : placements.pushed}>
+          <PlacementContext
+            value={index === 0 && !isMainCovered ? placements.firstInPanel : placements.pushed}
+          >
             {descriptors[route.key]?.render()}
           </PlacementContext>
         </View>
