@@ -3,6 +3,7 @@ import { defineConfig } from '@playwright/test';
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/build-web-app.ts',
+  projects: [{ name: 'tests' }, { name: 'screenshots', testMatch: '*.screenshots.ts' }],
   fullyParallel: true,
   forbidOnly: true,
   workers: 2,

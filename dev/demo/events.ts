@@ -2,6 +2,10 @@ import { addDays } from '@scheduling/domain/time/calendar';
 import { reportAbsence } from '@scheduling/server/src/features/absences/absences';
 import { releaseShift } from '@scheduling/server/src/features/absences/release-shift';
 import { addWish } from '@scheduling/server/src/features/preferences/wishes';
+import { buildDailyPeriods } from '@scheduling/domain/shifts/daily-period';
+import { offerVacancy } from '@scheduling/server/src/features/offers/offer-vacancy';
+import { getSiteZone, selectSites } from '@scheduling/server/src/features/sites/read-sites';
+import { createVacancy } from '@scheduling/server/src/features/vacancies/vacancies';
 import { getCompanyToday } from '@scheduling/server/src/features/company/company';
 import {
   grantTimeOff,
@@ -67,4 +71,14 @@ export async function seedEvents(context: CallerContext, guardIds: string[]): Pr
     reason: 'Fever since this morning',
   });
   await releaseShift(context, { ...(await getNextShift(14)), offer: true });
+
+  // On one of the demo guard's days off, so that there is something to claim.
+  const { id: siteId } = await selectSites(context).orderBy('name').executeTakeFirstOrThrow();
+  for (const period of buildDailyPeriods(
+    addDays(today, 3),
+    { startTime: '16:00', endTime: '22:00' },
+    await getSiteZone(context, siteId),
+  )) {
+    await offerVacancy(context, await createVacancy(context, { siteId, ...period }));
+  }
 }

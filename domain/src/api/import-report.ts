@@ -19,7 +19,7 @@ import { assignmentFields } from './shifts';
 import { siteFields } from './sites';
 
 /** Text that may quote the file, and so follows no rule for typed text. */
-const quotedText = defineShape<string>(Joi.string().allow(''));
+const quotedText = defineShape<string>(() => Joi.string().allow(''));
 
 export const importKind = oneOf('people', 'sites', 'shifts');
 export type ImportKind = Infer<typeof importKind>;

@@ -1,0 +1,62 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+import {
+  demoTest as test,
+  listDemoPaths,
+  signInToDemo,
+  waitUntilLoaded,
+} from './support/demo-company';
+import { DESK } from './support/device';
+
+const SMALL_PHONE = { width: 320, height: 640 };
+
+async function findViolations(page: Page): Promise<string[]> {
+  await page.emulateMedia({ colorScheme: 'light' });
+  const light = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  // Only the colours differ in the dark scheme.
+  await page.emulateMedia({ colorScheme: 'dark' });
+  const dark = await new AxeBuilder({ page }).setLegacyMode().withRules('color-contrast').analyze();
+
+  return [...light.violations, ...dark.violations]
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${new URL(page.url()).pathname}: ${id}: ${nodes[0].html}`);
+}
+
+const tours = [
+  { account: 'guard', viewport: SMALL_PHONE, pathPattern: /./ },
+  { account: 'manager', viewport: SMALL_PHONE, pathPattern: /./ },
+  { account: 'manager', viewport: DESK, pathPattern: /\/plan$|\/document\// },
+];
+
+for (const { account, viewport, pathPattern } of tours) {
+  test(`axe finds no serious violation on a ${account}'s screens at ${viewport.width} px`, async ({
+    server,
+    openApp,
+  }) => {
+    test.setTimeout(360_000);
+    const user = await signInToDemo(server, account);
+    const paths = (await listDemoPaths(server, user.role)).filter((path) => pathPattern.test(path));
+    const page = await openApp(user, { viewport, reducedMotion: 'reduce' });
+
+    const violations = [];
+    for (const path of paths) {
+      await page.goto(path);
+      await waitUntilLoaded(page);
+      violations.push(...(await findViolations(page)));
+    }
+
+    expect(paths.length).toBeGreaterThan(1);
+    expect(violations).toEqual([]);
+  });
+}
+
+test('axe finds no serious violation on the sign-in screen', async ({ openApp }) => {
+  const page = await openApp(null);
+  await waitUntilLoaded(page);
+
+  expect(await findViolations(page)).toEqual([]);
+});
