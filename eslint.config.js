@@ -37,7 +37,7 @@ export default defineConfig(
       'import/order': [
         'error',
         {
-          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
           'newlines-between': 'always',
           alphabetize: { order: 'asc' },
         },

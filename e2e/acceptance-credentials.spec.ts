@@ -2,15 +2,16 @@ import { expect } from '@playwright/test';
 
 import { drawCardPhoto } from '@scheduling/dev/demo/sample-files';
 
-import { chooseFile, submitUpload } from './support/documents';
-import { test } from './support/fixtures';
-import { fillFields, getButton, getField, getText, openTab } from './support/screens';
 import {
   addDocument,
   buildPdfOfSize,
   listFileKeys,
   SAMPLE_PDF,
 } from '../server/test/support/documents';
+
+import { chooseFile, submitUpload } from './support/documents';
+import { test } from './support/fixtures';
+import { fillFields, getButton, getField, getText, openTab } from './support/screens';
 
 const AMBER = 'rgb(125, 74, 0)';
 const RED = 'rgb(174, 31, 36)';

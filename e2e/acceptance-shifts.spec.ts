@@ -1,6 +1,9 @@
 import { expect } from '@playwright/test';
 import { TOTP } from 'otpauth';
 
+import { buildPeriod } from '../domain/test/support/periods';
+import { createEmail } from '../server/test/support/test-company';
+
 import { test } from './support/fixtures';
 import { connectPushService } from './support/push-service';
 import {
@@ -12,8 +15,6 @@ import {
   submitCredentials,
   submitNewShift,
 } from './support/screens';
-import { buildPeriod } from '../domain/test/support/periods';
-import { createEmail } from '../server/test/support/test-company';
 
 test('Acceptance check 1: required second factor', async ({ server, company, openApp }) => {
   const email = createEmail();

@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { createEmail } from '../server/test/support/test-company';
+
 import { test } from './support/fixtures';
 import {
   fillFields,
@@ -9,7 +11,6 @@ import {
   submitCode,
   submitCredentials,
 } from './support/screens';
-import { createEmail } from '../server/test/support/test-company';
 
 async function createAccount(company) {
   const { user, temporaryPassword } = await company.manager.call('createUser', {

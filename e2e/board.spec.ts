@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 
-import { test } from './support/fixtures';
-import { getButton, getText } from './support/screens';
 import { buildPeriod } from '../domain/test/support/periods';
 import { addDraft, addNeed, listMayEntries } from '../server/test/support/roster';
+
+import { test } from './support/fixtures';
+import { getButton, getText } from './support/screens';
 
 const tuesday = buildPeriod('2027-05-11', '08:00', '16:00');
 

@@ -1,9 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 
+import { buildPeriod } from '../domain/test/support/periods';
+
 import { test } from './support/fixtures';
 import { reopenOffline } from './support/network';
 import { getButton, getText } from './support/screens';
-import { buildPeriod } from '../domain/test/support/periods';
 
 /** Answers with a shift that has no site, which the Dashboard caches and then fails to render. */
 async function crashDashboard(page: Page, company) {

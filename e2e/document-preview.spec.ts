@@ -3,9 +3,10 @@ import { PDFDocument, PDFHexString } from 'pdf-lib';
 
 import { drawCardPhoto } from '@scheduling/dev/demo/sample-files';
 
+import { addDocument, SAMPLE_PDF } from '../server/test/support/documents';
+
 import { test as base } from './support/fixtures';
 import { getButton, getText } from './support/screens';
-import { addDocument, SAMPLE_PDF } from '../server/test/support/documents';
 
 const test = base.extend({
   openPreview: ({ company, openApp }, provide) =>

@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 
+import { addDocument } from '../server/test/support/documents';
+
 import { test } from './support/fixtures';
 import { fillFields, getButton, getText, openTab } from './support/screens';
-import { addDocument } from '../server/test/support/documents';
 
 test('approving records a qualification and opens the next document', async ({
   company,

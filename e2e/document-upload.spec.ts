@@ -1,9 +1,10 @@
 import { expect } from '@playwright/test';
 
+import { addDocument } from '../server/test/support/documents';
+
 import { chooseFile, submitSamplePdf, submitUpload } from './support/documents';
 import { test } from './support/fixtures';
 import { getButton, getField, getText } from './support/screens';
-import { addDocument } from '../server/test/support/documents';
 
 const path = '/document/new';
 const FILE_URL = '**/api/documents/*/file';

@@ -2,11 +2,12 @@ import { readFile } from 'node:fs/promises';
 
 import { expect, type Page } from '@playwright/test';
 
-import { test } from './support/fixtures';
-import { fillFields, getButton, getText, openTab, selectOption } from './support/screens';
 import { createCompany } from '../server/src/features/company/create-company';
 import { createDateCell, createTimeCell, toCsv, toWorkbook } from '../server/test/support/imports';
 import { createEmail, signInDirectly } from '../server/test/support/test-company';
+
+import { test } from './support/fixtures';
+import { fillFields, getButton, getText, openTab, selectOption } from './support/screens';
 
 const path = '/manage/import';
 const PASSWORD_PATTERN = /^\w{4}(-\w{4}){3}$/;

@@ -1,10 +1,11 @@
 import { expect } from '@playwright/test';
 
+import { createSignedInAccount } from '../server/test/support/accounts';
+
 import { test } from './support/fixtures';
 import { connectPushService } from './support/push-service';
 import { getButton, getText } from './support/screens';
 import { signIn } from './support/sign-in';
-import { createSignedInAccount } from '../server/test/support/accounts';
 
 test('shows the notification hint until permission is granted', async ({ company, openApp }) => {
   const page = await openApp(company.guard, { permissions: [] });

@@ -1,11 +1,12 @@
 import { expect } from '@playwright/test';
 
+import { buildPeriod } from '../domain/test/support/periods';
+import { setReadyForDuty, THURSDAY_PERIOD } from '../server/test/support/offers';
+
 import { PHONE } from './support/device';
 import { test } from './support/fixtures';
 import { connectPushService } from './support/push-service';
 import { fillFields, getButton, getText, selectOption } from './support/screens';
-import { buildPeriod } from '../domain/test/support/periods';
-import { setReadyForDuty, THURSDAY_PERIOD } from '../server/test/support/offers';
 
 // Each test drives three or four browser contexts.
 test.slow();

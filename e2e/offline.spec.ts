@@ -1,10 +1,11 @@
 import { expect } from '@playwright/test';
 
+import { buildPeriod } from '../domain/test/support/periods';
+import { addDocument, addQualification } from '../server/test/support/documents';
+
 import { test } from './support/fixtures';
 import { goOffline, reopenOffline } from './support/network';
 import { getButton, getText, openTab, submitCredentials } from './support/screens';
-import { buildPeriod } from '../domain/test/support/periods';
-import { addDocument, addQualification } from '../server/test/support/documents';
 
 const TONIGHT = buildPeriod('2027-05-10', '18:00', '02:00');
 const TOMORROW_MORNING = buildPeriod('2027-05-11', '06:00', '14:00');

@@ -1,5 +1,9 @@
 import { expect } from '@playwright/test';
 
+import { buildPeriod } from '../domain/test/support/periods';
+import { addQualification } from '../server/test/support/documents';
+import { addNeed, listMayEntries } from '../server/test/support/roster';
+
 import { PHONE } from './support/device';
 import { test } from './support/fixtures';
 import {
@@ -10,9 +14,6 @@ import {
   selectOption,
   submitNewShift,
 } from './support/screens';
-import { buildPeriod } from '../domain/test/support/periods';
-import { addQualification } from '../server/test/support/documents';
-import { addNeed, listMayEntries } from '../server/test/support/roster';
 
 test('the shift form asks before it saves despite a warning', async ({ company, openApp }) => {
   await company.addShift(buildPeriod('2027-05-10', '04:00', '12:00'));

@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 
+import { createSignedInAccount, PASSWORD } from '../server/test/support/accounts';
+
 import { test } from './support/fixtures';
 import { fillFields, getButton, getText } from './support/screens';
-import { createSignedInAccount, PASSWORD } from '../server/test/support/accounts';
 
 const path = '/profile';
 

@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 
+import { addQualification } from '../server/test/support/documents';
+
 import { test } from './support/fixtures';
 import { fillFields, getButton, getText } from './support/screens';
-import { addQualification } from '../server/test/support/documents';
 
 test('a renewal takes a suggested name and marks the old row', async ({ company, openApp }) => {
   await addQualification(company, { validUntil: '2027-05-20' });

@@ -4,10 +4,11 @@ import { expect } from '@playwright/test';
 
 import { MILLISECONDS_PER_DAY } from '@scheduling/domain/time/calendar';
 
-import { test } from './support/fixtures';
-import { fillFields, getButton, getField, getText, submitCredentials } from './support/screens';
 import { createSignedInAccount, PASSWORD } from '../server/test/support/accounts';
 import { signInDirectly } from '../server/test/support/test-company';
+
+import { test } from './support/fixtures';
+import { fillFields, getButton, getField, getText, submitCredentials } from './support/screens';
 
 test('a forgotten password is replaced with two codes', async ({ server, openApp }) => {
   const { email, getCode } = await createSignedInAccount(server);

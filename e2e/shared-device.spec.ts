@@ -1,11 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 
+import { createSignedInAccount } from '../server/test/support/accounts';
+
 import { test } from './support/fixtures';
 import { goOffline } from './support/network';
 import { connectPushService } from './support/push-service';
 import { getButton, getText, openTab } from './support/screens';
 import { signIn } from './support/sign-in';
-import { createSignedInAccount } from '../server/test/support/accounts';
 
 const GUARD_DATA_PATTERN = /Harbour Gate|Amira/;
 

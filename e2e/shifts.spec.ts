@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { buildPeriod } from '../domain/test/support/periods';
+
 import { PHONE } from './support/device';
 import { test } from './support/fixtures';
 import { connectPushService } from './support/push-service';
@@ -12,7 +14,6 @@ import {
   selectOption,
   submitNewShift,
 } from './support/screens';
-import { buildPeriod } from '../domain/test/support/periods';
 
 test('a tap on a push opens the shift', async ({ server, company, openApp }) => {
   const page = await openApp(company.guard);

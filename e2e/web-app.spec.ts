@@ -3,11 +3,12 @@ import path from 'node:path';
 
 import { expect, type Page } from '@playwright/test';
 
+import { buildServiceWorker } from '../scripts/build/service-worker';
+import { startTestServer } from '../server/test/support/start-test-server';
+
 import { test } from './support/fixtures';
 import { reopenOffline, waitForServiceWorker } from './support/network';
 import { getButton, getField, getText } from './support/screens';
-import { buildServiceWorker } from '../scripts/build/service-worker';
-import { startTestServer } from '../server/test/support/start-test-server';
 
 const NEW_RELEASE_NOTICE = 'A new version is ready.';
 

@@ -1,16 +1,16 @@
+import { buildDailyPeriods } from '@scheduling/domain/shifts/daily-period';
 import { addDays } from '@scheduling/domain/time/calendar';
 import { reportAbsence } from '@scheduling/server/src/features/absences/absences';
 import { releaseShift } from '@scheduling/server/src/features/absences/release-shift';
-import { addWish } from '@scheduling/server/src/features/preferences/wishes';
-import { buildDailyPeriods } from '@scheduling/domain/shifts/daily-period';
-import { offerVacancy } from '@scheduling/server/src/features/offers/offer-vacancy';
-import { getSiteZone, selectSites } from '@scheduling/server/src/features/sites/read-sites';
-import { createVacancy } from '@scheduling/server/src/features/vacancies/vacancies';
 import { getCompanyToday } from '@scheduling/server/src/features/company/company';
+import { offerVacancy } from '@scheduling/server/src/features/offers/offer-vacancy';
+import { addWish } from '@scheduling/server/src/features/preferences/wishes';
+import { getSiteZone, selectSites } from '@scheduling/server/src/features/sites/read-sites';
 import {
   grantTimeOff,
   requestTimeOff,
 } from '@scheduling/server/src/features/time-off/edit-time-off';
+import { createVacancy } from '@scheduling/server/src/features/vacancies/vacancies';
 import type { CallerContext } from '@scheduling/server/src/operation';
 
 import { GUARD_LICENCE } from './credentials';

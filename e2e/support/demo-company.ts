@@ -7,6 +7,7 @@ import { seedDemoCompany } from '@scheduling/dev/demo/seed';
 
 import { startTestServer, type TestServer } from '../../server/test/support/start-test-server';
 import { signInDirectly } from '../../server/test/support/test-company';
+
 import { test } from './fixtures';
 
 async function findId(server: TestServer, query: string, values = []): Promise<string> {

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { fillFields, getButton, getText } from './screens';
 import { SAMPLE_PDF } from '../../server/test/support/documents';
+
+import { fillFields, getButton, getText } from './screens';
 
 const fileBySource = {
   PDF: { name: 'scan.pdf', mimeType: 'application/pdf' },

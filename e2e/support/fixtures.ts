@@ -2,10 +2,11 @@ import { test as base, expect } from '@playwright/test';
 
 import { launchChromium } from '@scheduling/dev/browser/launch-chromium';
 
-import { openDevice } from './device';
 import { INITIAL_TIME } from '../../server/test/support/stand-ins';
 import { startTestServer } from '../../server/test/support/start-test-server';
 import { createTestCompany } from '../../server/test/support/test-company';
+
+import { openDevice } from './device';
 
 export const test = base.extend({
   browser: [

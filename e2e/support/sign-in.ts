@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { submitCode, submitCredentials } from './screens';
 import { PASSWORD } from '../../server/test/support/accounts';
+
+import { submitCode, submitCredentials } from './screens';
 
 /** `account` comes from `createSignedInAccount`. */
 export async function signIn(page: Page, account) {

@@ -6,8 +6,9 @@ import { build } from 'esbuild';
 
 import { hasContentHash } from '@scheduling/server/src/http/web-app';
 
-import { APP_DIRECTORY } from './run-expo';
 import type { Release } from '../../app/service-worker/release';
+
+import { APP_DIRECTORY } from './run-expo';
 
 const FONT_URL_PATTERN = /^\/assets\/.*\.ttf$/;
 const CHUNK_URL_PATTERN = /^\/_expo\/.*\.js$/;

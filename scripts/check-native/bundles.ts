@@ -1,8 +1,9 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { RELEASE_ENVIRONMENT } from './prebuild';
 import { runExpo } from '../build/run-expo';
+
+import { RELEASE_ENVIRONMENT } from './prebuild';
 
 // Source maps name each module by its path from the repository root.
 const ENTRY_BY_PLATFORM = {

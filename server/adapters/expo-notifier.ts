@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import DataLoader from 'dataloader';
 import {
   Expo,
@@ -5,7 +7,7 @@ import {
   type ExpoPushReceipt,
   type ExpoPushTicket,
 } from 'expo-server-sdk';
-import pThrottle from 'p-throttle';
+import pLimit from 'p-limit';
 import { Agent } from 'undici';
 
 import {
@@ -70,8 +72,18 @@ export function createExpoNotifier(accessToken: string | undefined): Required<No
     return (await Promise.all(halves.map((half) => sendThrottledBatch(half)))).flat();
   }
 
-  const throttle = pThrottle({ limit: REQUESTS_PER_SECOND, interval: 1000, strict: true });
-  const sendThrottledBatch = throttle(sendBatch);
+  const runInSlot = pLimit(REQUESTS_PER_SECOND);
+
+  /** The second counts from the response, since a request can reach Expo long after its start. */
+  function sendThrottledBatch(messages: readonly ExpoPushMessage[]): Promise<PushResult[]> {
+    return new Promise((resolve, reject) => {
+      void runInSlot(async () => {
+        await sendBatch(messages).then(resolve, reject);
+        await sleep(1000);
+      });
+    });
+  }
+
   // Gathers the sends of one tick into requests.
   const batcher = new DataLoader(sendThrottledBatch, {
     cache: false,

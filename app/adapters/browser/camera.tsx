@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 
-import { limits } from '@scheduling/domain/api/limits';
 import type { Camera, ViewfinderProps } from '@/file-ports';
+import { limits } from '@scheduling/domain/api/limits';
 
 import { encodeJpeg } from './files';
 

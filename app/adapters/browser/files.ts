@@ -1,6 +1,6 @@
-import { limits } from '@scheduling/domain/api/limits';
 import type { RawResponse } from '@/data/raw-response';
 import type { DeviceFiles, LocalFile, UploadRequest } from '@/file-ports';
+import { limits } from '@scheduling/domain/api/limits';
 
 const JPEG_QUALITY = 0.85;
 

@@ -2,6 +2,7 @@ import type { Endpoint, EndpointInput, EndpointOutput } from '@scheduling/domain
 import { ApiError } from '@scheduling/domain/api/errors';
 
 import type { Ports } from '../ports';
+
 import { hasErrorCode, RequestError } from './request-error';
 import type { SessionController } from './session';
 import { useSessionStore } from './session-store';

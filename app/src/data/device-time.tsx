@@ -8,6 +8,7 @@ import {
 } from '@scheduling/domain/time/calendar';
 
 import type { Clock } from '../ports';
+
 import { useServices } from './services';
 
 interface DeviceTime {

@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 
 import type { Ports } from '../ports';
+
 import { type ApiClient, createApiClient } from './api-client';
 import { createSessionController, type SessionController } from './session';
 

@@ -3,6 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { authEndpoints, type Session } from '@scheduling/domain/api/auth';
 
 import type { Ports } from '../ports';
+
 import { clearOfflineCache, useOfflineCache } from './offline-cache';
 import { hasErrorCode } from './request-error';
 import { useSessionStore } from './session-store';

@@ -2,6 +2,7 @@ import type { Endpoint, EndpointInput, EndpointOutput } from '@scheduling/domain
 import { buildRequest } from '@scheduling/domain/api/request';
 
 import type { LocalFile } from '../file-ports';
+
 import type { Services } from './services';
 import {
   buildAuthorization,

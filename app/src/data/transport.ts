@@ -4,11 +4,13 @@ import { NEXT_CURSOR_HEADER } from '@scheduling/domain/api/paging';
 import { buildRequest } from '@scheduling/domain/api/request';
 
 import type { Ports } from '../ports';
+
 import { setOnline } from './connection-store';
 import type { RawResponse } from './raw-response';
 import { createUnreachableError, RequestError } from './request-error';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
+export const BULK_TIMEOUT_MS = 120_000;
 
 export function buildAuthorization(token: string | null): Record<string, string> {
   return token ? { authorization: `Bearer ${token}` } : {};
@@ -42,7 +44,8 @@ export async function sendRequest<E extends Endpoint>(
   token: string | null,
 ): Promise<EndpointOutput<E>> {
   const { method, url, body } = buildRequest(endpoint, input);
-  const response = await fetchWithTimeout(origin + url, {
+  const timeoutMs = endpoint.isBulk ? BULK_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
+  const response = await fetchWithTimeout(origin + url, timeoutMs, {
     method,
     credentials,
     headers: { ...buildAuthorization(token), ...(body && { 'content-type': 'application/json' }) },
@@ -54,9 +57,9 @@ export async function sendRequest<E extends Endpoint>(
   return (endpoint.isPaged ? { items: json, nextCursor } : json) as EndpointOutput<E>;
 }
 
-async function fetchWithTimeout(url: string, init: RequestInit) {
+async function fetchWithTimeout(url: string, timeoutMs: number, init: RequestInit) {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
     const response = await fetch(url, { ...init, signal: controller.signal });
     return { status: response.status, headers: response.headers, body: await response.text() };

@@ -23,7 +23,9 @@ const appearances = {
 
 const disabledAppearance: Appearance = { content: 'muted', background: 'mutedTint' };
 
-const MIN_WIDTH_FOR_MASTHEAD_LABEL = 375;
+/** An estimate: a title with its margins takes about 250 px, and a character 8. */
+const fitsBesideTitle = (label: string, windowWidth: number) =>
+  250 + 8 * label.length <= windowWidth;
 
 export interface ButtonProps {
   label: string;
@@ -54,9 +56,7 @@ export function Button({
   const { content, background, border } = appearance;
   const { width, fontScale } = useWindowDimensions();
   const isIconOnly =
-    variant === 'masthead' &&
-    icon !== undefined &&
-    width / fontScale < MIN_WIDTH_FOR_MASTHEAD_LABEL;
+    variant === 'masthead' && icon !== undefined && !fitsBesideTitle(label, width / fontScale);
   const colorStyle = {
     backgroundColor: background && colors[background],
     borderColor: border ? colors[border] : 'transparent',
@@ -94,8 +94,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     maxWidth: '100%',
+    minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: RADIUS,
     borderWidth: 1,

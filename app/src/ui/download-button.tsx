@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 
-import type { Endpoint, EndpointInput } from '@scheduling/domain/api/endpoint';
 import { useServices } from '@/data/services';
 import { downloadFile } from '@/data/transfers';
+import type { Endpoint, EndpointInput } from '@scheduling/domain/api/endpoint';
 
 import { showErrorToast } from './action-button';
 import { type ButtonProps, OnlineButton } from './button';

@@ -54,14 +54,15 @@ export function ListRow({
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  const rowStyle = [styles.row, hasActions && styles.withoutEndPadding];
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
     <Touchable
       onPress={() => onPress()}
-      style={[styles.row, isSelected && { backgroundColor: colors.accentTint }]}
+      style={[rowStyle, isSelected && { backgroundColor: colors.accentTint }]}
     >
       {content}
-      {!hasActions && <Icon glyph={ChevronRight} size={18} />}
+      {!hasActions && !trailing && <Icon glyph={ChevronRight} size={18} />}
     </Touchable>
   );
 }
@@ -90,6 +91,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
-  rowBesideActions: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
+  rowBesideActions: { flexGrow: 1, flexShrink: 1, flexBasis: 176 },
+  withoutEndPadding: { paddingRight: 0 },
   actions: { paddingRight: spacing.md, paddingVertical: spacing.sm },
 });

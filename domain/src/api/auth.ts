@@ -1,11 +1,12 @@
 import Joi from 'joi';
 
+import { findPasswordProblem } from '../auth/password-rules';
+
 import { defineEndpoints } from './endpoint';
 import { limits } from './limits';
 import { mfaMethod, user } from './people';
 import { boolean, email, instant, opaqueString, text, uuid } from './primitives';
 import { defineShape, type Infer, list, object, oneOf, refine, union } from './shape';
-import { findPasswordProblem } from '../auth/password-rules';
 
 // Not `text`: a password is never trimmed.
 const password = defineShape<string>(() => Joi.string().max(limits.passwordLength));

@@ -62,6 +62,7 @@ export const autoFillEndpoints = defineEndpoints({
     summary:
       "Store a finished run's shifts as drafts, except those that the plan no longer allows.",
     output: draftingResult,
+    isBulk: true,
   },
   discardAutoFill: {
     method: 'DELETE',

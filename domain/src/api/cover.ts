@@ -1,12 +1,11 @@
 import { defineEndpoints } from './endpoint';
 import { limits } from './limits';
 import { calendarDate, integer, uuid } from './primitives';
-import { dailyTimeFields, withDateRange } from './ranges';
-import { type Infer, list, nonEmpty, nullable, object, optional } from './shape';
+import { dailyTimeFields, weekdays, withDateRange } from './ranges';
+import { type Infer, list, nullable, object, optional } from './shape';
 
 const needFields = {
-  /** 1 is Monday and 7 is Sunday. */
-  weekdays: nonEmpty(list(integer(1, 7), 7)),
+  weekdays,
   ...dailyTimeFields,
   headcount: integer(1, limits.headcount),
   fromDate: calendarDate,

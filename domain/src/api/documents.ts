@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../time/calendar';
+
 import { companyFields } from './company';
 import { defineEndpoints } from './endpoint';
 import { limits } from './limits';

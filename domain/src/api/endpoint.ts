@@ -19,6 +19,8 @@ export interface Endpoint {
   maxUploadBytes?: number;
   /** The response is a file. */
   isDownload?: true;
+  /** It may write tens of thousands of shifts, so the app waits longer for it. */
+  isBulk?: true;
   /** The app keeps the last response on the device, and shows it while offline. */
   isCachedOffline?: true;
 }

@@ -1,4 +1,5 @@
 import { SHIFT_KINDS } from '../auto-fill/problem';
+
 import { defineEndpoints } from './endpoint';
 import { boolean, calendarDate, integer, number, uuid } from './primitives';
 import { weekdays, withDateRange } from './ranges';

@@ -1,9 +1,10 @@
 import Joi from 'joi';
 import { DateTime, IANAZone } from 'luxon';
 
+import type { CalendarDate, ClockTime, Instant } from '../time/calendar';
+
 import { limits } from './limits';
 import { defineShape, refine, type Shape } from './shape';
-import type { CalendarDate, ClockTime, Instant } from '../time/calendar';
 
 interface TextOptions {
   maxLength?: number;

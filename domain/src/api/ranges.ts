@@ -1,4 +1,5 @@
 import { countDaysBetween, MILLISECONDS_PER_DAY } from '../time/calendar';
+
 import { limits } from './limits';
 import { calendarDate, clockTime, instant, integer } from './primitives';
 import { list, nonEmpty, refineField, type Shape } from './shape';

@@ -102,6 +102,7 @@ export const rosterEndpoints = defineEndpoints({
     summary: "Turn a period's drafts into shifts, and send each guard one message.",
     input: draftSelection,
     output: object({ shiftCount: integer(), personCount: integer() }),
+    isBulk: true,
   },
   discardDrafts: {
     method: 'POST',
@@ -109,6 +110,7 @@ export const rosterEndpoints = defineEndpoints({
     access: 'manager',
     summary: "Delete a period's drafts.",
     input: draftSelection,
+    isBulk: true,
   },
   copyWeeks: {
     method: 'POST',
@@ -123,6 +125,7 @@ export const rosterEndpoints = defineEndpoints({
       dryRun: optional(boolean),
     }),
     output: draftingResult,
+    isBulk: true,
   },
   repeatWeekly: {
     method: 'POST',

@@ -1,4 +1,5 @@
 import { listShiftLetters } from '../rotations/expand-rotation';
+
 import { defineEndpoints } from './endpoint';
 import { limits } from './limits';
 import { boolean, calendarDate, integer, text, uuid } from './primitives';
@@ -90,5 +91,6 @@ export const rotationEndpoints = defineEndpoints({
       ),
     ),
     output: draftingResult,
+    isBulk: true,
   },
 });

@@ -2,8 +2,8 @@ import { defineEndpoints } from './endpoint';
 import { limits } from './limits';
 import { pagingFields } from './paging';
 import { personalFields } from './people';
-import { qualificationName } from './qualifications';
 import { number, text, timeZone, uuid } from './primitives';
+import { qualificationName } from './qualifications';
 import { type Infer, list, nullable, object, optional, optionalFields } from './shape';
 
 const requiredFields = {

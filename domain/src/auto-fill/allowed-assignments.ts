@@ -1,9 +1,10 @@
-import { findExceededTerms } from './maximum-terms';
-import type { AutoFillPerson, Demand } from './problem';
 import { toDaySpan, type WorkLimits } from '../roster/facts';
 import { findObjections } from '../roster/rule-engine';
 import type { Assignment } from '../shifts/assignment';
 import { fromDayNumber, getMonthDates } from '../time/day-number';
+
+import { findExceededTerms } from './maximum-terms';
+import type { AutoFillPerson, Demand } from './problem';
 
 interface CurrentPlan {
   limits: WorkLimits;

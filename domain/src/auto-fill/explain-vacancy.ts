@@ -1,11 +1,12 @@
-import { exceedsTerms } from './allowed-assignments';
-import type { AutoFillPerson, Demand } from './problem';
 import type { Objection } from '../api/roster';
 import { groupBy } from '../collections/group-by';
 import { checkQualifications } from '../roster/blocking-rules';
 import type { WorkLimits } from '../roster/facts';
 import { findObjections } from '../roster/rule-engine';
 import { formatCount } from '../text/format-count';
+
+import { exceedsTerms } from './allowed-assignments';
+import type { AutoFillPerson, Demand } from './problem';
 
 const hindrances: Partial<Record<Objection['code'], string>> = {
   shift_overlap: 'working then',

@@ -1,7 +1,8 @@
-import type { AutoFillPerson, Demand, ShiftKind, WorkingTerms } from './problem';
 import type { Booking, DaySpan } from '../roster/facts';
 import { MILLISECONDS_PER_HOUR } from '../time/calendar';
 import { getWeekday, getWeekNumber } from '../time/day-number';
+
+import type { AutoFillPerson, Demand, ShiftKind, WorkingTerms } from './problem';
 
 export const SATURDAY = 6;
 

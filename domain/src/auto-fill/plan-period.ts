@@ -1,7 +1,3 @@
-import { explainVacancy } from './explain-vacancy';
-import { fillVacancies } from './fill-vacancies';
-import type { AutoFillPerson, Demand } from './problem';
-import { isWishMet } from './wishes';
 import type { AutoFillSummary } from '../api/auto-fill';
 import { limits } from '../api/limits';
 import { groupBy } from '../collections/group-by';
@@ -10,6 +6,11 @@ import type { Assignment } from '../shifts/assignment';
 import { roundToQuarterHour } from '../shifts/period';
 import { getMonthOfDate, MILLISECONDS_PER_HOUR } from '../time/calendar';
 import { fromDayNumber, getMonthDates } from '../time/day-number';
+
+import { explainVacancy } from './explain-vacancy';
+import { fillVacancies } from './fill-vacancies';
+import type { AutoFillPerson, Demand } from './problem';
+import { isWishMet } from './wishes';
 
 type NamedPerson = AutoFillPerson & { id: string; fullName: string };
 type NamedDemand = Demand & { siteName: string; zone: string };

@@ -1,5 +1,6 @@
 import { MILLISECONDS_PER_HOUR, toDateTime } from '../time/calendar';
 import { memoizeZoneLookup } from '../time/memoize-zone-lookup';
+
 import type { ShiftKind } from './problem';
 
 const NOON_HOUR = 12;

@@ -1,6 +1,7 @@
 import type { Wish } from '../api/preferences';
 import type { CalendarDate } from '../time/calendar';
 import { recursOn, toDayNumber } from '../time/day-number';
+
 import type { AutoFillPerson, DayWish } from './problem';
 
 export function toDayWishes(wish: Wish, dates: CalendarDate[]): DayWish[] {

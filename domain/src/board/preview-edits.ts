@@ -1,5 +1,6 @@
-import type { BoardEdit } from './place-items';
 import type { BoardRow } from '../api/board';
+
+import type { BoardEdit } from './place-items';
 
 /** The rows as they will be once `edits` are saved. Untouched rows keep their identity. */
 export function previewEdits(rows: BoardRow[], edits: BoardEdit[]): BoardRow[] {

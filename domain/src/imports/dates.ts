@@ -1,9 +1,10 @@
-import { quoteText } from './cells';
-import type { Questionnaire } from './questions';
 import { limits } from '../api/limits';
 import type { CalendarDate } from '../time/calendar';
 import { fromDayNumber } from '../time/day-number';
 import { formatDate } from '../time/format';
+
+import { quoteText } from './cells';
+import type { Questionnaire } from './questions';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 

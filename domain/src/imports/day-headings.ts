@@ -1,5 +1,3 @@
-import { type Cell, toText } from './cells';
-import { parseDates, parseWeekday, splitDateWords } from './dates';
 import {
   addMonths,
   type CalendarDate,
@@ -7,6 +5,9 @@ import {
   countDaysBetween,
 } from '../time/calendar';
 import { getWeekday, toDayNumber } from '../time/day-number';
+
+import { type Cell, toText } from './cells';
+import { parseDates, parseWeekday, splitDateWords } from './dates';
 
 /** Completes a date that has no year. It is a leap year, so that 29 February exists. */
 const PLACEHOLDER_YEAR = '2000';

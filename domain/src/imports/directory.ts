@@ -1,9 +1,10 @@
-import { quoteText, toText } from './cells';
-import type { Questionnaire } from './questions';
-import type { RowReader } from './row-reader';
 import type { User } from '../api/people';
 import type { Site } from '../api/sites';
 import { groupBy } from '../collections/group-by';
+
+import { quoteText, toText } from './cells';
+import type { Questionnaire } from './questions';
+import type { RowReader } from './row-reader';
 
 export type NamedPerson = Pick<User, 'id' | 'fullName' | 'email' | 'guardId'>;
 type NamedSite = Pick<Site, 'id' | 'name' | 'address'>;

@@ -1,6 +1,7 @@
+import type { ImportKind } from '../api/import-report';
+
 import type { Cell } from './cells';
 import { type Field, listColumnDefinitions } from './columns';
-import type { ImportKind } from '../api/import-report';
 
 function listWrittenColumns<Kind extends ImportKind>(kind: Kind) {
   return listColumnDefinitions(kind).filter(({ example }) => example !== undefined);

@@ -1,12 +1,13 @@
+import { personalFields } from '../api/people';
+import type { Shape } from '../api/shape';
+import type { CalendarDate } from '../time/calendar';
+
 import { quoteText, toText } from './cells';
 import type { Field } from './columns';
 import { type DateOrder, parseDates, resolveDateOrder } from './dates';
 import type { RowReader } from './row-reader';
 import { recordChange } from './rows';
 import type { Table } from './table';
-import { personalFields } from '../api/people';
-import type { Shape } from '../api/shape';
-import type { CalendarDate } from '../time/calendar';
 
 /** Spreadsheets keep 15 significant digits of a number. */
 const SMALLEST_ROUNDED_NUMBER = 1e15;

@@ -1,9 +1,10 @@
+import { limits } from '../api/limits';
+import type { DailyTimes } from '../shifts/daily-period';
+
 import { isPlaceholder, quoteText } from './cells';
 import { IGNORE_ANSWER, type Questionnaire, TIME_OFF_ANSWER } from './questions';
 import { assertWithinLimit } from './table';
 import { mayUseTwelveHourClock, parseTimeRanges } from './times';
-import { limits } from '../api/limits';
-import type { DailyTimes } from '../shifts/daily-period';
 
 export type Duty = DailyTimes | typeof TIME_OFF_ANSWER;
 

@@ -1,8 +1,9 @@
+import { addMonths, type CalendarDate, type CalendarMonth, getMonthOfDate } from '../time/calendar';
+import { formatMonth } from '../time/format';
+
 import { parseDates, parseMonthName, resolveDateOrder } from './dates';
 import { resolveDayHeadings } from './day-headings';
 import type { Table } from './table';
-import { addMonths, type CalendarDate, type CalendarMonth, getMonthOfDate } from '../time/calendar';
-import { formatMonth } from '../time/format';
 
 /** The question offers this many months to either side of today. Any other may be sent. */
 const OFFERED_MONTH_RADIUS = 12;

@@ -1,7 +1,8 @@
+import type { ImportKind } from '../api/import-report';
+
 import { type Cell, toText } from './cells';
 import { DAY_COLUMN, IGNORED_COLUMN, listColumnDefinitions } from './columns';
 import { findDayColumnIndexes } from './day-headings';
-import type { ImportKind } from '../api/import-report';
 
 /** Titles and notes above the headings may take this many rows. */
 export const HEADER_SEARCH_ROWS = 50;

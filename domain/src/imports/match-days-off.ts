@@ -1,9 +1,10 @@
-import { markAsNew } from './rows';
-import type { ImportedDayOff } from './shift-resolver';
 import { touchesDates } from '../shifts/daily-period';
 import type { Period } from '../shifts/period';
 import { countDaysBetween } from '../time/calendar';
 import type { DateRange } from '../time/day-number';
+
+import { markAsNew } from './rows';
+import type { ImportedDayOff } from './shift-resolver';
 
 interface StoredPlan {
   approvedTimeOff: DateRange[];

@@ -1,9 +1,10 @@
-import { differsFromStored, markAsNew, recordChange } from './rows';
-import type { ImportedShift } from './shift-resolver';
 import { groupBy } from '../collections/group-by';
 import { type Assignment, isSamePeriod } from '../shifts/assignment';
 import { getStartDate } from '../shifts/daily-period';
 import { formatTimeRange, type Period } from '../shifts/period';
+
+import { differsFromStored, markAsNew, recordChange } from './rows';
+import type { ImportedShift } from './shift-resolver';
 
 export interface StoredEntry extends Assignment {
   id: string;

@@ -1,4 +1,3 @@
-import type { Questionnaire } from './questions';
 import {
   findCandidateInstants,
   type Occurrence,
@@ -16,6 +15,8 @@ import {
 } from '../time/calendar';
 import { formatDate } from '../time/format';
 import { memoizeZoneLookup } from '../time/memoize-zone-lookup';
+
+import type { Questionnaire } from './questions';
 
 /** Away from a clock change a fixed offset gives the same instants, without asking Intl. */
 const simplifyZone = memoizeZoneLookup((date: CalendarDate, zone): string => {

@@ -1,3 +1,8 @@
+import type { CellLocation, ImportRow } from '../api/import-report';
+import { limits } from '../api/limits';
+import { type User, userFields } from '../api/people';
+import type { CalendarDate } from '../time/calendar';
+
 import { createPersonLookup, getFullName, getPersonKey, type Lookup } from './directory';
 import { pickChanges, readDigits, readPhone } from './field-readers';
 import {
@@ -10,10 +15,6 @@ import { UNANSWERED_PROBLEM } from './questions';
 import { readRows, type RowReader } from './row-reader';
 import { differsFromStored, markAsNew } from './rows';
 import { assertWithinLimit, PERSON_FIELDS, type Table } from './table';
-import type { CellLocation, ImportRow } from '../api/import-report';
-import { limits } from '../api/limits';
-import { type User, userFields } from '../api/people';
-import type { CalendarDate } from '../time/calendar';
 
 const DETAIL_FIELDS = ['fullName', 'guardId', 'phone', 'address', 'emergencyContact'] as const;
 

@@ -1,13 +1,14 @@
-import type { Field } from './columns';
-import { pickChanges, readDate, resolveTableDateOrder } from './field-readers';
-import type { RowReader } from './row-reader';
-import { recordChange } from './rows';
-import { hasAnyColumn, type Table } from './table';
 import { type Qualification, qualificationName } from '../api/qualifications';
 import { validate } from '../api/validate';
 import { findValidityProblem, getNameKey } from '../qualifications/validity';
 import type { CalendarDate } from '../time/calendar';
 import { formatDate } from '../time/format';
+
+import type { Field } from './columns';
+import { pickChanges, readDate, resolveTableDateOrder } from './field-readers';
+import type { RowReader } from './row-reader';
+import { recordChange } from './rows';
+import { hasAnyColumn, type Table } from './table';
 
 type Dates = Pick<Qualification, 'grantedOn' | 'validUntil' | 'withdrawnOn'>;
 

@@ -1,3 +1,8 @@
+import { type Site, siteFields } from '../api/sites';
+import { groupBy } from '../collections/group-by';
+import { getNameKey } from '../qualifications/validity';
+import { type Coordinates, parseCoordinates } from '../sites/coordinates';
+
 import { toMultilineText, toText } from './cells';
 import { createSiteLookup, getSiteKey, getSiteLabel } from './directory';
 import { pickChanges, readPhone } from './field-readers';
@@ -6,10 +11,6 @@ import { UNANSWERED_PROBLEM } from './questions';
 import { readRows, type RowReader } from './row-reader';
 import { markAsNew } from './rows';
 import type { Table } from './table';
-import { type Site, siteFields } from '../api/sites';
-import { groupBy } from '../collections/group-by';
-import { getNameKey } from '../qualifications/validity';
-import { type Coordinates, parseCoordinates } from '../sites/coordinates';
 
 type SiteValues = Omit<Site, 'id' | 'companyId'>;
 

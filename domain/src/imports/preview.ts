@@ -1,10 +1,11 @@
+import type { ImportKind, ImportReport, ImportRow } from '../api/import-report';
+import type { ImportAnswers } from '../api/imports';
+
 import type { Sheet } from './cells';
 import { type Field, listColumnDefinitions } from './columns';
 import { createQuestionnaire } from './questions';
 import { formatCellMessage } from './rows';
 import { findTable, hasAnyColumn, type Table } from './table';
-import type { ImportKind, ImportReport, ImportRow } from '../api/import-report';
-import type { ImportAnswers } from '../api/imports';
 
 export interface ImportSource {
   sheets: Sheet[];

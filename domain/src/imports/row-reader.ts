@@ -1,10 +1,11 @@
+import type { CellLocation } from '../api/import-report';
+import type { Shape } from '../api/shape';
+import { validate } from '../api/validate';
+
 import { type Cell, getColumnLetter, isPlaceholder, toMultilineText, toText } from './cells';
 import { type Field, listColumnDefinitions } from './columns';
 import { addProblem, createImportRow } from './rows';
 import { repeatsHeader, type Table, type TableRow } from './table';
-import type { CellLocation } from '../api/import-report';
-import type { Shape } from '../api/shape';
-import { validate } from '../api/validate';
 
 export type RowReader = ReturnType<typeof createRowReader>;
 

@@ -1,5 +1,6 @@
-import { toText } from './cells';
 import type { CellLocation, CellMessage, ImportRow, ImportSummary } from '../api/import-report';
+
+import { toText } from './cells';
 
 type StoredValue = string | number | string[] | null;
 

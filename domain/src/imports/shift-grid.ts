@@ -1,3 +1,6 @@
+import type { ImportRow } from '../api/import-report';
+import { limits } from '../api/limits';
+
 import { toText } from './cells';
 import { DAY_COLUMN } from './columns';
 import { parseWeekday } from './dates';
@@ -10,8 +13,6 @@ import { createRowReader } from './row-reader';
 import { addProblem, createImportRow } from './rows';
 import type { ShiftDirectory, ShiftResolver } from './shift-resolver';
 import { assertWithinLimit, hasAnyColumn, type Table, type TableRow } from './table';
-import type { ImportRow } from '../api/import-report';
-import { limits } from '../api/limits';
 
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'F', 'S'];
 

@@ -1,3 +1,9 @@
+import type { ImportRow } from '../api/import-report';
+import { assignmentFields } from '../api/shifts';
+import { MAX_SHIFT_HOURS } from '../shifts/period';
+import type { TypedPeriod } from '../shifts/typed-period';
+import { countDaysBetween } from '../time/calendar';
+
 import { quoteText } from './cells';
 import { type DateOrder, parseDates, splitDateAndTime } from './dates';
 import { readDate, resolveTableDateOrder } from './field-readers';
@@ -5,11 +11,6 @@ import { readRows, type RowReader } from './row-reader';
 import type { ShiftResolver } from './shift-resolver';
 import { hasAnyColumn, type Table } from './table';
 import { mayUseTwelveHourClock, parseTimeCell, parseTimeRange, type TimeCell } from './times';
-import type { ImportRow } from '../api/import-report';
-import { assignmentFields } from '../api/shifts';
-import { MAX_SHIFT_HOURS } from '../shifts/period';
-import type { TypedPeriod } from '../shifts/typed-period';
-import { countDaysBetween } from '../time/calendar';
 
 function readTime(reader: RowReader, field: 'startTime' | 'endTime'): TimeCell | undefined {
   const timeCell = parseTimeCell(reader.getCell(field));

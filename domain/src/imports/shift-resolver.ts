@@ -1,10 +1,3 @@
-import { quoteText } from './cells';
-import { createPersonLookup, createSiteLookup, getFullName, type NamedPerson } from './directory';
-import { readDigits } from './field-readers';
-import { createPeriodResolver } from './period-resolver';
-import { type Questionnaire, UNANSWERED_PROBLEM } from './questions';
-import type { RowReader } from './row-reader';
-import { addProblem } from './rows';
 import type { CellLocation, ImportRow } from '../api/import-report';
 import { type Role, userFields } from '../api/people';
 import type { Site } from '../api/sites';
@@ -12,6 +5,14 @@ import type { Assignment } from '../shifts/assignment';
 import { getDurationHours } from '../shifts/period';
 import type { TypedPeriod } from '../shifts/typed-period';
 import type { CalendarDate } from '../time/calendar';
+
+import { quoteText } from './cells';
+import { createPersonLookup, createSiteLookup, getFullName, type NamedPerson } from './directory';
+import { readDigits } from './field-readers';
+import { createPeriodResolver } from './period-resolver';
+import { type Questionnaire, UNANSWERED_PROBLEM } from './questions';
+import type { RowReader } from './row-reader';
+import { addProblem } from './rows';
 
 type DirectorySite = Pick<Site, 'id' | 'name' | 'address' | 'timeZone'>;
 

@@ -1,3 +1,7 @@
+import { ApiError } from '../api/errors';
+import type { ImportColumn, ImportKind } from '../api/import-report';
+import { limits } from '../api/limits';
+
 import { type Cell, getColumnLetter, type Sheet, toText } from './cells';
 import {
   DAY_COLUMN,
@@ -8,9 +12,6 @@ import {
 } from './columns';
 import { findHeader } from './headings';
 import type { Questionnaire } from './questions';
-import { ApiError } from '../api/errors';
-import type { ImportColumn, ImportKind } from '../api/import-report';
-import { limits } from '../api/limits';
 
 export interface TableRow {
   rowNumber: number;

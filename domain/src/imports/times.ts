@@ -1,10 +1,11 @@
-import { type Cell, toText } from './cells';
-import { splitDateAndTime } from './dates';
 import type { DailyTimes } from '../shifts/daily-period';
 import { type Occurrence, toTypedPeriod } from '../shifts/typed-period';
 import { type ClockTime, type Instant, MILLISECONDS_PER_MINUTE } from '../time/calendar';
 import { memoizeZoneLookup } from '../time/memoize-zone-lookup';
 import { parseClockTime } from '../time/wall-clock';
+
+import { type Cell, toText } from './cells';
+import { splitDateAndTime } from './dates';
 
 export interface TimeCell {
   time: ClockTime;

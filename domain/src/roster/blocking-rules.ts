@@ -1,6 +1,7 @@
 import { getErrorMessage } from '../api/errors';
 import { type DayNumber, fromDayNumber } from '../time/day-number';
 import { formatDayOfMonth } from '../time/format';
+
 import type { DaySpan, PersonFacts, Slot } from './facts';
 
 // Each rule returns its objections in words, and none when it is kept.

@@ -1,4 +1,5 @@
 import type { Candidate } from '../api/vacancies';
+
 import type { PersonFacts, Slot, WorkLimits } from './facts';
 import { findBlockers, findWarnings } from './rule-engine';
 import { sumWeekHours } from './warning-rules';

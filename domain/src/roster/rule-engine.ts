@@ -1,4 +1,5 @@
 import type { Objection } from '../api/roster';
+
 import { checkAccount, checkOverlap, checkQualifications, checkTimeOff } from './blocking-rules';
 import type { PersonFacts, Slot, WorkLimits } from './facts';
 import { checkConsecutiveDays, checkRest, checkWeekHours } from './warning-rules';

@@ -1,7 +1,8 @@
-import type { Booking, PersonFacts, Slot, WorkLimits } from './facts';
 import { formatHours } from '../shifts/period';
 import { MILLISECONDS_PER_HOUR } from '../time/calendar';
 import { type DayNumber, getWeekNumber } from '../time/day-number';
+
+import type { Booking, PersonFacts, Slot, WorkLimits } from './facts';
 
 // Limits are compared with unrounded time. Only the words are rounded.
 

@@ -1,6 +1,7 @@
-import { hasEnded, hasStarted } from './period';
 import type { ConfirmationResult, Shift, SkipReason } from '../api/shifts';
 import { formatCount } from '../text/format-count';
+
+import { hasEnded, hasStarted } from './period';
 
 type ConfirmableShift = Pick<Shift, 'state' | 'version' | 'startAt' | 'endAt'>;
 

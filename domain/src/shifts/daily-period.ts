@@ -2,6 +2,7 @@ import { type CalendarDate, type ClockTime, toDateTime, toInstant } from '../tim
 import { type DateRange, fromDayNumber, getDayNumber, toDayNumber } from '../time/day-number';
 import { formatClockTime } from '../time/format';
 import { memoizeZoneLookup } from '../time/memoize-zone-lookup';
+
 import { getElapsedHours, MAX_SHIFT_HOURS, type Period } from './period';
 
 /** An end at or before the start means the next day. */

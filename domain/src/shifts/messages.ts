@@ -1,11 +1,12 @@
-import { type Assignment, isSamePeriod, needsReconfirmation } from './assignment';
-import { formatTimeRange, type Period } from './period';
 import type { AddressedNotification } from '../api/notifications';
-import { getStartDate } from './daily-period';
 import { groupBy } from '../collections/group-by';
 import { formatCount } from '../text/format-count';
 import { toDateTime } from '../time/calendar';
 import { formatDateRange, formatDayOfMonth } from '../time/format';
+
+import { type Assignment, isSamePeriod, needsReconfirmation } from './assignment';
+import { getStartDate } from './daily-period';
+import { formatTimeRange, type Period } from './period';
 
 export interface MessageFacts {
   getSiteName: (siteId: string) => string;

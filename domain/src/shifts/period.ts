@@ -1,4 +1,10 @@
-import { getCalendarDate, type Instant, MILLISECONDS_PER_HOUR, toDateTime } from '../time/calendar';
+import {
+  getCalendarDate,
+  getMinuteStart,
+  type Instant,
+  MILLISECONDS_PER_HOUR,
+  toDateTime,
+} from '../time/calendar';
 import { formatClockTime } from '../time/format';
 
 export interface Period {
@@ -27,6 +33,19 @@ export function hasStarted({ startAt }: Period, now: Date): boolean {
 
 export function hasEnded({ endAt }: Period, now: Date): boolean {
   return Date.parse(endAt) <= now.getTime();
+}
+
+/** When a guard is replaced during a shift, the time that they have worked stays theirs. */
+export function splitAtCurrentMinute(
+  { startAt, endAt }: Period,
+  now: Date,
+): { worked: Period | null; remaining: Period } {
+  const splitAt = getMinuteStart(now);
+  const isRunning =
+    Date.parse(startAt) < Date.parse(splitAt) && Date.parse(splitAt) < Date.parse(endAt);
+  return isRunning
+    ? { worked: { startAt, endAt: splitAt }, remaining: { startAt: splitAt, endAt } }
+    : { worked: null, remaining: { startAt, endAt } };
 }
 
 export function endsOnLaterDay({ startAt, endAt }: Period, zone: string): boolean {

@@ -1,8 +1,9 @@
-import { getDurationHours, hasEnded, hasStarted } from './period';
 import type { Shift } from '../api/shifts';
 import type { Site } from '../api/sites';
 import { groupBy } from '../collections/group-by';
 import { type CalendarDate, getCalendarDate, getToday } from '../time/calendar';
+
+import { getDurationHours, hasEnded, hasStarted } from './period';
 
 // Every function here expects shifts ordered by start, as the API returns them.
 
@@ -29,7 +30,7 @@ function isScheduled(shift: Shift): boolean {
   return shift.state !== 'cancelled';
 }
 
-export function isRunning(shift: Shift, now: Date): boolean {
+function isRunning(shift: Shift, now: Date): boolean {
   return isScheduled(shift) && hasStarted(shift, now) && !hasEnded(shift, now);
 }
 

@@ -1,7 +1,8 @@
-import { hasEnded, hasStarted } from './period';
 import type { Shift } from '../api/shifts';
 import { getCalendarDate, getToday, MILLISECONDS_PER_MINUTE } from '../time/calendar';
 import { formatRelativeDay } from '../time/format';
+
+import { hasEnded, hasStarted } from './period';
 
 const COUNTDOWN_MINUTES = 90;
 

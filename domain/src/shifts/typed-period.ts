@@ -1,4 +1,3 @@
-import { findPeriodProblem, type Period } from './period';
 import type { FieldProblems } from '../api/errors';
 import {
   addDays,
@@ -9,6 +8,8 @@ import {
 } from '../time/calendar';
 import { formatClockTime } from '../time/format';
 import { findInstants } from '../time/wall-clock';
+
+import { findPeriodProblem, type Period } from './period';
 
 /** Which of the two identical times is meant on the night that the clocks go back. */
 export type Occurrence = 'first' | 'second';

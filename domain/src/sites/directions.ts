@@ -1,5 +1,6 @@
-import { formatCoordinates } from './coordinates';
 import type { Site } from '../api/sites';
+
+import { formatCoordinates } from './coordinates';
 
 type Destination = Pick<Site, 'name' | 'lat' | 'lng'>;
 

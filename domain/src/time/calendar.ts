@@ -68,3 +68,8 @@ export function getMonthRange(month: CalendarMonth, zone: string): InstantRange 
     to: toInstant(toDateTime(addMonths(month, 1), zone)),
   };
 }
+
+export function getMinuteStart(now: Date, minuteOffset = 0): Instant {
+  const minute = Math.floor(now.getTime() / MILLISECONDS_PER_MINUTE) + minuteOffset;
+  return new Date(minute * MILLISECONDS_PER_MINUTE).toISOString();
+}

@@ -1,8 +1,9 @@
-import { buildPostIdSuffix, getIdPrefix } from './vacancy-id';
 import type { CoverNeed } from '../api/cover';
 import { buildDailyPeriods } from '../shifts/daily-period';
 import type { CalendarDate } from '../time/calendar';
 import { getWeekday, toDayNumber } from '../time/day-number';
+
+import { buildPostIdSuffix, getIdPrefix } from './vacancy-id';
 
 /** Epoch milliseconds. */
 export interface Interval {

@@ -1,7 +1,8 @@
-import type { Interval, Post } from './posts';
-import { buildVacancyId } from './vacancy-id';
 import { groupBy } from '../collections/group-by';
 import { MILLISECONDS_PER_DAY } from '../time/calendar';
+
+import type { Interval, Post } from './posts';
+import { buildVacancyId } from './vacancy-id';
 
 export interface OneOffPost extends Post {
   /** The shifts with its times that were there when it was added. It asks for one more. */

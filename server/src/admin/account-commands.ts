@@ -1,10 +1,10 @@
-import type { Transaction } from '../operation';
 import {
   resetAccountPassword,
   resetAccountSecondFactor,
   unlockAccount,
 } from '../features/auth/recovery';
 import { eraseUser } from '../features/privacy/erase-user';
+import type { Transaction } from '../operation';
 import { StartupError } from '../startup-error';
 
 interface AccountOptions {

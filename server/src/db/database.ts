@@ -4,6 +4,7 @@ import type pg from 'pg';
 import type { Role } from '@scheduling/domain/api/people';
 
 import type { Logger } from '../logger';
+
 import { translateDatabaseError } from './errors';
 import { migrate } from './migrate';
 import { createPool } from './pool';

@@ -7,6 +7,7 @@ import pg from 'pg';
 import { createWorkerLogger } from '../jobs/worker-logger';
 import type { Logger } from '../logger';
 import { StartupError } from '../startup-error';
+
 import { CONNECT_TIMEOUT_MS, createPool } from './pool';
 
 const MIGRATIONS_DIRECTORY = new URL('migrations/', import.meta.url);

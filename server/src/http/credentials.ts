@@ -2,11 +2,12 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { API_PREFIX } from '@scheduling/domain/api/endpoint';
 
-import { describeDevice } from './device-name';
 import type { Caller } from '../db/database';
 import { readCaller } from '../features/auth/sessions';
 import type { Keyring } from '../keyring';
 import type { PublicContext, Services } from '../operation';
+
+import { describeDevice } from './device-name';
 
 const SESSION_COOKIE = 'session';
 

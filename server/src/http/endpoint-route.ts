@@ -4,6 +4,7 @@ import type { Endpoint } from '@scheduling/domain/api/endpoint';
 import { ApiError } from '@scheduling/domain/api/errors';
 
 import type { CallerContext, PublicContext, Services, UploadContext } from '../operation';
+
 import { createClientAccess, readBearerCaller } from './credentials';
 import { readInput } from './read-input';
 import { sendOutput } from './send-output';

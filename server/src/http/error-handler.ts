@@ -4,6 +4,7 @@ import { ApiError } from '@scheduling/domain/api/errors';
 
 import { reportServerError } from '../features/crashes/report-error';
 import type { Services } from '../operation';
+
 import { readBearerCaller } from './credentials';
 
 /** Words Fastify's own refusals, such as malformed JSON, like those of the operations. */

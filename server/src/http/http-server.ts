@@ -9,6 +9,7 @@ import { limits } from '@scheduling/domain/api/limits';
 
 import type { Services } from '../operation';
 import { operations } from '../operations';
+
 import { serveApiReference } from './api-reference';
 import { type AnyOperation, registerEndpoint } from './endpoint-route';
 import { createErrorHandler } from './error-handler';

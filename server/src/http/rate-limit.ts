@@ -5,6 +5,7 @@ import { ApiError } from '@scheduling/domain/api/errors';
 import { limits } from '@scheduling/domain/api/limits';
 
 import type { Services } from '../operation';
+
 import { readBearerCaller } from './credentials';
 
 const TRACKED_CLIENT_COUNT = 20_000;

@@ -11,6 +11,7 @@ import { deliverPushes, resumePushDelivery } from '../features/notifications/del
 import { checkPushReceipts } from '../features/notifications/push-receipts';
 import { sendConfirmationReminders } from '../features/shifts/confirmation-reminders';
 import type { Services } from '../operation';
+
 import type { JobName } from './enqueue-job';
 import { superviseRunner } from './supervise-runner';
 import { createWorkerLogger } from './worker-logger';

@@ -5,11 +5,12 @@ import { promisify } from 'node:util';
 import { TOTP } from 'otpauth';
 import { expect, onTestFinished } from 'vitest';
 
-import { it } from './support/fixtures';
-import { createDatabase, createPlainOwnerDatabase } from './support/postgres';
 import { PASSWORD, TOTP_STEP_MS } from '../support/accounts';
 import { addDocument, SAMPLE_PDF } from '../support/documents';
 import { createEmail } from '../support/test-company';
+
+import { it } from './support/fixtures';
+import { createDatabase, createPlainOwnerDatabase } from './support/postgres';
 
 /** Runs the first shell block under `heading` in the operator's page. */
 async function runDocumentedCommands(heading: string, cwd: string, settings: object) {

@@ -4,9 +4,10 @@ import { expect, it } from 'vitest';
 import { contract } from '@scheduling/domain/api/contract';
 import { buildRequest } from '@scheduling/domain/api/request';
 
-import { arbitraryJson, BAD_BODIES, BAD_JSON_VALUES, HUGE_JSON_ARRAY } from './support/bad-values';
 import { prepareSample } from '../support/access-samples';
 import { setUpServer } from '../support/set-up-server';
+
+import { arbitraryJson, BAD_BODIES, BAD_JSON_VALUES, HUGE_JSON_ARRAY } from './support/bad-values';
 
 const PLACEHOLDER = 'PLACEHOLDER';
 const MAX_URL_VALUE_LENGTH = 3_000;

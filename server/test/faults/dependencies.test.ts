@@ -4,11 +4,12 @@ import { rm, writeFile } from 'node:fs/promises';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished } from 'vitest';
 
+import { addDocument } from '../support/documents';
+import { createEmail } from '../support/test-company';
+
 import { it } from './support/fixtures';
 import { buildFuturePeriod } from './support/future-period';
 import { startTcpProxy } from './support/tcp-proxy';
-import { addDocument } from '../support/documents';
-import { createEmail } from '../support/test-company';
 
 async function startMailServer() {
   const refusals: Error[] = [];

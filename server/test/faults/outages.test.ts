@@ -1,8 +1,9 @@
 import { describe } from 'vitest';
 
+import { addDocument, buildPdfOfSize } from '../support/documents';
+
 import { it } from './support/fixtures';
 import { buildFuturePeriod } from './support/future-period';
-import { addDocument, buildPdfOfSize } from '../support/documents';
 
 const ONE_MINUTE = { timeout: 60_000 };
 const PDF = buildPdfOfSize(500_000);

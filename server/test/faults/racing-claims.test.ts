@@ -1,9 +1,10 @@
 import { DateTime } from 'luxon';
 import { expect } from 'vitest';
 
+import { buildCallOut, setReadyForDuty } from '../support/offers';
+
 import { it as base } from './support/fixtures';
 import { buildFuturePeriod } from './support/future-period';
-import { buildCallOut, setReadyForDuty } from '../support/offers';
 
 const GUARD_COUNT = 50;
 

@@ -3,9 +3,10 @@ import { PassThrough } from 'node:stream';
 
 import { expect } from 'vitest';
 
+import { SAMPLE_PDF } from '../support/documents';
+
 import { it } from './support/fixtures';
 import { buildFuturePeriod } from './support/future-period';
-import { SAMPLE_PDF } from '../support/documents';
 
 async function startShutdown({ kill, logEntries }) {
   const exitCode = kill('SIGTERM');

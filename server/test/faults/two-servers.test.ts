@@ -3,11 +3,12 @@ import { readdir } from 'node:fs/promises';
 import { DateTime } from 'luxon';
 import { expect, onTestFinished } from 'vitest';
 
+import { addDocument } from '../support/documents';
+import { createEmail } from '../support/test-company';
+
 import { it } from './support/fixtures';
 import { buildFuturePeriod } from './support/future-period';
 import { createDatabase } from './support/postgres';
-import { addDocument } from '../support/documents';
-import { createEmail } from '../support/test-company';
 
 const sendAlternately = (servers, count: number, send) =>
   Promise.all(Array.from({ length: count }, (_, index) => send(servers[index % 2])));

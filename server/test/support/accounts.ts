@@ -7,7 +7,7 @@ import { createEmail, createTestCompany } from './test-company';
 export const PASSWORD = 'night watch 42';
 export const TOTP_STEP_MS = 30_000;
 
-export function generateTotpCode(server: TestServer, secret: string, driftSteps = 0) {
+function generateTotpCode(server: TestServer, secret: string, driftSteps = 0) {
   const timestamp = server.clock.now().getTime() + driftSteps * TOTP_STEP_MS;
   return new TOTP({ secret }).generate({ timestamp });
 }

@@ -3,7 +3,7 @@ import { buildPeriod } from '../../../domain/test/support/periods';
 /** Does not overlap the test company's default shift. */
 export const THURSDAY_PERIOD = buildPeriod('2027-05-20', '08:00', '16:00');
 /** 13:00 in Berlin, four hours after the test clock's initial time. */
-export const CALL_OUT_END = '2027-05-10T11:00:00Z';
+const CALL_OUT_END = '2027-05-10T11:00:00Z';
 
 export function addVacancy({ manager, site }) {
   return manager.call('createVacancy', { siteId: site.id, ...THURSDAY_PERIOD });

@@ -8,8 +8,6 @@ import { CompiledQuery } from 'kysely';
 import { dropDatabase, ensureDatabase } from '@scheduling/dev/server/local-postgres';
 import { createSourceThreadPool } from '@scheduling/dev/server/source-thread-pool';
 
-import { createApiClient } from './api-client';
-import { createRecordingCodeSender, createRecordingNotifier, createTestClock } from './stand-ins';
 import { createDiskFileStore } from '../../adapters/disk-file-store';
 import { createServer } from '../../src/create-server';
 import { openDatabase } from '../../src/db/database';
@@ -18,6 +16,9 @@ import { serveWebApp } from '../../src/http/web-app';
 import { createKeyring } from '../../src/keyring';
 import { createLogger } from '../../src/logger';
 import { readSettings } from '../../src/settings';
+
+import { createApiClient } from './api-client';
+import { createRecordingCodeSender, createRecordingNotifier, createTestClock } from './stand-ins';
 
 export const TEST_APP_SECRET = '6f1d0c7be2a94c58b3a07d19e4f8a2c5';
 const PINO_ERROR_LEVEL = 50;

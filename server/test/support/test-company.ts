@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { createApiClient } from './api-client';
 import { startSession } from '../../src/features/auth/sessions';
 import { createCompany } from '../../src/features/company/create-company';
 import type { Services } from '../../src/operation';
+
+import { createApiClient } from './api-client';
 
 export interface Backend {
   origin: string;

@@ -1,7 +1,7 @@
-import { absenceEndpoints } from '@scheduling/domain/api/absences';
 import { useRole } from '@/data/session-store';
 import { useApiQuery } from '@/data/use-api-query';
 import { Notice } from '@/ui/notice';
+import { absenceEndpoints } from '@scheduling/domain/api/absences';
 
 export function useAbsence(shiftId: string) {
   return useApiQuery(absenceEndpoints.listAbsences, {}).data?.find(

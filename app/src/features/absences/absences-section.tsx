@@ -1,11 +1,11 @@
 import UserX from 'lucide-react-native/icons/user-x';
 
-import { absenceEndpoints } from '@scheduling/domain/api/absences';
-import { describeDatedShift } from '@scheduling/domain/shifts/messages';
 import { useApiQuery } from '@/data/use-api-query';
 import { Badge } from '@/ui/badge';
 import { LinkRow } from '@/ui/navigation/link-row';
 import { PagedSection } from '@/ui/paged-section';
+import { absenceEndpoints } from '@scheduling/domain/api/absences';
+import { describeDatedShift } from '@scheduling/domain/shifts/messages';
 
 import { useCompanyZone } from '../company/use-company';
 

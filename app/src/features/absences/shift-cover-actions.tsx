@@ -1,9 +1,6 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState } from 'react';
 
-import { absenceEndpoints } from '@scheduling/domain/api/absences';
-import type { Shift } from '@scheduling/domain/api/shifts';
-import { hasEnded, hasStarted } from '@scheduling/domain/shifts/period';
 import { useDeviceTime } from '@/data/device-time';
 import { useApiMutation } from '@/data/use-api-mutation';
 import { ActionButton } from '@/ui/action-button';
@@ -13,8 +10,12 @@ import { ReasonDialog } from '@/ui/form/reason-dialog';
 import { Row } from '@/ui/layout';
 import { LinkButton } from '@/ui/navigation/link-button';
 import { showToast } from '@/ui/overlay/toast';
+import { absenceEndpoints } from '@scheduling/domain/api/absences';
+import type { Shift } from '@scheduling/domain/api/shifts';
+import { hasEnded, hasStarted } from '@scheduling/domain/shifts/period';
 
 import { OwnOfferRow, usePendingOffers } from '../offers/employee/pending-offers';
+
 import { useAbsence } from './absence-notice';
 
 /** The ways in which a guard can get out of a shift. */

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
-import { attentionEndpoints, type CoverageGap } from '@scheduling/domain/api/attention';
-import { formatCount } from '@scheduling/domain/text/format-count';
 import { usePagedQuery } from '@/data/use-paged-query';
 import { Notice } from '@/ui/notice';
+import { attentionEndpoints, type CoverageGap } from '@scheduling/domain/api/attention';
+import { formatCount } from '@scheduling/domain/text/format-count';
 
 /** "First aid ends 14 May; 6 booked shifts affected" */
 export function describeGap({ cause, shiftIds }: CoverageGap): string {

@@ -1,28 +1,30 @@
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Siren from 'lucide-react-native/icons/siren';
 
-import { attentionEndpoints } from '@scheduling/domain/api/attention';
-import { formatCount } from '@scheduling/domain/text/format-count';
-import { Row } from '@/ui/layout';
-import { LinkButton } from '@/ui/navigation/link-button';
 import { useApiQuery } from '@/data/use-api-query';
 import { usePagedQuery } from '@/data/use-paged-query';
+import { Row } from '@/ui/layout';
+import { LinkButton } from '@/ui/navigation/link-button';
 import { LinkRow } from '@/ui/navigation/link-row';
 import { openTab } from '@/ui/navigation/navigate';
 import { Notice } from '@/ui/notice';
 import { PagedSection, SECTION_PAGE_SIZE } from '@/ui/paged-section';
 import { Screen } from '@/ui/screen/screen';
 import { QueryBody } from '@/ui/screen/scroll-body';
+import { attentionEndpoints } from '@scheduling/domain/api/attention';
+import { formatCount } from '@scheduling/domain/text/format-count';
 
 import { AbsencesSection } from '../absences/absences-section';
-import { ManagedOfferSection, useManagedOffers } from '../offers/manager/managed-offers';
 import { SessionExpiryNotice } from '../auth/session-expiry-notice';
 import { useCompany } from '../company/use-company';
 import { InboxButton } from '../notifications/inbox-button';
 import { NotificationHint } from '../notifications/notification-hint';
+import { ManagedOfferSection, useManagedOffers } from '../offers/manager/managed-offers';
 import { ManagedShiftRow } from '../shifts/manager/managed-shift-row';
 import { VacancyRow } from '../vacancies/vacancy-row';
+
 import { describeGap } from './coverage-gap-notices';
+import { GettingStarted } from './getting-started';
 import { usePendingReviewCount } from './use-pending-review-count';
 
 const firstPage = { limit: SECTION_PAGE_SIZE };
@@ -54,6 +56,7 @@ export function HomeScreen() {
         {() => (
           <>
             <SessionExpiryNotice />
+            <GettingStarted />
             <AbsencesSection />
             <ManagedOfferSection title="Offers and call-outs" offers={offers.underWay} />
             {draftCount > 0 && (
@@ -84,7 +87,7 @@ export function HomeScreen() {
             <PagedSection
               title="Not confirmed in the next 48 hours"
               query={unconfirmedShifts}
-              emptyText="Nobody has yet to confirm."
+              emptyText="Everything is confirmed."
               renderItem={(shift) => <ManagedShiftRow shift={shift} />}
             />
             {reviewCount > 0 && (

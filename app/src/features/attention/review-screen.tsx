@@ -1,8 +1,6 @@
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FileText from 'lucide-react-native/icons/file-text';
 
-import { documentEndpoints } from '@scheduling/domain/api/documents';
-import { formatTimestamp } from '@scheduling/domain/time/format';
 import { useDeviceTime } from '@/data/device-time';
 import { usePagedQuery } from '@/data/use-paged-query';
 import { Section } from '@/ui/card';
@@ -10,6 +8,8 @@ import { EmptyState } from '@/ui/empty-state';
 import { LinkRow } from '@/ui/navigation/link-row';
 import { QueryList } from '@/ui/screen/query-list';
 import { Screen } from '@/ui/screen/screen';
+import { documentEndpoints } from '@scheduling/domain/api/documents';
+import { formatTimestamp } from '@scheduling/domain/time/format';
 
 import { ManagedOfferSection, useManagedOffers } from '../offers/manager/managed-offers';
 import { DeletionRequests } from '../privacy/deletion-requests';

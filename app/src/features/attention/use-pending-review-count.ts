@@ -1,5 +1,5 @@
-import { attentionEndpoints } from '@scheduling/domain/api/attention';
 import { useApiQuery } from '@/data/use-api-query';
+import { attentionEndpoints } from '@scheduling/domain/api/attention';
 
 import { useManagedOffers } from '../offers/manager/managed-offers';
 

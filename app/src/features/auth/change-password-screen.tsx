@@ -7,8 +7,9 @@ import { Screen } from '@/ui/screen/screen';
 import { authEndpoints } from '@scheduling/domain/api/auth';
 import { PASSWORD_HINT } from '@scheduling/domain/auth/password-rules';
 
-import { CodeField } from './code-field';
 import { useProfile } from '../profile/use-profile';
+
+import { CodeField } from './code-field';
 
 export function ChangePasswordScreen() {
   const hasMailedCodes = useProfile().data?.mfaMethod === 'email';

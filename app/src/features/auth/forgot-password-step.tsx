@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
-import { authEndpoints } from '@scheduling/domain/api/auth';
-import { PASSWORD_HINT } from '@scheduling/domain/auth/password-rules';
 import { useServerConfig } from '@/data/use-server-config';
 import { PasswordField } from '@/ui/form/password-field';
 import { SubmitButton } from '@/ui/form/submit-button';
 import { emailInputProps, TextField } from '@/ui/form/text-field';
 import { useShapeForm } from '@/ui/form/use-shape-form';
 import { Text } from '@/ui/text';
+import { authEndpoints } from '@scheduling/domain/api/auth';
+import { PASSWORD_HINT } from '@scheduling/domain/auth/password-rules';
 
 import { CodeField } from './code-field';
 import type { SignInFlow } from './use-sign-in-flow';

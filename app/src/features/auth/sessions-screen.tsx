@@ -1,7 +1,5 @@
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 
-import { authEndpoints } from '@scheduling/domain/api/auth';
-import { formatTimestamp } from '@scheduling/domain/time/format';
 import { useDeviceTime } from '@/data/device-time';
 import { useApiQuery } from '@/data/use-api-query';
 import { ActionButton } from '@/ui/action-button';
@@ -10,6 +8,8 @@ import { ListRow } from '@/ui/list-row';
 import { QueryList } from '@/ui/screen/query-list';
 import { Screen } from '@/ui/screen/screen';
 import { Text } from '@/ui/text';
+import { authEndpoints } from '@scheduling/domain/api/auth';
+import { formatTimestamp } from '@scheduling/domain/time/format';
 
 export function SessionsScreen() {
   const { now, zone } = useDeviceTime();

@@ -1,13 +1,13 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import { autoFillEndpoints, type AutoFillRun } from '@scheduling/domain/api/auto-fill';
-import { formatDateRange } from '@scheduling/domain/time/format';
 import { useApiQuery } from '@/data/use-api-query';
 import { ActionButton } from '@/ui/action-button';
 import { EmptyState } from '@/ui/empty-state';
 import { Progress } from '@/ui/progress';
 import { Screen } from '@/ui/screen/screen';
 import { ScrollBody, WhenLoaded } from '@/ui/screen/scroll-body';
+import { autoFillEndpoints, type AutoFillRun } from '@scheduling/domain/api/auto-fill';
+import { formatDateRange } from '@scheduling/domain/time/format';
 
 import { RunSummary } from './run-summary';
 import { StartForm } from './start-form';

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { AutoFillSummary } from '@scheduling/domain/api/auto-fill';
-import { formatHours } from '@scheduling/domain/shifts/period';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { spacing, useColors } from '@/ui/theme';
+import type { AutoFillSummary } from '@scheduling/domain/api/auto-fill';
+import { formatHours } from '@scheduling/domain/shifts/period';
 
 type PersonHours = AutoFillSummary['people'][number];
 

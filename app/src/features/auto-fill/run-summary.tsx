@@ -1,12 +1,6 @@
 import Users from 'lucide-react-native/icons/users';
 
-import {
-  autoFillEndpoints,
-  type AutoFillRun,
-  type AutoFillSummary,
-} from '@scheduling/domain/api/auto-fill';
-import { describeDatedShift } from '@scheduling/domain/shifts/messages';
-import { formatCount } from '@scheduling/domain/text/format-count';
+import { useApiQuery } from '@/data/use-api-query';
 import { ActionButton } from '@/ui/action-button';
 import { Card, RowGroup, Section } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
@@ -15,10 +9,17 @@ import { ListRow } from '@/ui/list-row';
 import { QueryList } from '@/ui/screen/query-list';
 import { ScreenFooter } from '@/ui/screen/screen';
 import { Text } from '@/ui/text';
-import { useApiQuery } from '@/data/use-api-query';
+import {
+  autoFillEndpoints,
+  type AutoFillRun,
+  type AutoFillSummary,
+} from '@scheduling/domain/api/auto-fill';
+import { describeDatedShift } from '@scheduling/domain/shifts/messages';
+import { formatCount } from '@scheduling/domain/text/format-count';
 
 import { setBoardView } from '../board/board-view';
 import { showNewDrafts } from '../roster/drafting-preview';
+
 import { getTotalHours, HoursBar } from './hours-bar';
 
 export function RunSummary({

@@ -1,13 +1,13 @@
-import { autoFillEndpoints } from '@scheduling/domain/api/auto-fill';
-import { limits } from '@scheduling/domain/api/limits';
-import { dateRangeFields, withDateRange } from '@scheduling/domain/api/ranges';
-import { anyObject, list, object } from '@scheduling/domain/api/shape';
 import { useApiMutation } from '@/data/use-api-mutation';
 import { DateRangeFields } from '@/ui/form/date-range-fields';
 import { FormBody } from '@/ui/form/form-body';
 import { MultiSelectField } from '@/ui/form/multi-select-field';
 import { useShapeForm } from '@/ui/form/use-shape-form';
 import { Text } from '@/ui/text';
+import { autoFillEndpoints } from '@scheduling/domain/api/auto-fill';
+import { limits } from '@scheduling/domain/api/limits';
+import { dateRangeFields, withDateRange } from '@scheduling/domain/api/ranges';
+import { anyObject, list, object } from '@scheduling/domain/api/shape';
 
 import { useBoardView } from '../board/board-view';
 import { type SiteOption, SiteOptions } from '../sites/site-options';

@@ -2,7 +2,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { addDays } from '@scheduling/domain/time/calendar';
 import { Button } from '@/ui/button';
 import { Choice, toOptions } from '@/ui/choice';
 import { PickerButton } from '@/ui/form/input';
@@ -12,9 +11,11 @@ import { ListRow } from '@/ui/list-row';
 import { Dialog } from '@/ui/overlay/dialog';
 import { Stepper } from '@/ui/stepper';
 import { spacing } from '@/ui/theme';
+import { addDays } from '@scheduling/domain/time/calendar';
 
 import { SiteList } from '../sites/site-list';
 import type { SiteOption } from '../sites/site-options';
+
 import { setBoardView, useBoardView } from './board-view';
 
 const setSearch = (search: string) => setBoardView({ search });

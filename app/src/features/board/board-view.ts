@@ -1,12 +1,12 @@
-import type { RosterScope } from '@scheduling/domain/api/roster';
-import {
-  addDays,
-  addMonths,
-  type CalendarDate,
-  getMonthOfDate,
-} from '@scheduling/domain/time/calendar';
-import { type DateRange, getWeekday, toDayNumber } from '@scheduling/domain/time/day-number';
 import { createSessionScopedStore } from '@/data/session-scoped-store';
+import type { RosterScope } from '@scheduling/domain/api/roster';
+import { addDays, type CalendarDate } from '@scheduling/domain/time/calendar';
+import {
+  type DateRange,
+  getMonthDates,
+  getWeekday,
+  toDayNumber,
+} from '@scheduling/domain/time/day-number';
 
 import { useCompanyToday } from '../company/use-company';
 import type { SiteOption } from '../sites/site-options';
@@ -33,11 +33,6 @@ export function setBoardView(changes: Partial<BoardView>): void {
 export function getWeekRange(date: CalendarDate): DateRange {
   const fromDate = addDays(date, 1 - getWeekday(toDayNumber(date)));
   return { fromDate, untilDate: addDays(fromDate, 6) };
-}
-
-export function getMonthDates(date: CalendarDate): DateRange {
-  const month = getMonthOfDate(date);
-  return { fromDate: `${month}-01`, untilDate: addDays(`${addMonths(month, 1)}-01`, -1) };
 }
 
 /** What the plan shows. The tools beside it start from the same period and site. */

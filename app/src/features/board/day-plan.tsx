@@ -1,7 +1,5 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 
-import { boardEndpoints, type BoardRow } from '@scheduling/domain/api/board';
-import { listItems } from '@scheduling/domain/board/place-items';
 import { usePagedQuery } from '@/data/use-paged-query';
 import { Badge } from '@/ui/badge';
 import { DayStepper } from '@/ui/day-stepper';
@@ -11,8 +9,11 @@ import { ListRow } from '@/ui/list-row';
 import { LinkRow } from '@/ui/navigation/link-row';
 import { QueryList } from '@/ui/screen/query-list';
 import { Text } from '@/ui/text';
+import { boardEndpoints, type BoardRow } from '@scheduling/domain/api/board';
+import { listItems } from '@scheduling/domain/board/place-items';
 
 import { TimeRange } from '../shifts/time-range';
+
 import { SiteFilter, SpanChoice } from './board-filters';
 import { setBoardView, useBoardView } from './board-view';
 import { getItemHref, itemStateBadges } from './item-state';
@@ -53,7 +54,11 @@ function SiteDay({ row }: { row: BoardRow }) {
     <>
       <ListRow
         icon={MapPin}
-        title={row.name}
+        title={
+          <Text role="heading" aria-level={2} variant="overline">
+            {row.name}
+          </Text>
+        }
         subtitle={
           items.length > 0 ? `${row.entries.length} of ${items.length} filled` : 'Nothing planned'
         }

@@ -1,8 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Pencil from 'lucide-react-native/icons/pencil';
 
-import type { BoardItem } from '@scheduling/domain/board/place-items';
 import type { BadgeProps } from '@/ui/badge';
+import type { BoardItem } from '@scheduling/domain/board/place-items';
 
 import { shiftStateBadges } from '../shifts/shift-state-badge';
 

@@ -2,10 +2,6 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import Wrench from 'lucide-react-native/icons/wrench';
 
-import { boardEndpoints } from '@scheduling/domain/api/board';
-import { formatCount } from '@scheduling/domain/text/format-count';
-import { getMonthOfDate } from '@scheduling/domain/time/calendar';
-import { formatDayOfMonth, formatMonth } from '@scheduling/domain/time/format';
 import { useApiQuery } from '@/data/use-api-query';
 import { showErrorToast } from '@/ui/action-button';
 import { IconButton } from '@/ui/icon-button';
@@ -14,8 +10,13 @@ import { LinkButton } from '@/ui/navigation/link-button';
 import { useIsWideWindow } from '@/ui/navigation/placement';
 import { ContentWidthContext } from '@/ui/screen/content-width';
 import { Screen, ScreenFooter } from '@/ui/screen/screen';
+import { boardEndpoints } from '@scheduling/domain/api/board';
+import { formatCount } from '@scheduling/domain/text/format-count';
+import { getMonthOfDate } from '@scheduling/domain/time/calendar';
+import { formatDayOfMonth, formatMonth } from '@scheduling/domain/time/format';
 
 import { useRosterEdits } from '../roster/use-roster-edits';
+
 import { BoardFilters } from './board-filters';
 import { useBoardView } from './board-view';
 import { DayPlan } from './day-plan';
@@ -60,10 +61,10 @@ export function PlanScreen() {
   return (
     <ContentWidthContext value="100%">
       <Screen
-        title={period}
+        title={isWide ? period : 'Plan'}
         subtitle={
           summary
-            ? `${formatCount(vacancyCount, 'vacancy', 'vacancies')}, ${formatCount(draftCount, 'draft')}`
+            ? `${isWide ? '' : `${period}: `}${formatCount(vacancyCount, 'vacancy', 'vacancies')}, ${formatCount(draftCount, 'draft')}`
             : 'Plan'
         }
         actions={actions}

@@ -5,10 +5,6 @@ import Printer from 'lucide-react-native/icons/printer';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 
-import { boardEndpoints } from '@scheduling/domain/api/board';
-import { rosterEndpoints } from '@scheduling/domain/api/roster';
-import { formatCount } from '@scheduling/domain/text/format-count';
-import { formatDateRange } from '@scheduling/domain/time/format';
 import { useApiQuery } from '@/data/use-api-query';
 import { ActionButton } from '@/ui/action-button';
 import { RowGroup } from '@/ui/card';
@@ -16,8 +12,13 @@ import { LinkRow } from '@/ui/navigation/link-row';
 import { goBack } from '@/ui/navigation/navigate';
 import { Screen } from '@/ui/screen/screen';
 import { ScrollBody } from '@/ui/screen/scroll-body';
+import { boardEndpoints } from '@scheduling/domain/api/board';
+import { rosterEndpoints } from '@scheduling/domain/api/roster';
+import { formatCount } from '@scheduling/domain/text/format-count';
+import { formatDateRange } from '@scheduling/domain/time/format';
 
 import { clearUndoSteps } from '../roster/use-roster-edits';
+
 import { useBoardView } from './board-view';
 
 export function PlanToolsScreen() {

@@ -1,3 +1,9 @@
+import { useServices } from '@/data/services';
+import { DateRangeFields } from '@/ui/form/date-range-fields';
+import { FormBody } from '@/ui/form/form-body';
+import { useShapeForm } from '@/ui/form/use-shape-form';
+import { renderPrintedTable } from '@/ui/print-table';
+import { Screen } from '@/ui/screen/screen';
 import { boardEndpoints, type BoardRow } from '@scheduling/domain/api/board';
 import { limits } from '@scheduling/domain/api/limits';
 import { dateRangeFields, withDateRange } from '@scheduling/domain/api/ranges';
@@ -5,14 +11,9 @@ import { anyObject, object } from '@scheduling/domain/api/shape';
 import { listItems } from '@scheduling/domain/board/place-items';
 import { formatTimeRange } from '@scheduling/domain/shifts/period';
 import { formatDate, formatDay } from '@scheduling/domain/time/format';
-import { useServices } from '@/data/services';
-import { DateRangeFields } from '@/ui/form/date-range-fields';
-import { FormBody } from '@/ui/form/form-body';
-import { useShapeForm } from '@/ui/form/use-shape-form';
-import { renderPrintedTable } from '@/ui/print-table';
-import { Screen } from '@/ui/screen/screen';
 
 import { SiteField, type SiteOption } from '../sites/site-options';
+
 import { useBoardView } from './board-view';
 import { itemStateBadges } from './item-state';
 

@@ -1,10 +1,10 @@
 import Send from 'lucide-react-native/icons/send';
 
+import { ActionButton } from '@/ui/action-button';
+import { showToast } from '@/ui/overlay/toast';
 import { rosterEndpoints, type RosterScope } from '@scheduling/domain/api/roster';
 import { formatCount } from '@scheduling/domain/text/format-count';
 import { formatDateRange } from '@scheduling/domain/time/format';
-import { ActionButton } from '@/ui/action-button';
-import { showToast } from '@/ui/overlay/toast';
 
 import { clearUndoSteps } from '../roster/use-roster-edits';
 

@@ -2,7 +2,6 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useState } from 'react';
 import { Linking } from 'react-native';
 
-import { calendarEndpoints } from '@scheduling/domain/api/calendar';
 import { useApiQuery } from '@/data/use-api-query';
 import { ActionButton } from '@/ui/action-button';
 import { Button } from '@/ui/button';
@@ -14,6 +13,7 @@ import { showToast } from '@/ui/overlay/toast';
 import { Screen } from '@/ui/screen/screen';
 import { QueryBody } from '@/ui/screen/scroll-body';
 import { Text } from '@/ui/text';
+import { calendarEndpoints } from '@scheduling/domain/api/calendar';
 
 const ENDING_QUESTION = {
   title: 'End your current link?',

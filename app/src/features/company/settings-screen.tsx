@@ -1,4 +1,3 @@
-import { type Company, companyEndpoints } from '@scheduling/domain/api/company';
 import { useApiMutation } from '@/data/use-api-mutation';
 import { Section } from '@/ui/card';
 import { TimeField } from '@/ui/form/date-time-fields';
@@ -11,11 +10,13 @@ import { useShapeForm } from '@/ui/form/use-shape-form';
 import { showToast } from '@/ui/overlay/toast';
 import { Screen } from '@/ui/screen/screen';
 import { WhenLoaded } from '@/ui/screen/scroll-body';
+import { type Company, companyEndpoints } from '@scheduling/domain/api/company';
+
+import { HistorySection } from '../history/history-screen';
+import { HolidayRegionField } from '../reports/holiday-region-field';
 
 import { TimeZoneOptions } from './time-zone-options';
 import { useCompany } from './use-company';
-import { HistorySection } from '../history/history-screen';
-import { HolidayRegionField } from '../reports/holiday-region-field';
 
 export function SettingsScreen() {
   const query = useCompany();

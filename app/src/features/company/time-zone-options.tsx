@@ -1,9 +1,9 @@
 import type { PropsWithChildren } from 'react';
 
-import { systemEndpoints } from '@scheduling/domain/api/system';
 import { useApiQuery } from '@/data/use-api-query';
 import { SearchOptions } from '@/ui/form/search-options';
 import type { OptionListProps } from '@/ui/form/select-field';
+import { systemEndpoints } from '@scheduling/domain/api/system';
 
 export function TimeZoneOptions(props: PropsWithChildren<OptionListProps<string>>) {
   const query = useApiQuery(systemEndpoints.listTimeZones, {});

@@ -1,35 +1,34 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 
-import { coverEndpoints, type CoverNeed } from '@scheduling/domain/api/cover';
-import type { Infer } from '@scheduling/domain/api/shape';
 import { useApiQuery } from '@/data/use-api-query';
 import { ActionButton } from '@/ui/action-button';
-import { DateField, TimeField } from '@/ui/form/date-time-fields';
+import { TimeField } from '@/ui/form/date-time-fields';
 import { FieldRow } from '@/ui/form/field-row';
 import { FormBody } from '@/ui/form/form-body';
-import { MultiChoiceField } from '@/ui/form/multi-choice-field';
 import { NumberField } from '@/ui/form/number-field';
+import { RecurrenceFields } from '@/ui/form/recurrence-fields';
 import { useSaveAndClose } from '@/ui/form/use-save-and-close';
 import { useShapeForm } from '@/ui/form/use-shape-form';
 import { goBack } from '@/ui/navigation/navigate';
 import { Screen } from '@/ui/screen/screen';
 import { WhenLoaded } from '@/ui/screen/scroll-body';
+import { coverEndpoints, type CoverNeed } from '@scheduling/domain/api/cover';
+import type { Infer } from '@scheduling/domain/api/shape';
+import { ALL_WEEKDAYS } from '@scheduling/domain/time/day-number';
 
 import { useCompanyToday } from '../company/use-company';
-import { weekdayOptions } from './describe-need';
 
 type NeedInput = Infer<typeof coverEndpoints.addCoverNeed.input>;
 
 export function NewNeedScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const addNeed = useSaveAndClose(coverEndpoints.addCoverNeed, 'Cover added');
-  const weekdays = weekdayOptions.map(({ value }) => value);
   const defaultValues = {
     headcount: 1,
     startTime: '',
     endTime: '',
-    weekdays,
+    weekdays: ALL_WEEKDAYS,
     fromDate: useCompanyToday(),
     untilDate: null,
   };
@@ -89,9 +88,7 @@ function NeedForm({
         <TimeField form={form} name="startTime" label="Start" hint="In the site's time" />
         <TimeField form={form} name="endTime" label="End" />
       </FieldRow>
-      <MultiChoiceField form={form} name="weekdays" label="Starting on" options={weekdayOptions} />
-      <DateField form={form} name="fromDate" label="First day" />
-      <DateField form={form} name="untilDate" label="Last day" isOptional />
+      <RecurrenceFields form={form} />
       {children}
     </FormBody>
   );

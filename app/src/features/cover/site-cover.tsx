@@ -3,17 +3,18 @@ import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 
-import { coverEndpoints } from '@scheduling/domain/api/cover';
-import { formatCount } from '@scheduling/domain/text/format-count';
 import { useApiMutation } from '@/data/use-api-mutation';
 import { useApiQuery } from '@/data/use-api-query';
 import { showErrorToast } from '@/ui/action-button';
 import { RowGroup, Section } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { LinkRow } from '@/ui/navigation/link-row';
+import { coverEndpoints } from '@scheduling/domain/api/cover';
+import { formatCount } from '@scheduling/domain/text/format-count';
+import { ALL_WEEKDAYS } from '@scheduling/domain/time/day-number';
+import { formatRecurrence } from '@scheduling/domain/time/format';
 
 import { useCompanyToday } from '../company/use-company';
-import { describeNeedDays, weekdayOptions } from './describe-need';
 
 export function SiteCover({ siteId }: { siteId: string }) {
   const { data: needs } = useApiQuery(coverEndpoints.listCoverNeeds, { id: siteId });
@@ -21,7 +22,7 @@ export function SiteCover({ siteId }: { siteId: string }) {
   const everyDay = {
     id: siteId,
     headcount: 1,
-    weekdays: weekdayOptions.map(({ value }) => value),
+    weekdays: ALL_WEEKDAYS,
     fromDate: useCompanyToday(),
   };
   const addRoundTheClock = useMutation({
@@ -39,7 +40,7 @@ export function SiteCover({ siteId }: { siteId: string }) {
           <LinkRow
             key={need.id}
             title={`${formatCount(need.headcount, 'guard')}, ${need.startTime}–${need.endTime}`}
-            subtitle={describeNeedDays(need)}
+            subtitle={formatRecurrence(need)}
             href={`/manage/site/${siteId}/need/${need.id}`}
           />
         ))}

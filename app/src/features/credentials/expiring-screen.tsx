@@ -1,13 +1,13 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
-import { credentialEndpoints } from '@scheduling/domain/api/credentials';
-import { describeExpiry } from '@scheduling/domain/credentials/expiry';
 import { useDeviceTime } from '@/data/device-time';
 import { usePagedQuery } from '@/data/use-paged-query';
 import { EmptyState } from '@/ui/empty-state';
 import { LinkRow } from '@/ui/navigation/link-row';
 import { QueryList } from '@/ui/screen/query-list';
 import { Screen } from '@/ui/screen/screen';
+import { credentialEndpoints } from '@scheduling/domain/api/credentials';
+import { describeExpiry } from '@scheduling/domain/credentials/expiry';
 
 import { TrafficLightBadge } from './traffic-light';
 

@@ -2,13 +2,13 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
+import { useDeviceTime } from '@/data/device-time';
+import { Badge, type BadgeProps } from '@/ui/badge';
 import {
   type Expiry,
   getTrafficLight,
   type TrafficLight,
 } from '@scheduling/domain/credentials/expiry';
-import { useDeviceTime } from '@/data/device-time';
-import { Badge, type BadgeProps } from '@/ui/badge';
 
 const badges: Record<TrafficLight, BadgeProps> = {
   valid: { tone: 'positive', icon: CircleCheck, label: 'Valid' },

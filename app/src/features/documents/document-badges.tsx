@@ -3,9 +3,9 @@ import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import X from 'lucide-react-native/icons/x';
 
-import type { Document } from '@scheduling/domain/api/documents';
 import { Badge, type BadgeProps } from '@/ui/badge';
 import { Row } from '@/ui/layout';
+import type { Document } from '@scheduling/domain/api/documents';
 
 import { TrafficLightBadge } from '../credentials/traffic-light';
 

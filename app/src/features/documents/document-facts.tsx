@@ -1,10 +1,10 @@
-import type { Document } from '@scheduling/domain/api/documents';
-import { describeExpiry } from '@scheduling/domain/credentials/expiry';
-import { formatDate } from '@scheduling/domain/time/format';
 import { useDeviceTime } from '@/data/device-time';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
+import type { Document } from '@scheduling/domain/api/documents';
+import { describeExpiry } from '@scheduling/domain/credentials/expiry';
+import { formatDate } from '@scheduling/domain/time/format';
 
 import { DocumentBadges, documentTypeLabels } from './document-badges';
 

@@ -1,10 +1,11 @@
-import type { Document } from '@scheduling/domain/api/documents';
-import { describeExpiry } from '@scheduling/domain/credentials/expiry';
 import { useDeviceTime } from '@/data/device-time';
 import { LinkRow } from '@/ui/navigation/link-row';
 import { Text } from '@/ui/text';
+import type { Document } from '@scheduling/domain/api/documents';
+import { describeExpiry } from '@scheduling/domain/credentials/expiry';
 
 import { useRolePath } from '../shell/role-path';
+
 import { DocumentBadges } from './document-badges';
 
 export function DocumentRow({ document }: { document: Document }) {

@@ -1,8 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 
-import { historyEndpoints, type HistoryEntry } from '@scheduling/domain/api/history';
-import { formatTimestamp } from '@scheduling/domain/time/format';
 import { useDeviceTime } from '@/data/device-time';
 import { usePagedQuery } from '@/data/use-paged-query';
 import { RowGroup, Section } from '@/ui/card';
@@ -12,8 +10,11 @@ import { LinkRow } from '@/ui/navigation/link-row';
 import { QueryList } from '@/ui/screen/query-list';
 import { Screen } from '@/ui/screen/screen';
 import { Text } from '@/ui/text';
+import { historyEndpoints, type HistoryEntry } from '@scheduling/domain/api/history';
+import { formatTimestamp } from '@scheduling/domain/time/format';
 
 import { useCompanyZone } from '../company/use-company';
+
 import { describeChanges, getEntryTitle } from './describe-history';
 
 const PREVIEW_COUNT = 4;

@@ -19,8 +19,9 @@ import type { ImportSummary, PasswordSlip } from '@scheduling/domain/api/import-
 import { importEndpoints, type ImportRun } from '@scheduling/domain/api/imports';
 import { formatCount } from '@scheduling/domain/text/format-count';
 
-import { RowCounts } from './row-counts';
 import { setBoardView } from '../board/board-view';
+
+import { RowCounts } from './row-counts';
 
 const DISCARD_SLIPS_QUESTION = {
   title: 'Have you printed the slips?',

@@ -3,10 +3,10 @@ import { useState } from 'react';
 
 import { useServices } from '@/data/services';
 import { uploadFile } from '@/data/transfers';
+import { BULK_TIMEOUT_MS } from '@/data/transport';
 import type { LocalFile } from '@/file-ports';
 import type { ImportKind } from '@scheduling/domain/api/import-report';
 import type { ImportAnswers } from '@scheduling/domain/api/imports';
-import { MILLISECONDS_PER_MINUTE } from '@scheduling/domain/time/calendar';
 
 import { importKinds } from './import-kinds';
 
@@ -15,9 +15,6 @@ export interface ImportRequest {
   file: LocalFile;
   answers: ImportAnswers;
 }
-
-// The server is silent while it works. A save that outlasts this still ends in its run.
-const STALL_TIMEOUT_MS = 2 * MILLISECONDS_PER_MINUTE;
 
 /** Sends a file to be saved under `runId` or, without one, to be previewed. */
 export function useImportUpload() {
@@ -30,7 +27,7 @@ export function useImportUpload() {
         services,
         importKinds[kind].endpoint,
         { answers: JSON.stringify(answers), dryRun: runId === undefined, runId },
-        { file, onProgress: setSentFraction, stallTimeoutMs: STALL_TIMEOUT_MS },
+        { file, onProgress: setSentFraction, stallTimeoutMs: BULK_TIMEOUT_MS },
       );
     },
     async onSettled(_report, _error, { runId }) {

@@ -1,11 +1,11 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { StyleSheet, View } from 'react-native';
 
-import { notificationEndpoints } from '@scheduling/domain/api/notifications';
 import { useApiQuery } from '@/data/use-api-query';
 import { CountBubble } from '@/ui/count-bubble';
 import { IconButton } from '@/ui/icon-button';
 import { useOpenDetail } from '@/ui/navigation/navigate';
+import { notificationEndpoints } from '@scheduling/domain/api/notifications';
 
 import { useRolePath } from '../shell/role-path';
 

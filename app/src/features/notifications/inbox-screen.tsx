@@ -1,11 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 
-import {
-  type InboxNotification,
-  notificationEndpoints,
-} from '@scheduling/domain/api/notifications';
-import { formatTimestamp } from '@scheduling/domain/time/format';
 import { useDeviceTime } from '@/data/device-time';
 import { useApiMutation } from '@/data/use-api-mutation';
 import { usePagedQuery } from '@/data/use-paged-query';
@@ -15,8 +10,14 @@ import { ListRow } from '@/ui/list-row';
 import { QueryList } from '@/ui/screen/query-list';
 import { Screen } from '@/ui/screen/screen';
 import { Text } from '@/ui/text';
+import {
+  type InboxNotification,
+  notificationEndpoints,
+} from '@scheduling/domain/api/notifications';
+import { formatTimestamp } from '@scheduling/domain/time/format';
 
 import { useRolePath } from '../shell/role-path';
+
 import { openNotification } from './open-notification';
 
 export function InboxScreen() {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
-import type { NotificationData } from '@scheduling/domain/api/notifications';
 import { openTab } from '@/ui/navigation/navigate';
+import type { NotificationData } from '@scheduling/domain/api/notifications';
 
 const detailRouteByKey = {
   shiftId: 'shift',

@@ -4,6 +4,7 @@ import { useServices } from '@/data/services';
 import { notificationEndpoints } from '@scheduling/domain/api/notifications';
 
 import { useRolePath } from '../shell/role-path';
+
 import { openNotification } from './open-notification';
 
 /** A push refreshes the open screen, and a tap on it opens what it is about. */

@@ -3,9 +3,9 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Hand from 'lucide-react-native/icons/hand';
 import Siren from 'lucide-react-native/icons/siren';
 
-import type { ManagedOffer, OwnOffer } from '@scheduling/domain/api/offers';
 import { useDeviceTime } from '@/data/device-time';
 import { Badge, type BadgeProps } from '@/ui/badge';
+import type { ManagedOffer, OwnOffer } from '@scheduling/domain/api/offers';
 
 import { ShiftSummary } from '../shifts/shift-summary';
 import { SiteAddress } from '../sites/site-card';

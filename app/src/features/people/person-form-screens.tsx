@@ -14,8 +14,9 @@ import { ScrollBody, WhenLoaded } from '@/ui/screen/scroll-body';
 import type { EndpointInput } from '@scheduling/domain/api/endpoint';
 import { peopleEndpoints } from '@scheduling/domain/api/people';
 
-import { TemporaryPassword } from './temporary-password';
 import { personalInputs, pickPersonalDetails } from '../profile/personal-fields';
+
+import { TemporaryPassword } from './temporary-password';
 
 type PersonInput = EndpointInput<typeof peopleEndpoints.createUser>;
 

@@ -13,14 +13,15 @@ import { Screen } from '@/ui/screen/screen';
 import { QueryBody } from '@/ui/screen/scroll-body';
 import { peopleEndpoints } from '@scheduling/domain/api/people';
 
+import { PersonDocuments } from '../documents/manager/person-documents';
+import { HistorySection } from '../history/history-screen';
+import { PersonalFacts } from '../profile/personal-fields';
+import { PersonQualifications } from '../qualifications/person-qualifications';
+import { PersonShiftsSection } from '../shifts/manager/person-shifts';
+import { PersonTimeOff } from '../time-off/time-off-sections';
+
 import { AccountActions } from './account-actions';
 import { DutyStatusSince, PersonStatus } from './person-status';
-import { PersonDocuments } from '../documents/manager/person-documents';
-import { PersonQualifications } from '../qualifications/person-qualifications';
-import { HistorySection } from '../history/history-screen';
-import { PersonTimeOff } from '../time-off/time-off-sections';
-import { PersonalFacts } from '../profile/personal-fields';
-import { PersonShiftsSection } from '../shifts/manager/person-shifts';
 
 export function PersonScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();

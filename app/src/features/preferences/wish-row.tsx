@@ -2,9 +2,9 @@ import ThumbsDown from 'lucide-react-native/icons/thumbs-down';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import type { ReactNode } from 'react';
 
+import { ListRow } from '@/ui/list-row';
 import type { Wish } from '@scheduling/domain/api/preferences';
 import { formatRecurrence } from '@scheduling/domain/time/format';
-import { ListRow } from '@/ui/list-row';
 
 export function WishRow({ wish, trailing }: { wish: Wish; trailing?: ReactNode }) {
   const work = wish.kind ? `work ${wish.kind} shifts` : 'work';

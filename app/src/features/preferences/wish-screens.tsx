@@ -1,8 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 
-import { preferenceEndpoints } from '@scheduling/domain/api/preferences';
-import { ALL_WEEKDAYS } from '@scheduling/domain/time/day-number';
 import { useDeviceTime } from '@/data/device-time';
 import { useApiQuery } from '@/data/use-api-query';
 import { ActionButton } from '@/ui/action-button';
@@ -15,6 +13,8 @@ import { useShapeForm } from '@/ui/form/use-shape-form';
 import { LinkButton } from '@/ui/navigation/link-button';
 import { QueryList } from '@/ui/screen/query-list';
 import { Screen, ScreenFooter } from '@/ui/screen/screen';
+import { preferenceEndpoints } from '@scheduling/domain/api/preferences';
+import { ALL_WEEKDAYS } from '@scheduling/domain/time/day-number';
 
 import { WishRow } from './wish-row';
 

@@ -1,7 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { preferenceEndpoints } from '@scheduling/domain/api/preferences';
-import type { WorkingTerms } from '@scheduling/domain/auto-fill/problem';
 import { useApiQuery } from '@/data/use-api-query';
 import { Section } from '@/ui/card';
 import { FieldRow } from '@/ui/form/field-row';
@@ -12,6 +10,8 @@ import { useShapeForm } from '@/ui/form/use-shape-form';
 import { PagedSection } from '@/ui/paged-section';
 import { Screen } from '@/ui/screen/screen';
 import { WhenLoaded } from '@/ui/screen/scroll-body';
+import { preferenceEndpoints } from '@scheduling/domain/api/preferences';
+import type { WorkingTerms } from '@scheduling/domain/auto-fill/problem';
 
 import { WishRow } from './wish-row';
 

@@ -1,11 +1,11 @@
-import { privacyEndpoints } from '@scheduling/domain/api/privacy';
-import { formatTimestamp } from '@scheduling/domain/time/format';
 import { useDeviceTime } from '@/data/device-time';
 import { useApiQuery } from '@/data/use-api-query';
 import { ActionButton } from '@/ui/action-button';
 import { RowGroup, Section } from '@/ui/card';
 import { RowWithActions } from '@/ui/list-row';
 import { LinkRow } from '@/ui/navigation/link-row';
+import { privacyEndpoints } from '@scheduling/domain/api/privacy';
+import { formatTimestamp } from '@scheduling/domain/time/format';
 
 export function DeletionRequests() {
   const { now, zone } = useDeviceTime();

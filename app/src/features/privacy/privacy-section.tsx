@@ -1,11 +1,11 @@
-import { privacyEndpoints } from '@scheduling/domain/api/privacy';
-import { getCalendarDate, type Instant } from '@scheduling/domain/time/calendar';
-import { formatDate } from '@scheduling/domain/time/format';
 import { useDeviceTime } from '@/data/device-time';
 import { ActionButton } from '@/ui/action-button';
 import { Section } from '@/ui/card';
 import { DownloadButton } from '@/ui/download-button';
 import { Notice } from '@/ui/notice';
+import { privacyEndpoints } from '@scheduling/domain/api/privacy';
+import { getCalendarDate, type Instant } from '@scheduling/domain/time/calendar';
+import { formatDate } from '@scheduling/domain/time/format';
 
 export function PrivacySection({ deletionRequestedAt }: { deletionRequestedAt: Instant | null }) {
   const { zone } = useDeviceTime();

@@ -1,8 +1,8 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import Pencil from 'lucide-react-native/icons/pencil';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import ThumbsUp from 'lucide-react-native/icons/thumbs-up';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 
@@ -17,11 +17,12 @@ import { Screen } from '@/ui/screen/screen';
 import { QueryBody } from '@/ui/screen/scroll-body';
 import { Text } from '@/ui/text';
 
-import { PersonalFacts } from './personal-fields';
-import { useProfile } from './use-profile';
 import { PrivacySection } from '../privacy/privacy-section';
 import { OwnQualifications } from '../qualifications/own-qualifications';
 import { useRolePath } from '../shell/role-path';
+
+import { PersonalFacts } from './personal-fields';
+import { useProfile } from './use-profile';
 
 const SIGN_OUT_QUESTION = {
   title: 'Sign out?',

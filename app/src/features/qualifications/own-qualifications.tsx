@@ -1,6 +1,6 @@
-import type { Qualification } from '@scheduling/domain/api/qualifications';
 import { RowGroup, Section } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
+import type { Qualification } from '@scheduling/domain/api/qualifications';
 
 import { QualificationRow } from './qualification-row';
 

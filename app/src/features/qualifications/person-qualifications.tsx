@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 
-import { qualificationEndpoints } from '@scheduling/domain/api/qualifications';
 import { useApiQuery } from '@/data/use-api-query';
 import { RowGroup, Section } from '@/ui/card';
 import { LinkRow } from '@/ui/navigation/link-row';
 import { Text } from '@/ui/text';
+import { qualificationEndpoints } from '@scheduling/domain/api/qualifications';
 
 import { QualificationRow } from './qualification-row';
 

@@ -1,11 +1,11 @@
 import type { PropsWithChildren } from 'react';
 
-import type { Infer } from '@scheduling/domain/api/shape';
-import { qualificationEndpoints } from '@scheduling/domain/api/qualifications';
 import { DateField } from '@/ui/form/date-time-fields';
 import { FormBody } from '@/ui/form/form-body';
 import { NumberField } from '@/ui/form/number-field';
 import { useShapeForm } from '@/ui/form/use-shape-form';
+import { qualificationEndpoints } from '@scheduling/domain/api/qualifications';
+import type { Infer } from '@scheduling/domain/api/shape';
 
 import { QualificationNameField } from './qualification-name-field';
 

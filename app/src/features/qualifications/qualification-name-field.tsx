@@ -1,12 +1,12 @@
 import type { FieldValues } from 'react-hook-form';
 
-import { qualificationEndpoints } from '@scheduling/domain/api/qualifications';
-import { getNameKey } from '@scheduling/domain/qualifications/validity';
 import { useApiQuery } from '@/data/use-api-query';
 import { Choice } from '@/ui/choice';
 import { type FieldProps, useField } from '@/ui/form/field';
 import { TextField } from '@/ui/form/text-field';
 import { Column } from '@/ui/layout';
+import { qualificationEndpoints } from '@scheduling/domain/api/qualifications';
+import { getNameKey } from '@scheduling/domain/qualifications/validity';
 
 const MAX_SUGGESTIONS = 6;
 

@@ -1,12 +1,12 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Ban from 'lucide-react-native/icons/ban';
 
-import type { Qualification } from '@scheduling/domain/api/qualifications';
-import { describeExpiry } from '@scheduling/domain/credentials/expiry';
-import { formatDate } from '@scheduling/domain/time/format';
 import { useDeviceTime } from '@/data/device-time';
 import { Badge } from '@/ui/badge';
 import { ListRow, type ListRowProps } from '@/ui/list-row';
+import type { Qualification } from '@scheduling/domain/api/qualifications';
+import { describeExpiry } from '@scheduling/domain/credentials/expiry';
+import { formatDate } from '@scheduling/domain/time/format';
 
 import { TrafficLightBadge } from '../credentials/traffic-light';
 

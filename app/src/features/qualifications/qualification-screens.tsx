@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 
-import { type Qualification, qualificationEndpoints } from '@scheduling/domain/api/qualifications';
 import { useApiQuery } from '@/data/use-api-query';
 import { OnlineButton } from '@/ui/button';
 import { DateField } from '@/ui/form/date-time-fields';
@@ -13,8 +12,10 @@ import { Row } from '@/ui/layout';
 import { Dialog } from '@/ui/overlay/dialog';
 import { Screen } from '@/ui/screen/screen';
 import { WhenLoaded } from '@/ui/screen/scroll-body';
+import { type Qualification, qualificationEndpoints } from '@scheduling/domain/api/qualifications';
 
 import { useCompanyToday } from '../company/use-company';
+
 import { QualificationForm } from './qualification-form';
 
 export function NewQualificationScreen() {

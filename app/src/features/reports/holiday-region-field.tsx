@@ -1,11 +1,11 @@
 import type { FieldValues } from 'react-hook-form';
 
-import { reportEndpoints } from '@scheduling/domain/api/reports';
 import { useApiQuery } from '@/data/use-api-query';
 import { Button } from '@/ui/button';
 import type { FieldProps } from '@/ui/form/field';
 import { SearchOptions } from '@/ui/form/search-options';
 import { type OptionListProps, SelectField } from '@/ui/form/select-field';
+import { reportEndpoints } from '@scheduling/domain/api/reports';
 
 const useRegions = () =>
   useApiQuery(

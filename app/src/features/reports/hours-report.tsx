@@ -1,12 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 
-import { limits } from '@scheduling/domain/api/limits';
-import { reportEndpoints } from '@scheduling/domain/api/reports';
-import { addTotals, type HourTotals, ZERO_TOTALS } from '@scheduling/domain/reports/premium-hours';
-import { formatHours } from '@scheduling/domain/shifts/period';
-import { formatCount } from '@scheduling/domain/text/format-count';
-import type { DateRange } from '@scheduling/domain/time/day-number';
 import { useApiQuery } from '@/data/use-api-query';
 import { Card } from '@/ui/card';
 import { DownloadButton } from '@/ui/download-button';
@@ -15,6 +9,12 @@ import { Column, Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { QueryList } from '@/ui/screen/query-list';
 import { Text } from '@/ui/text';
+import { limits } from '@scheduling/domain/api/limits';
+import { reportEndpoints } from '@scheduling/domain/api/reports';
+import { addTotals, type HourTotals, ZERO_TOTALS } from '@scheduling/domain/reports/premium-hours';
+import { formatHours } from '@scheduling/domain/shifts/period';
+import { formatCount } from '@scheduling/domain/text/format-count';
+import type { DateRange } from '@scheduling/domain/time/day-number';
 
 import { useCompany } from '../company/use-company';
 

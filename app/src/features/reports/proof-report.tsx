@@ -2,15 +2,6 @@ import Printer from 'lucide-react-native/icons/printer';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 
-import { type ProofRow, reportEndpoints } from '@scheduling/domain/api/reports';
-import {
-  describeHeldQualification,
-  PROOF_COLUMNS,
-  toProofCells,
-} from '@scheduling/domain/reports/proof-table';
-import { getStartDate } from '@scheduling/domain/shifts/daily-period';
-import type { DateRange } from '@scheduling/domain/time/day-number';
-import { formatDate } from '@scheduling/domain/time/format';
 import { useServices } from '@/data/services';
 import { useApiQuery } from '@/data/use-api-query';
 import { showErrorToast } from '@/ui/action-button';
@@ -22,6 +13,15 @@ import { ListRow } from '@/ui/list-row';
 import { renderPrintedTable } from '@/ui/print-table';
 import { QueryList } from '@/ui/screen/query-list';
 import { Text } from '@/ui/text';
+import { type ProofRow, reportEndpoints } from '@scheduling/domain/api/reports';
+import {
+  describeHeldQualification,
+  PROOF_COLUMNS,
+  toProofCells,
+} from '@scheduling/domain/reports/proof-table';
+import { getStartDate } from '@scheduling/domain/shifts/daily-period';
+import type { DateRange } from '@scheduling/domain/time/day-number';
+import { formatDate } from '@scheduling/domain/time/format';
 
 import { useCompany, useCompanyToday } from '../company/use-company';
 import { DateBlock } from '../shifts/date-block';

@@ -1,18 +1,19 @@
 import { useState } from 'react';
 
-import { dateRangeFields, withDateRange } from '@scheduling/domain/api/ranges';
-import { anyObject, object, optional } from '@scheduling/domain/api/shape';
-import { addMonths, getMonthOfDate } from '@scheduling/domain/time/calendar';
-import { getMonthDates } from '@scheduling/domain/time/day-number';
 import { Choice, toOptions } from '@/ui/choice';
 import { DateRangeFields } from '@/ui/form/date-range-fields';
 import { useShapeForm } from '@/ui/form/use-shape-form';
 import { useValidValues } from '@/ui/form/use-valid-values';
 import { Screen } from '@/ui/screen/screen';
 import { Stepper } from '@/ui/stepper';
+import { dateRangeFields, withDateRange } from '@scheduling/domain/api/ranges';
+import { anyObject, object, optional } from '@scheduling/domain/api/shape';
+import { addMonths, getMonthOfDate } from '@scheduling/domain/time/calendar';
+import { getMonthDates } from '@scheduling/domain/time/day-number';
 
 import { useCompanyToday } from '../company/use-company';
 import { SiteField, type SiteOption } from '../sites/site-options';
+
 import { HoursReport } from './hours-report';
 import { ProofReport } from './proof-report';
 

@@ -3,7 +3,6 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserRound from 'lucide-react-native/icons/user-round';
 
-import { type Draft, rosterEndpoints } from '@scheduling/domain/api/roster';
 import { useApiQuery } from '@/data/use-api-query';
 import { showErrorToast } from '@/ui/action-button';
 import { Badge } from '@/ui/badge';
@@ -15,10 +14,12 @@ import { LinkRow } from '@/ui/navigation/link-row';
 import { goBack } from '@/ui/navigation/navigate';
 import { Screen } from '@/ui/screen/screen';
 import { QueryBody } from '@/ui/screen/scroll-body';
+import { type Draft, rosterEndpoints } from '@scheduling/domain/api/roster';
 
 import { itemStateBadges } from '../board/item-state';
 import { useSiteZone } from '../company/use-company';
 import { ShiftSummary } from '../shifts/shift-summary';
+
 import { EntryObjections } from './entry-objections';
 import { EntryTools } from './entry-tools';
 import { useRosterEdits } from './use-roster-edits';

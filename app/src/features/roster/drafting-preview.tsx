@@ -2,10 +2,6 @@ import { keepPreviousData } from '@tanstack/react-query';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import type { Endpoint, EndpointInput } from '@scheduling/domain/api/endpoint';
-import { limits } from '@scheduling/domain/api/limits';
-import type { DraftingResult, draftingResult } from '@scheduling/domain/api/roster';
-import { formatCount } from '@scheduling/domain/text/format-count';
 import { describeError } from '@/data/request-error';
 import { useApiQuery } from '@/data/use-api-query';
 import { Badge } from '@/ui/badge';
@@ -14,6 +10,10 @@ import { ListRow } from '@/ui/list-row';
 import { openTab } from '@/ui/navigation/navigate';
 import { Notice } from '@/ui/notice';
 import { showToast } from '@/ui/overlay/toast';
+import type { Endpoint, EndpointInput } from '@scheduling/domain/api/endpoint';
+import { limits } from '@scheduling/domain/api/limits';
+import type { DraftingResult, draftingResult } from '@scheduling/domain/api/roster';
+import { formatCount } from '@scheduling/domain/text/format-count';
 
 import { pushUndoStep } from './use-roster-edits';
 

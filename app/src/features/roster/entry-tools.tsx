@@ -2,10 +2,10 @@ import Copy from 'lucide-react-native/icons/copy';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { PropsWithChildren } from 'react';
 
-import type { Draft } from '@scheduling/domain/api/roster';
-import { getDailyTimes, getStartDate } from '@scheduling/domain/shifts/daily-period';
 import { RowGroup } from '@/ui/card';
 import { LinkRow } from '@/ui/navigation/link-row';
+import type { Draft } from '@scheduling/domain/api/roster';
+import { getDailyTimes, getStartDate } from '@scheduling/domain/shifts/daily-period';
 
 import { useSiteZone } from '../company/use-company';
 

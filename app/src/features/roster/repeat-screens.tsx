@@ -1,8 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { rosterEndpoints } from '@scheduling/domain/api/roster';
-import { addDays } from '@scheduling/domain/time/calendar';
-import { formatDateRange } from '@scheduling/domain/time/format';
 import { useApiMutation } from '@/data/use-api-mutation';
 import { DateField } from '@/ui/form/date-time-fields';
 import { FieldRow } from '@/ui/form/field-row';
@@ -12,8 +9,12 @@ import { useShapeForm } from '@/ui/form/use-shape-form';
 import { useValidValues } from '@/ui/form/use-valid-values';
 import { Screen } from '@/ui/screen/screen';
 import { Text } from '@/ui/text';
+import { rosterEndpoints } from '@scheduling/domain/api/roster';
+import { addDays } from '@scheduling/domain/time/calendar';
+import { formatDateRange } from '@scheduling/domain/time/format';
 
 import { getWeekRange, useBoardView } from '../board/board-view';
+
 import { DraftingPreview, showNewDrafts } from './drafting-preview';
 
 const { copyWeeks, repeatWeekly } = rosterEndpoints;

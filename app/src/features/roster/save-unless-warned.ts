@@ -1,5 +1,5 @@
-import type { Finding } from '@scheduling/domain/api/roster';
 import { askConfirmation } from '@/ui/overlay/confirmation';
+import type { Finding } from '@scheduling/domain/api/roster';
 
 const MAX_SHOWN_WARNINGS = 6;
 

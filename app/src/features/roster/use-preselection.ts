@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { useApiQuery } from '@/data/use-api-query';
 import { peopleEndpoints } from '@scheduling/domain/api/people';
 import { siteEndpoints } from '@scheduling/domain/api/sites';
-import { useApiQuery } from '@/data/use-api-query';
 
 /** Loads the person and the site that a form's route names, for its default values. */
 export function usePreselection() {

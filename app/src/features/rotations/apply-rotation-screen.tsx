@@ -1,31 +1,35 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
+import { useApiMutation } from '@/data/use-api-mutation';
+import { useApiQuery } from '@/data/use-api-query';
+import { Choice } from '@/ui/choice';
+import { DateRangeFields } from '@/ui/form/date-range-fields';
+import { DateField } from '@/ui/form/date-time-fields';
+import { FieldFrame } from '@/ui/form/field';
+import { FormBody } from '@/ui/form/form-body';
+import { MultiSelectField } from '@/ui/form/multi-select-field';
+import { FormError, useShapeForm } from '@/ui/form/use-shape-form';
+import { useValidValues } from '@/ui/form/use-valid-values';
+import { LinkButton } from '@/ui/navigation/link-button';
+import { Spinner } from '@/ui/screen/query-status';
+import { Screen } from '@/ui/screen/screen';
 import { calendarDate } from '@scheduling/domain/api/primitives';
 import { dateRangeFields, withDateRange } from '@scheduling/domain/api/ranges';
 import { type Rotation, rotationEndpoints, rotationTimes } from '@scheduling/domain/api/rotations';
 import { anyObject, type Infer, nullable, object } from '@scheduling/domain/api/shape';
 import { listShiftLetters } from '@scheduling/domain/rotations/expand-rotation';
 import { presetRotations, standardTimes } from '@scheduling/domain/rotations/presets';
-import { useApiMutation } from '@/data/use-api-mutation';
-import { useApiQuery } from '@/data/use-api-query';
-import { Choice } from '@/ui/choice';
-import { DateField } from '@/ui/form/date-time-fields';
-import { FieldFrame } from '@/ui/form/field';
-import { FormBody } from '@/ui/form/form-body';
-import { FormError, useShapeForm } from '@/ui/form/use-shape-form';
-import { useValidValues } from '@/ui/form/use-valid-values';
-import { LinkButton } from '@/ui/navigation/link-button';
-import { Spinner } from '@/ui/screen/query-status';
-import { Screen } from '@/ui/screen/screen';
+import { getMonthDates } from '@scheduling/domain/time/day-number';
 
-import { getMonthDates, setBoardView, useBoardView } from '../board/board-view';
+import { setBoardView, useBoardView } from '../board/board-view';
+import { useCompanyToday } from '../company/use-company';
+import { type EmployeeOption, EmployeeOptions } from '../people/employee-options';
 import { DraftingPreview, showNewDrafts } from '../roster/drafting-preview';
 import { usePreselection } from '../roster/use-preselection';
-import type { EmployeeOption } from '../people/employee-options';
 import { SiteField, type SiteOption } from '../sites/site-options';
-import { DateRangeFields } from '@/ui/form/date-range-fields';
-import { CrewField, LetterTimeFields } from './rotation-fields';
+
+import { LetterTimeFields, PatternStrip } from './rotation-fields';
 
 const rotationForm = withDateRange(
   object({
@@ -69,6 +73,8 @@ export function ApplyRotationScreen() {
 function RotationForm({ site }: { site: SiteOption | undefined }) {
   const { data: ownRotations = [] } = useApiQuery(rotationEndpoints.listRotations, {});
   const [rotation, setRotation] = useState(presetRotations[0]);
+  const today = useCompanyToday();
+  const { fromDate, untilDate } = getMonthDates(useBoardView().date);
   const crews = rotation?.crews ?? [];
 
   const apply = useApiMutation(rotationEndpoints.applyRotation, { onSuccess: showNewDrafts });
@@ -76,7 +82,8 @@ function RotationForm({ site }: { site: SiteOption | undefined }) {
     shape: rotationForm,
     defaultValues: {
       site,
-      ...getMonthDates(useBoardView().date),
+      fromDate: fromDate < today && today <= untilDate ? today : fromDate,
+      untilDate,
       cycleStartDate: null,
       times: standardTimes,
       membersByCrew: {},
@@ -118,13 +125,16 @@ function RotationForm({ site }: { site: SiteOption | undefined }) {
         />
       </FieldFrame>
       {crews.map((crew, index) => (
-        <CrewField
+        <MultiSelectField
           key={index}
           form={form}
           name={`membersByCrew.${getCrewLetter(index)}`}
           label={`Crew ${getCrewLetter(index)}`}
-          crew={crew}
-        />
+          OptionList={EmployeeOptions}
+          getText={({ fullName }) => fullName}
+        >
+          <PatternStrip crew={crew} />
+        </MultiSelectField>
       ))}
       <LetterTimeFields form={form} letters={listShiftLetters(crews)} />
       <DateField

@@ -1,15 +1,5 @@
 import { useWatch } from 'react-hook-form';
 
-import { text } from '@scheduling/domain/api/primitives';
-import {
-  type Rotation,
-  rotationEndpoints,
-  rotationPattern,
-} from '@scheduling/domain/api/rotations';
-import { anyObject, object, refine } from '@scheduling/domain/api/shape';
-import { validate } from '@scheduling/domain/api/validate';
-import { listShiftLetters } from '@scheduling/domain/rotations/expand-rotation';
-import { buildCrews, standardTimes } from '@scheduling/domain/rotations/presets';
 import { useApiQuery } from '@/data/use-api-query';
 import { ActionButton } from '@/ui/action-button';
 import { RowGroup, Section } from '@/ui/card';
@@ -20,6 +10,16 @@ import { useShapeForm } from '@/ui/form/use-shape-form';
 import { Column } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen/screen';
+import { text } from '@scheduling/domain/api/primitives';
+import {
+  type Rotation,
+  rotationEndpoints,
+  rotationPattern,
+} from '@scheduling/domain/api/rotations';
+import { anyObject, object, refine } from '@scheduling/domain/api/shape';
+import { validate } from '@scheduling/domain/api/validate';
+import { listShiftLetters } from '@scheduling/domain/rotations/expand-rotation';
+import { buildCrews, standardTimes } from '@scheduling/domain/rotations/presets';
 
 import { LetterTimeFields, PatternStrip } from './rotation-fields';
 

@@ -4,9 +4,9 @@ import House from 'lucide-react-native/icons/house';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import UserRound from 'lucide-react-native/icons/user-round';
 
-import { getMonthOfDate } from '@scheduling/domain/time/calendar';
 import { useDeviceTime } from '@/data/device-time';
 import { TabNavigator } from '@/ui/navigation/tab-navigator';
+import { getMonthOfDate } from '@scheduling/domain/time/calendar';
 
 import { useMonthShifts, useOpenShifts } from '../shifts/employee/shift-queries';
 

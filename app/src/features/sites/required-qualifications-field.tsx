@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { qualificationEndpoints } from '@scheduling/domain/api/qualifications';
 import { useApiQuery } from '@/data/use-api-query';
 import { type FieldProps, useField } from '@/ui/form/field';
 import { Input } from '@/ui/form/input';
 import { MultiChoiceField } from '@/ui/form/multi-choice-field';
+import { qualificationEndpoints } from '@scheduling/domain/api/qualifications';
 
 export function RequiredQualificationsField<Values extends FieldValues>(
   props: FieldProps<Values, string[]>,

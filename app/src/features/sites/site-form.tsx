@@ -8,8 +8,9 @@ import { type Infer, object } from '@scheduling/domain/api/shape';
 import { type Site, type siteEndpoints, siteFields } from '@scheduling/domain/api/sites';
 import { formatCoordinates, parseCoordinates } from '@scheduling/domain/sites/coordinates';
 
-import { RequiredQualificationsField } from './required-qualifications-field';
 import { TimeZoneOptions } from '../company/time-zone-options';
+
+import { RequiredQualificationsField } from './required-qualifications-field';
 
 const { lat, lng, ...typedSiteFields } = siteFields;
 const siteForm = object({ ...typedSiteFields, location: text({ maxLength: 2_000 }) });

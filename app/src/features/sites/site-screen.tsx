@@ -7,9 +7,10 @@ import { Screen } from '@/ui/screen/screen';
 import { QueryBody } from '@/ui/screen/scroll-body';
 import { siteEndpoints } from '@scheduling/domain/api/sites';
 
-import { SiteCard } from './site-card';
 import { SiteCover } from '../cover/site-cover';
 import { HistorySection } from '../history/history-screen';
+
+import { SiteCard } from './site-card';
 
 export function SiteScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,15 +1,22 @@
+import { StyleSheet } from 'react-native';
+
+import { usePagedQuery } from '@/data/use-paged-query';
+import { RowGroup, Section } from '@/ui/card';
+import { Checkbox } from '@/ui/checkbox';
+import { Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+import { TOUCH_TARGET } from '@/ui/theme';
 import { limits } from '@scheduling/domain/api/limits';
 import { type ManagedShift, shiftEndpoints } from '@scheduling/domain/api/shifts';
 import { touchesDates } from '@scheduling/domain/shifts/daily-period';
 import { addDays, getDayRange } from '@scheduling/domain/time/calendar';
 import type { DateRange } from '@scheduling/domain/time/day-number';
-import { usePagedQuery } from '@/data/use-paged-query';
-import { RowGroup, Section } from '@/ui/card';
-import { Chip } from '@/ui/choice';
-import { ListRow } from '@/ui/list-row';
 
 import { useCompanyZone } from '../company/use-company';
 import { ManagedShiftRow } from '../shifts/manager/managed-shift-row';
+
+const RELEASE_LABEL = 'Cancel those that have not started';
 
 interface AffectedShiftsProps extends DateRange {
   userId: string;
@@ -34,7 +41,12 @@ export function AffectedShifts({ userId, release, ...dates }: AffectedShiftsProp
   return (
     <Section title="Shifts affected">
       {release && shifts.length > 0 && (
-        <Chip role="checkbox" label="Cancel those that have not started" {...release} />
+        <Row gap="md" style={styles.release}>
+          <Checkbox label={RELEASE_LABEL} {...release} />
+          <Text aria-hidden onPress={release.onPress}>
+            {RELEASE_LABEL}
+          </Text>
+        </Row>
       )}
       <RowGroup>
         {shifts.map((shift) => (
@@ -45,3 +57,5 @@ export function AffectedShifts({ userId, release, ...dates }: AffectedShiftsProp
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ release: { minHeight: TOUCH_TARGET } });

@@ -1,8 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { type TimeOff, timeOffEndpoints } from '@scheduling/domain/api/time-off';
-import { formatDateRange } from '@scheduling/domain/time/format';
 import { useApiQuery } from '@/data/use-api-query';
 import { ActionButton } from '@/ui/action-button';
 import { Card } from '@/ui/card';
@@ -17,6 +15,8 @@ import { goBack } from '@/ui/navigation/navigate';
 import { Screen } from '@/ui/screen/screen';
 import { QueryBody } from '@/ui/screen/scroll-body';
 import { Text } from '@/ui/text';
+import { type TimeOff, timeOffEndpoints } from '@scheduling/domain/api/time-off';
+import { formatDateRange } from '@scheduling/domain/time/format';
 
 import { AffectedShifts } from './affected-shifts';
 import { TimeOffBadge } from './time-off-badge';

@@ -1,8 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 
-import { timeOffEndpoints } from '@scheduling/domain/api/time-off';
-import { formatDateRange } from '@scheduling/domain/time/format';
 import { usePagedQuery } from '@/data/use-paged-query';
 import { ActionButton } from '@/ui/action-button';
 import { EmptyState } from '@/ui/empty-state';
@@ -16,6 +14,8 @@ import { ListRow } from '@/ui/list-row';
 import { LinkButton } from '@/ui/navigation/link-button';
 import { QueryList } from '@/ui/screen/query-list';
 import { Screen, ScreenFooter } from '@/ui/screen/screen';
+import { timeOffEndpoints } from '@scheduling/domain/api/time-off';
+import { formatDateRange } from '@scheduling/domain/time/format';
 
 import { TimeOffBadge } from './time-off-badge';
 

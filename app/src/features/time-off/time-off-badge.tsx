@@ -2,8 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import X from 'lucide-react-native/icons/x';
 
-import type { TimeOff } from '@scheduling/domain/api/time-off';
 import { Badge, type BadgeProps } from '@/ui/badge';
+import type { TimeOff } from '@scheduling/domain/api/time-off';
 
 const badges: Record<TimeOff['state'], BadgeProps> = {
   requested: { tone: 'accent', icon: Hourglass, label: 'Requested' },

@@ -1,12 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 
-import { timeOffEndpoints } from '@scheduling/domain/api/time-off';
-import { formatDateRange } from '@scheduling/domain/time/format';
 import { usePagedQuery } from '@/data/use-paged-query';
 import { RowGroup, Section } from '@/ui/card';
-import { PagedSection, SECTION_PAGE_SIZE } from '@/ui/paged-section';
 import { LinkRow } from '@/ui/navigation/link-row';
+import { PagedSection, SECTION_PAGE_SIZE } from '@/ui/paged-section';
+import { timeOffEndpoints } from '@scheduling/domain/api/time-off';
+import { formatDateRange } from '@scheduling/domain/time/format';
 
 import { TimeOffBadge } from './time-off-badge';
 

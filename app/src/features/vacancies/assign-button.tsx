@@ -1,13 +1,15 @@
 import { useMutation } from '@tanstack/react-query';
 
-import type { ManagedShift } from '@scheduling/domain/api/shifts';
-import type { Candidate, Vacancy } from '@scheduling/domain/api/vacancies';
-import type { RosterEdit } from '@scheduling/domain/roster/edits';
+import { useDeviceTime } from '@/data/device-time';
 import { useServices } from '@/data/services';
 import { showErrorToast } from '@/ui/action-button';
 import { OnlineButton } from '@/ui/button';
 import { goBack } from '@/ui/navigation/navigate';
 import { showToast } from '@/ui/overlay/toast';
+import type { ManagedShift } from '@scheduling/domain/api/shifts';
+import type { Candidate, Vacancy } from '@scheduling/domain/api/vacancies';
+import type { RosterEdit } from '@scheduling/domain/roster/edits';
+import { splitAtCurrentMinute } from '@scheduling/domain/shifts/period';
 
 import { useRosterEdits } from '../roster/use-roster-edits';
 
@@ -25,6 +27,7 @@ export function AssignButton({
   candidate: { userId, fullName },
   isDraft,
 }: AssignButtonProps) {
+  const { now } = useDeviceTime();
   const { createUuid } = useServices();
   const { saveEdits } = useRosterEdits({
     onSaved() {
@@ -33,26 +36,22 @@ export function AssignButton({
     },
   });
 
-  function buildEdit(): RosterEdit {
-    if ('version' in post)
-      return {
-        id: post.id,
-        version: post.version,
-        isDraft: false,
-        before: post,
-        after: { ...post, userId },
-      };
-    return {
-      id: createUuid(),
-      vacancyId: post.id,
-      isDraft,
-      before: null,
-      after: { ...post, userId, notes: '' },
-    };
+  function buildEdits(): RosterEdit[] {
+    const newShift = { id: createUuid(), isDraft, before: null };
+    if (!('version' in post))
+      return [{ ...newShift, vacancyId: post.id, after: { ...post, userId, notes: '' } }];
+
+    const storedShift = { id: post.id, version: post.version, isDraft, before: post };
+    const { worked, remaining } = splitAtCurrentMinute(post, now);
+    if (!worked) return [{ ...storedShift, after: { ...post, userId } }];
+    return [
+      { ...storedShift, after: { ...post, ...worked } },
+      { ...newShift, after: { ...post, ...remaining, userId } },
+    ];
   }
 
   const assign = useMutation({
-    mutationFn: () => saveEdits([buildEdit()]),
+    mutationFn: () => saveEdits(buildEdits()),
     onError: showErrorToast,
   });
   const label = isDraft ? 'Draft' : 'Assign';

@@ -1,24 +1,25 @@
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 
-import { type Candidate, vacancyEndpoints } from '@scheduling/domain/api/vacancies';
 import { ActionButton } from '@/ui/action-button';
 import { Badge } from '@/ui/badge';
 import { Choice, toOptions } from '@/ui/choice';
 import { EmptyState } from '@/ui/empty-state';
+import { toggleItem } from '@/ui/form/multi-choice-field';
 import { goBack } from '@/ui/navigation/navigate';
 import { QueryList } from '@/ui/screen/query-list';
 import type { QueryState } from '@/ui/screen/query-status';
-import { toggleItem } from '@/ui/form/multi-choice-field';
 import { ScreenFooter } from '@/ui/screen/screen';
 import { Text } from '@/ui/text';
+import { type Candidate, vacancyEndpoints } from '@scheduling/domain/api/vacancies';
 
 import { AbsenceNotice } from '../absences/absence-notice';
-import { OfferButton } from '../offers/manager/offer-button';
 import { itemStateBadges } from '../board/item-state';
 import { useSiteZone } from '../company/use-company';
+import { OfferButton } from '../offers/manager/offer-button';
 import { ShiftStateBadge } from '../shifts/shift-state-badge';
 import { ShiftSummary } from '../shifts/shift-summary';
+
 import { AssignButton, type OpenPost } from './assign-button';
 import { CandidateRow } from './candidate-row';
 

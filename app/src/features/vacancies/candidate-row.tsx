@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 
-import type { Candidate } from '@scheduling/domain/api/vacancies';
-import { formatHours } from '@scheduling/domain/shifts/period';
 import { CallButton } from '@/ui/call-button';
 import { Checkbox } from '@/ui/checkbox';
-import { Row } from '@/ui/layout';
-import { ListRow } from '@/ui/list-row';
+import { ListRow, RowWithActions } from '@/ui/list-row';
 import { Text } from '@/ui/text';
+import type { Candidate } from '@scheduling/domain/api/vacancies';
+import { formatHours } from '@scheduling/domain/shifts/period';
 
 interface CandidateRowProps {
   candidate: Candidate;
@@ -32,22 +31,27 @@ export function CandidateRow({ candidate, action, isChosen, onToggle }: Candidat
     dutyStatus === 'ready' && 'Ready for Duty',
   ];
   return (
-    <ListRow
-      leading={<Checkbox label={`Offer to ${fullName}`} isChecked={isChosen} onPress={onToggle} />}
-      title={fullName}
-      subtitle={facts.filter(Boolean).join(' · ')}
-      trailing={
-        <Row gap="xs">
+    <RowWithActions
+      actions={
+        <>
           <CallButton name={fullName} phone={phone} />
           {action}
-        </Row>
+        </>
       }
     >
-      {reasons.map((reason) => (
-        <Text key={reason} variant="small" color="caution">
-          Warning: {reason}
-        </Text>
-      ))}
-    </ListRow>
+      <ListRow
+        leading={
+          <Checkbox label={`Offer to ${fullName}`} isChecked={isChosen} onPress={onToggle} />
+        }
+        title={fullName}
+        subtitle={facts.filter(Boolean).join(' · ')}
+      >
+        {reasons.map((reason) => (
+          <Text key={reason} variant="small" color="caution">
+            Warning: {reason}
+          </Text>
+        ))}
+      </ListRow>
+    </RowWithActions>
   );
 }

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 
-import { shiftEndpoints } from '@scheduling/domain/api/shifts';
-import { vacancyEndpoints } from '@scheduling/domain/api/vacancies';
 import { useApiQuery } from '@/data/use-api-query';
 import { usePagedQuery } from '@/data/use-paged-query';
 import { Screen } from '@/ui/screen/screen';
 import { WhenLoaded } from '@/ui/screen/scroll-body';
+import { shiftEndpoints } from '@scheduling/domain/api/shifts';
+import { vacancyEndpoints } from '@scheduling/domain/api/vacancies';
 
 import { CandidateList } from './candidate-list';
 

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 
-import { anyObject, object } from '@scheduling/domain/api/shape';
-import { vacancyEndpoints } from '@scheduling/domain/api/vacancies';
 import { useApiMutation } from '@/data/use-api-mutation';
 import { FormBody } from '@/ui/form/form-body';
 import { useShapeForm } from '@/ui/form/use-shape-form';
 import { Screen } from '@/ui/screen/screen';
+import { anyObject, object } from '@scheduling/domain/api/shape';
+import { vacancyEndpoints } from '@scheduling/domain/api/vacancies';
 
 import { useBoardView } from '../board/board-view';
 import { useSiteZone } from '../company/use-company';

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
-import { vacancyEndpoints } from '@scheduling/domain/api/vacancies';
 import { usePagedQuery } from '@/data/use-paged-query';
 import { EmptyState } from '@/ui/empty-state';
 import { QueryList } from '@/ui/screen/query-list';
 import { Screen } from '@/ui/screen/screen';
+import { vacancyEndpoints } from '@scheduling/domain/api/vacancies';
 
 import { VacancyRow } from './vacancy-row';
 

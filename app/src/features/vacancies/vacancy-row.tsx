@@ -1,7 +1,7 @@
-import type { Vacancy } from '@scheduling/domain/api/vacancies';
-import { getStartDate } from '@scheduling/domain/shifts/daily-period';
 import { Badge } from '@/ui/badge';
 import { LinkRow } from '@/ui/navigation/link-row';
+import type { Vacancy } from '@scheduling/domain/api/vacancies';
+import { getStartDate } from '@scheduling/domain/shifts/daily-period';
 
 import { itemStateBadges } from '../board/item-state';
 import { useSiteZone } from '../company/use-company';

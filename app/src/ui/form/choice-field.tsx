@@ -1,6 +1,7 @@
 import type { FieldValues } from 'react-hook-form';
 
 import { Choice, type Option } from '../choice';
+
 import { FieldFrame, type FieldProps, useField } from './field';
 
 interface ChoiceFieldProps<Values extends FieldValues, Value> extends FieldProps<

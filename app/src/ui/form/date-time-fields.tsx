@@ -6,6 +6,7 @@ import type { CalendarDate, ClockTime } from '@scheduling/domain/time/calendar';
 
 import { IconButton } from '../icon-button';
 import { Column, Row } from '../layout';
+
 import { FieldFrame, type FieldProps, useField } from './field';
 
 interface DateFieldProps<Values extends FieldValues> extends FieldProps<

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Column } from '../layout';
 import { Text } from '../text';
 import { useAnnouncement } from '../use-announcement';
+
 import type { ShapeForm } from './use-shape-form';
 
 /** `name` must be a field of the form whose value has the type `Value`. */

@@ -4,11 +4,12 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
 
 import { Notice } from '../notice';
-import { SubmitButton } from './submit-button';
-import type { ShapeForm } from './use-shape-form';
 import { askConfirmation } from '../overlay/confirmation';
 import { ScreenFooter } from '../screen/screen';
 import { ScrollBody } from '../screen/scroll-body';
+
+import { SubmitButton } from './submit-button';
+import type { ShapeForm } from './use-shape-form';
 
 const DISCARD_QUESTION = {
   title: 'Discard changes?',

@@ -3,6 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 
 import { Chip, type Option } from '../choice';
 import { Row } from '../layout';
+
 import { FieldFrame, type FieldProps, useField } from './field';
 
 interface MultiChoiceFieldProps<Values extends FieldValues, Value>

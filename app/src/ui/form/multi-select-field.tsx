@@ -6,6 +6,7 @@ import type { FieldValues } from 'react-hook-form';
 import { Button } from '../button';
 import { Row } from '../layout';
 import { Dialog } from '../overlay/dialog';
+
 import { FieldFrame, type FieldProps, useField } from './field';
 import type { OptionListProps } from './select-field';
 

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../icon-button';
 import { TOUCH_TARGET } from '../theme';
+
 import { FieldFrame, type FieldProps, useField } from './field';
 import { Input } from './input';
 

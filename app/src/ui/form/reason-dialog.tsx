@@ -2,6 +2,7 @@ import { reason } from '@scheduling/domain/api/primitives';
 import { object } from '@scheduling/domain/api/shape';
 
 import { Dialog } from '../overlay/dialog';
+
 import { SubmitButton } from './submit-button';
 import { TextField } from './text-field';
 import { useShapeForm } from './use-shape-form';

@@ -5,6 +5,7 @@ import { EmptyState } from '../empty-state';
 import { ListRow } from '../list-row';
 import { QueryList } from '../screen/query-list';
 import type { QueryState } from '../screen/query-status';
+
 import { SearchInput } from './search-input';
 import type { OptionListProps } from './select-field';
 

@@ -2,9 +2,10 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ComponentType, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
+import { Dialog } from '../overlay/dialog';
+
 import { FieldFrame, type FieldProps, useField } from './field';
 import { PickerButton } from './input';
-import { Dialog } from '../overlay/dialog';
 
 export interface OptionListProps<Value> {
   onSelect: (value: Value) => void;

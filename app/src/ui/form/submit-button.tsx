@@ -4,6 +4,7 @@ import { useIsOnline } from '@/data/connection-store';
 
 import { Button, type ButtonProps } from '../button';
 import { Notice } from '../notice';
+
 import type { ShapeForm } from './use-shape-form';
 
 interface SubmitButtonProps<Values extends FieldValues> extends Pick<

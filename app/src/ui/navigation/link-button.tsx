@@ -1,6 +1,7 @@
 import type { Href } from 'expo-router';
 
 import { type ButtonProps, OnlineButton } from '../button';
+
 import { useOpenDetail } from './navigate';
 
 /** Opens a form. It is disabled while offline, so nobody types what cannot be saved. */

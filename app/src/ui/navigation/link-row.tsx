@@ -1,6 +1,7 @@
 import { usePathname } from 'expo-router';
 
 import { ListRow, type ListRowProps } from '../list-row';
+
 import { useOpenDetail } from './navigate';
 
 interface LinkRowProps extends Omit<ListRowProps, 'onPress' | 'isSelected'> {

@@ -7,6 +7,7 @@ import { Text } from '../text';
 import { RADIUS, spacing, TOUCH_TARGET, useColors } from '../theme';
 import { Touchable } from '../touchable';
 import { Wordmark } from '../wordmark';
+
 import { getTabAccessibilityLabel, MORE_TAB_NAME, type TabListProps } from './tab';
 
 export function SideRail({ tabs, activeName, onSelect }: TabListProps) {

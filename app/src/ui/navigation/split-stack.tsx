@@ -3,6 +3,7 @@ import { type ComponentProps, useState } from 'react';
 import { Dimensions, Platform, StyleSheet, View } from 'react-native';
 
 import { useColors } from '../theme';
+
 import { PlacementContext, placements, useIsWideWindow } from './placement';
 
 type StackLayoutProps = Parameters<NonNullable<ComponentProps<typeof Stack>['layout']>>[0];

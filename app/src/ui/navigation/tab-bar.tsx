@@ -6,6 +6,7 @@ import { Icon } from '../icon';
 import { Text } from '../text';
 import { DISPLAY_FONT, spacing, useColors } from '../theme';
 import { Touchable } from '../touchable';
+
 import { getTabAccessibilityLabel, MORE_TAB_NAME, type TabListProps } from './tab';
 
 export function TabBar({ tabs, activeName, onSelect }: TabListProps) {

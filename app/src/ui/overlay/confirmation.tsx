@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { Button } from '../button';
 import { Row } from '../layout';
 import { Text } from '../text';
+
 import { Dialog } from './dialog';
 
 export interface Question {

@@ -10,6 +10,7 @@ import { goBack } from '../navigation/navigate';
 import { PlacementContext } from '../navigation/placement';
 import { Text } from '../text';
 import { spacing, useColors } from '../theme';
+
 import { useContentStyle } from './content-width';
 
 export interface MastheadProps {
@@ -75,5 +76,5 @@ const styles = StyleSheet.create({
   content: { paddingVertical: spacing.md },
   titleRow: { minHeight: 54 },
   exitButton: { marginLeft: -spacing.md },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
 });

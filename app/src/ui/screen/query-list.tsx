@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Column } from '../layout';
 import { RADIUS, spacing, useColors } from '../theme';
+
 import { useContentStyle } from './content-width';
 import {
   QueryPlaceholder,

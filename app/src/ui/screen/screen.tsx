@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../layout';
 import { PlacementContext } from '../navigation/placement';
 import { spacing, useColors } from '../theme';
+
 import { useContentStyle } from './content-width';
 import { Masthead, type MastheadProps } from './masthead';
 

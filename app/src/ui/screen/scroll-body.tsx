@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 
 import { spacing } from '../theme';
+
 import { useContentStyle } from './content-width';
 import {
   getCurrentData,

@@ -1,14 +1,15 @@
-import { COSTS } from './costs';
-import { createScheduleCheck, getRestEnd } from './eligibility';
-import { createFairShares, listDays } from './fair-shares';
-import { type Candidate, type DemandShift, offerShifts } from './offer-shifts';
-import { toPersonRules } from './person-rules';
 import { groupBy } from '../../collections/group-by';
 import { getWeekday } from '../../time/day-number';
 import { type AutoFillProblem, SHIFT_KINDS } from '../problem';
 import type { Budget } from '../search/budget';
 import { compareShifts, type Model } from '../search/model';
 import { hashToFraction } from '../search/random';
+
+import { COSTS } from './costs';
+import { createScheduleCheck, getRestEnd } from './eligibility';
+import { createFairShares, listDays } from './fair-shares';
+import { type Candidate, type DemandShift, offerShifts } from './offer-shifts';
+import { toPersonRules } from './person-rules';
 
 interface DemandModel extends Model {
   shifts: DemandShift[];

@@ -1,4 +1,3 @@
-import { includesDay, listDays } from './fair-shares';
 import { checkAccount, checkQualifications, checkTimeOff } from '../../roster/blocking-rules';
 import type { Slot, WorkLimits } from '../../roster/facts';
 import { MILLISECONDS_PER_HOUR } from '../../time/calendar';
@@ -6,6 +5,8 @@ import { getWeekday, getWeekNumber } from '../../time/day-number';
 import { countWeekends, SATURDAY } from '../maximum-terms';
 import type { AutoFillPerson, AutoFillProblem } from '../problem';
 import type { PersonRules, Shift } from '../search/model';
+
+import { includesDay, listDays } from './fair-shares';
 
 export function getRestEnd(end: number, { minRestHours }: WorkLimits): number {
   return end + Math.round(minRestHours * MILLISECONDS_PER_HOUR);

@@ -1,8 +1,9 @@
-import { createBlockerCheck } from './eligibility';
 import { groupBy } from '../../collections/group-by';
 import type { AutoFillPerson, Demand } from '../problem';
 import type { Budget } from '../search/budget';
 import type { Shift } from '../search/model';
+
+import { createBlockerCheck } from './eligibility';
 
 /** Past this many pairs of a person and a shift, each shift is offered to a sample of people. */
 const MAX_PAIR_COUNT = 500_000;

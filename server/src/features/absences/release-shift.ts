@@ -1,5 +1,5 @@
 import { ApiError } from '@scheduling/domain/api/errors';
-import { hasEnded } from '@scheduling/domain/shifts/period';
+import { hasEnded, splitAtCurrentMinute } from '@scheduling/domain/shifts/period';
 
 import type { CallerContext, Input, Output } from '../../operation';
 import { closeFilledOffers, offerVacancy } from '../offers/offer-vacancy';
@@ -14,17 +14,24 @@ export async function releaseShift(
   const shift = await getManagedShift(context, { id });
   if (hasEnded(shift, context.now)) throw new ApiError('shift_ended');
   await lockSiteCover(context, shift.siteId);
-  const earlierIds = (await listEqualVacancies(context, shift)).map((vacancy) => vacancy.id);
-  if (earlierIds.length === 0) await closeFilledOffers(context, shift);
-  await applyChanges(context, [
-    { id, version: version ?? shift.version, isDraft: false, assignment: null },
-  ]);
+
+  const { worked, remaining } = splitAtCurrentMinute(shift, context.now);
+  const post = { ...shift, ...remaining };
+  const earlierIds = (await listEqualVacancies(context, post)).map((vacancy) => vacancy.id);
+  if (earlierIds.length === 0) await closeFilledOffers(context, post);
+  const change = {
+    id,
+    version: version ?? shift.version,
+    isDraft: false,
+    assignment: worked && { ...shift, ...worked },
+  };
+  await applyChanges(context, [change], { isConfirmed: shift.state === 'confirmed' });
 
   // A site that states no cover gets no vacancy from the cancellation alone.
-  const vacancies = await listEqualVacancies(context, shift);
+  const vacancies = await listEqualVacancies(context, post);
   const vacancy =
     vacancies.find((candidate) => !earlierIds.includes(candidate.id)) ??
-    (await createVacancy(context, shift));
+    (await createVacancy(context, post));
   const sentOffer = offer ? await offerVacancy(context, { id: vacancy.id, userIds }, id) : null;
   return { vacancyId: vacancy.id, offerId: sentOffer?.id ?? null };
 }

@@ -2,11 +2,12 @@ import { sql, type Updateable } from 'kysely';
 
 import { assertNoProblem } from '@scheduling/domain/api/errors';
 
-import { recordAccountEvent } from '../history/record-event';
-import { isCommonPassword } from './common-passwords';
-import { hashPassword, verifyPassword } from './passwords';
 import type { UserSecrets } from '../../db/schema.generated';
 import type { Db } from '../../db/transaction-driver';
+import { recordAccountEvent } from '../history/record-event';
+
+import { isCommonPassword } from './common-passwords';
+import { hashPassword, verifyPassword } from './passwords';
 
 // An account is a user with their secrets. Everything here needs the system identity.
 

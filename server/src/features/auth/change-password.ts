@@ -1,12 +1,13 @@
 import { ApiError } from '@scheduling/domain/api/errors';
 
+import type { Db } from '../../db/transaction-driver';
+import type { CallerContext, Input } from '../../operation';
+
 import { type Account, findAccount, replacePassword, revokeAccess } from './accounts';
 import { FailedAttempt, runAttempt } from './attempts';
 import { issueMailedCode, sendMailedCode, wasCodeJustMailed } from './mailed-codes';
 import { verifyPassword } from './passwords';
 import { redeemCode } from './second-factor';
-import type { Db } from '../../db/transaction-driver';
-import type { CallerContext, Input } from '../../operation';
 
 export async function sendPasswordChangeCode(context: CallerContext): Promise<void> {
   const { services, now } = context;

@@ -1,13 +1,14 @@
 import type { Enrolment } from '@scheduling/domain/api/auth';
 import { ApiError } from '@scheduling/domain/api/errors';
 
+import type { Db } from '../../db/transaction-driver';
+import type { Input, PublicContext } from '../../operation';
+
 import { type Account, updateSecrets } from './accounts';
 import { issueMailedCode, sendMailedCode, wasCodeJustMailed } from './mailed-codes';
 import { getActiveMethod, listEnrollableMethods } from './second-factor';
 import { runTicketStep } from './tickets';
 import { generateTotpSecret } from './totp';
-import type { Db } from '../../db/transaction-driver';
-import type { Input, PublicContext } from '../../operation';
 
 /** Starts an enrolment, which takes effect once `verifyMfa` accepts a code. */
 export async function enrolMfa(

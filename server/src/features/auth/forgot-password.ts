@@ -1,6 +1,7 @@
 import { ApiError } from '@scheduling/domain/api/errors';
 
 import type { Input, PublicContext } from '../../operation';
+
 import { type Account, findAccount, replacePassword, revokeAccess } from './accounts';
 import { clearAttempts, FailedAttempt, runAttempt } from './attempts';
 import {

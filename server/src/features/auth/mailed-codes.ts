@@ -3,10 +3,11 @@ import { randomInt } from 'node:crypto';
 import { ApiError } from '@scheduling/domain/api/errors';
 import { MILLISECONDS_PER_MINUTE } from '@scheduling/domain/time/calendar';
 
-import { type Account, updateSecrets } from './accounts';
 import type { Keyring } from '../../keyring';
 import type { Services, Transaction } from '../../operation';
 import type { CodeMessage } from '../../ports';
+
+import { type Account, updateSecrets } from './accounts';
 
 const VALID_MINUTES = 10;
 const RESEND_INTERVAL_MS = 20_000;

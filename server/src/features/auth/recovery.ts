@@ -1,9 +1,10 @@
+import type { Db } from '../../db/transaction-driver';
+import type { Transaction } from '../../operation';
+import { recordAccountEvent } from '../history/record-event';
+
 import { revokeAccess, updateSecrets } from './accounts';
 import { clearAttempts } from './attempts';
 import { issueTemporaryPassword } from './passwords';
-import { recordAccountEvent } from '../history/record-event';
-import type { Db } from '../../db/transaction-driver';
-import type { Transaction } from '../../operation';
 
 // Shared by managers and the operator's commands. Everything here needs the system identity.
 

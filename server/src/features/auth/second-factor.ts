@@ -1,10 +1,11 @@
 import type { MfaMethod } from '@scheduling/domain/api/people';
 
+import type { Keyring } from '../../keyring';
+import type { Services, Transaction } from '../../operation';
+
 import type { Account } from './accounts';
 import { redeemMailedCode } from './mailed-codes';
 import { redeemTotpCode } from './totp';
-import type { Keyring } from '../../keyring';
-import type { Services, Transaction } from '../../operation';
 
 export function listEnrollableMethods({ codeSender }: Services, account: Account): MfaMethod[] {
   return account.role === 'employee' && codeSender ? ['totp', 'email'] : ['totp'];

@@ -1,5 +1,8 @@
 import { ApiError } from '@scheduling/domain/api/errors';
 
+import type { Db } from '../../db/transaction-driver';
+import type { Input, Output, PublicContext } from '../../operation';
+
 import { type Account, findAccount, replacePassword, revokeAccess } from './accounts';
 import { clearAttempts, FailedAttempt, runAttempt } from './attempts';
 import { issueMailedCode, sendMailedCode } from './mailed-codes';
@@ -7,8 +10,6 @@ import { verifyPassword } from './passwords';
 import { listEnrollableMethods, redeemCode } from './second-factor';
 import { startSession } from './sessions';
 import { issueTicket, runTicketStep } from './tickets';
-import type { Db } from '../../db/transaction-driver';
-import type { Input, Output, PublicContext } from '../../operation';
 
 export async function logIn(
   context: PublicContext,

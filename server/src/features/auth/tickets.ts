@@ -1,10 +1,11 @@
 import { ApiError } from '@scheduling/domain/api/errors';
 
-import { type Account, findAccount } from './accounts';
-import { runAttempt } from './attempts';
 import type { Db } from '../../db/transaction-driver';
 import type { TicketClaims } from '../../keyring';
 import type { PublicContext } from '../../operation';
+
+import { type Account, findAccount } from './accounts';
+import { runAttempt } from './attempts';
 
 type Step = TicketClaims['step'];
 

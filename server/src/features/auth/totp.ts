@@ -1,8 +1,9 @@
 import { Secret, TOTP } from 'otpauth';
 
-import { type Account, updateSecrets } from './accounts';
 import type { Keyring } from '../../keyring';
 import type { Transaction } from '../../operation';
+
+import { type Account, updateSecrets } from './accounts';
 
 // The library's defaults (SHA-1, six digits, 30 s) are the only ones every authenticator supports.
 const ISSUER = 'Staff Shifts';

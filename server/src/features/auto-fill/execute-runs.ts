@@ -2,11 +2,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { type Selectable, sql, type Updateable } from 'kysely';
 
-import { loadProblem } from './load-problem';
-import { PERCENT_INDEX, STOP_INDEX } from './search-roster';
 import type { AutoFillRuns } from '../../db/schema.generated';
 import { enqueueJob } from '../../jobs/enqueue-job';
 import type { Services } from '../../operation';
+
+import { loadProblem } from './load-problem';
+import { PERCENT_INDEX, STOP_INDEX } from './search-roster';
 
 const HEARTBEAT_INTERVAL_MS = 250;
 const RETRY_DELAY_SECONDS = 1;

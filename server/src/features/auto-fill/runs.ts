@@ -4,13 +4,14 @@ import type { DraftingResult } from '@scheduling/domain/api/roster';
 import { filterAllowedAssignments } from '@scheduling/domain/auto-fill/allowed-assignments';
 import type { Assignment } from '@scheduling/domain/shifts/assignment';
 
-import { loadProblem } from './load-problem';
 import { anyOf, countRows } from '../../db/expressions';
 import { enqueueJob } from '../../jobs/enqueue-job';
 import type { CallerContext, Input } from '../../operation';
 import { insertJudgedDrafts } from '../roster/create-drafts';
 import { lockPeople } from '../roster/person-facts';
 import { selectSites } from '../sites/read-sites';
+
+import { loadProblem } from './load-problem';
 
 const RUN_COLUMNS = ['id', 'fromDate', 'untilDate', 'state', 'progress', 'summary'] as const;
 

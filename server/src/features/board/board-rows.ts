@@ -2,7 +2,6 @@ import type { BoardRow } from '@scheduling/domain/api/board';
 import { text } from '@scheduling/domain/api/primitives';
 import { groupBy } from '@scheduling/domain/collections/group-by';
 
-import { toBoardVacancies } from './board-summary';
 import { anyOf, containsText } from '../../db/expressions';
 import { selectPage } from '../../db/paging';
 import type { CallerContext, Input, Output } from '../../operation';
@@ -10,6 +9,8 @@ import { listJudgedEntries } from '../roster/judged-entries';
 import { getEnclosingRange, selectEntries } from '../roster/roster-entries';
 import { getSite, listSites } from '../sites/read-sites';
 import { computeCover } from '../vacancies/compute-cover';
+
+import { toBoardVacancies } from './board-summary';
 
 type BoardQuery = Input<'listBoardRows'>;
 

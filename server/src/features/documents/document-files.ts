@@ -6,6 +6,7 @@ import { ApiError } from '@scheduling/domain/api/errors';
 
 import { withSystemAccess } from '../../db/database';
 import type { CallerContext, Download, Input, UploadContext } from '../../operation';
+
 import { normalizePhoto } from './normalize-photo';
 import { getFileKey, type MeasuredFile, recordUnattachedFile } from './unattached-files';
 

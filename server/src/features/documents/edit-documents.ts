@@ -2,6 +2,7 @@ import type { Document } from '@scheduling/domain/api/documents';
 import { ApiError } from '@scheduling/domain/api/errors';
 
 import type { CallerContext, Input } from '../../operation';
+
 import { selectOwnDocuments } from './read-documents';
 import { getFileKey, scheduleFileDeletion, takeUnattachedFile } from './unattached-files';
 

@@ -1,5 +1,5 @@
-import { instant } from '@scheduling/domain/api/primitives';
 import type { Document, ManagedDocument } from '@scheduling/domain/api/documents';
+import { instant } from '@scheduling/domain/api/primitives';
 
 import { matchesEnum } from '../../db/expressions';
 import { selectPage } from '../../db/paging';

@@ -5,6 +5,7 @@ import type { CallerContext, Input } from '../../operation';
 import { getCompanyToday } from '../company/company';
 import { notifyUsers } from '../notifications/notify-users';
 import { addQualification } from '../qualifications/edit-qualifications';
+
 import { getManagedDocument } from './read-documents';
 
 export async function reviewDocument(

@@ -1,5 +1,5 @@
-import { MILLISECONDS_PER_DAY } from '@scheduling/domain/time/calendar';
 import type { Document } from '@scheduling/domain/api/documents';
+import { MILLISECONDS_PER_DAY } from '@scheduling/domain/time/calendar';
 
 import { type Caller, withSystemAccess } from '../../db/database';
 import { enqueueJob } from '../../jobs/enqueue-job';

@@ -1,9 +1,10 @@
 import { groupBy } from '@scheduling/domain/collections/group-by';
 
-import type { ProgressListener } from './run-import';
 import { updateRows } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
 import { registerQualificationName } from '../qualifications/qualification-names';
+
+import type { ProgressListener } from './run-import';
 
 /** Other requests get their turn between batches. */
 export async function writeInBatches<Item>(

@@ -11,10 +11,11 @@ import type { ImportSource } from '@scheduling/domain/imports/preview';
 import { readShifts } from '@scheduling/domain/imports/read-shifts';
 import type { ShiftDirectory } from '@scheduling/domain/imports/shift-resolver';
 
-import { packRoster } from './roster-chunks';
 import { readCsv } from '../../spreadsheets/read-csv';
 import { readWorkbook } from '../../spreadsheets/read-workbook';
 import { type SpreadsheetFormat, writeSpreadsheet } from '../../spreadsheets/write-spreadsheet';
+
+import { packRoster } from './roster-chunks';
 
 export interface ImportFile {
   bytes: Uint8Array;

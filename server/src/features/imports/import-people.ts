@@ -2,13 +2,14 @@ import { getErrorMessage } from '@scheduling/domain/api/errors';
 import type { PeopleWrites, StoredPeople } from '@scheduling/domain/imports/plan-people';
 import { addProblem } from '@scheduling/domain/imports/rows';
 
-import { unwrapOutcome } from './file-tasks';
-import { createImportOperation } from './run-import';
-import { savePeople } from './save-people';
 import { withSystemAccess } from '../../db/database';
 import { anyOf } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
 import { getCompanyToday } from '../company/company';
+
+import { unwrapOutcome } from './file-tasks';
+import { createImportOperation } from './run-import';
+import { savePeople } from './save-people';
 
 async function loadStoredPeople(context: CallerContext): Promise<StoredPeople> {
   const { db, caller } = context;

@@ -4,17 +4,18 @@ import type { PlannedDraft } from '@scheduling/domain/imports/match-shifts';
 import type { ImportedDayOff, ShiftDirectory } from '@scheduling/domain/imports/shift-resolver';
 import { getToday } from '@scheduling/domain/time/calendar';
 
+import { insertRows } from '../../db/expressions';
+import type { CallerContext } from '../../operation';
+import { getCompany } from '../company/company';
+import { insertJudgedDrafts } from '../roster/create-drafts';
+import { writeChanges } from '../roster/write-changes';
+
 import { writeInBatches } from './batched-writes';
 import { unwrapOutcome } from './file-tasks';
 import { judgeShifts } from './judge-shifts';
 import { unpackRoster } from './roster-chunks';
 import { createImportOperation, type ProgressListener } from './run-import';
 import { loadStoredRoster, lockStoredRoster, type StoredRoster } from './stored-roster';
-import { insertRows } from '../../db/expressions';
-import type { CallerContext } from '../../operation';
-import { getCompany } from '../company/company';
-import { insertJudgedDrafts } from '../roster/create-drafts';
-import { writeChanges } from '../roster/write-changes';
 
 const BATCH_SIZE = 2_000;
 

@@ -1,11 +1,12 @@
 import type { SiteWrites } from '@scheduling/domain/imports/plan-sites';
 
-import { registerQualificationNames, updatePartialRows, writeInBatches } from './batched-writes';
-import { unwrapOutcome } from './file-tasks';
-import { createImportOperation, type ProgressListener } from './run-import';
 import { insertRows } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
 import { selectSites } from '../sites/read-sites';
+
+import { registerQualificationNames, updatePartialRows, writeInBatches } from './batched-writes';
+import { unwrapOutcome } from './file-tasks';
+import { createImportOperation, type ProgressListener } from './run-import';
 
 const BATCH_SIZE = 2_000;
 

@@ -11,8 +11,6 @@ import type { ImportedRoster, ImportedShift } from '@scheduling/domain/imports/s
 import { assertWithinLimit } from '@scheduling/domain/imports/table';
 import { toDaySpan, toSlot } from '@scheduling/domain/roster/facts';
 
-import { createPacer } from './pacer';
-import type { StoredRoster } from './stored-roster';
 import type { CallerContext } from '../../operation';
 import {
   judgeAssignments,
@@ -20,6 +18,9 @@ import {
   releaseBooking,
   type RosterFacts,
 } from '../roster/roster-facts';
+
+import { createPacer } from './pacer';
+import type { StoredRoster } from './stored-roster';
 
 function describeOverlapInFile(draft: PlannedDraft, shifts: ImportedShift[]): string | undefined {
   const other = shifts.find((shift) => shift.row !== draft.row && overlapsPeriod(shift, draft));

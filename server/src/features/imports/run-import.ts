@@ -10,9 +10,10 @@ import { validate } from '@scheduling/domain/api/validate';
 import { findSaveProblem, type Preview } from '@scheduling/domain/imports/preview';
 import { summarizeRows } from '@scheduling/domain/imports/rows';
 
+import type { CallerContext, Input, UploadContext } from '../../operation';
+
 import type { ImportFile } from './file-tasks';
 import { createRunRecorder, type RunRecorder } from './import-runs';
-import type { CallerContext, Input, UploadContext } from '../../operation';
 
 export type ProgressListener = (fraction: number) => Promise<void>;
 

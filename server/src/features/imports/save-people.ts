@@ -5,12 +5,13 @@ import pLimit from 'p-limit';
 import type { PasswordSlip } from '@scheduling/domain/api/import-report';
 import type { PeopleWrites, StoredPeople } from '@scheduling/domain/imports/plan-people';
 
-import { registerQualificationNames, updatePartialRows, writeInBatches } from './batched-writes';
-import type { ProgressListener } from './run-import';
 import { withSystemAccess } from '../../db/database';
 import { insertRows } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
 import { issueTemporaryPassword } from '../auth/passwords';
+
+import { registerQualificationNames, updatePartialRows, writeInBatches } from './batched-writes';
+import type { ProgressListener } from './run-import';
 
 const ACCOUNT_BATCH_SIZE = 50;
 

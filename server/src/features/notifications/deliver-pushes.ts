@@ -2,6 +2,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { NotificationContent } from '@scheduling/domain/api/notifications';
 
+import { enqueueJob } from '../../jobs/enqueue-job';
+import type { Services } from '../../operation';
+
 import {
   BULK_CLAIM_SIZE,
   CLAIM_SECONDS,
@@ -10,8 +13,6 @@ import {
   type DeliveryOutcome,
   settleDeliveries,
 } from './push-outbox';
-import { enqueueJob } from '../../jobs/enqueue-job';
-import type { Services } from '../../operation';
 
 /** A device whose session has expired may have changed hands, so it learns no details. */
 const SIGNED_OUT_CONTENT: NotificationContent = {

@@ -2,6 +2,7 @@ import type { NotificationContent } from '@scheduling/domain/api/notifications';
 
 import { withSystemAccess } from '../../db/database';
 import type { CallerContext } from '../../operation';
+
 import { notifyUsers } from './notify-users';
 
 /** Tells the company's managers about something that the caller did. */

@@ -4,8 +4,15 @@ import { ApiError, assertNoProblem } from '@scheduling/domain/api/errors';
 import type { OwnOffer } from '@scheduling/domain/api/offers';
 import type { Shift } from '@scheduling/domain/api/shifts';
 import { isExchange } from '@scheduling/domain/offers/offer-kinds';
+import { getMinuteStart } from '@scheduling/domain/time/calendar';
 
-import { getMinuteStart } from './call-outs';
+import { withSystemAccess } from '../../db/database';
+import { countRows } from '../../db/expressions';
+import type { CallerContext, Input } from '../../operation';
+import { applyChanges } from '../roster/apply-changes';
+import { getOwnShift } from '../shifts/read-own-shifts';
+import { lockSiteCover } from '../vacancies/vacancies';
+
 import { acceptExchange } from './exchanges';
 import { notifyGuardsOfOffer, notifyManagersOfOffer } from './offer-messages';
 import { getOwnOffer } from './read-offers';
@@ -18,12 +25,6 @@ import {
   type StoredOffer,
   updateOffer,
 } from './stored-offers';
-import { withSystemAccess } from '../../db/database';
-import { countRows } from '../../db/expressions';
-import type { CallerContext, Input } from '../../operation';
-import { applyChanges } from '../roster/apply-changes';
-import { getOwnShift } from '../shifts/read-own-shifts';
-import { lockSiteCover } from '../vacancies/vacancies';
 
 export async function answerOffer(
   context: CallerContext,

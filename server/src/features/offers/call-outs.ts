@@ -1,22 +1,17 @@
 import { assertNoProblem } from '@scheduling/domain/api/errors';
 import type { ManagedOffer } from '@scheduling/domain/api/offers';
 import { findPeriodProblem, hasEnded } from '@scheduling/domain/shifts/period';
-import { MILLISECONDS_PER_MINUTE } from '@scheduling/domain/time/calendar';
+import { getMinuteStart } from '@scheduling/domain/time/calendar';
 
-import { notifyGuardsOfOffer } from './offer-messages';
-import { getManagedOffer } from './read-offers';
-import { insertOffer, sendOffer } from './send-offer';
-import { lockOffer, selectOffers, selectRecipients, updateOffer } from './stored-offers';
 import type { CallerContext, Input } from '../../operation';
 import { applyChanges } from '../roster/apply-changes';
 import { getSite, getSiteZone } from '../sites/read-sites';
 import { findCandidates } from '../vacancies/candidates';
 
-export function getMinuteStart(now: Date, minuteOffset = 0): string {
-  return new Date(
-    (Math.floor(now.getTime() / MILLISECONDS_PER_MINUTE) + minuteOffset) * MILLISECONDS_PER_MINUTE,
-  ).toISOString();
-}
+import { notifyGuardsOfOffer } from './offer-messages';
+import { getManagedOffer } from './read-offers';
+import { insertOffer, sendOffer } from './send-offer';
+import { lockOffer, selectOffers, selectRecipients, updateOffer } from './stored-offers';
 
 export async function startCallOut(
   context: CallerContext,

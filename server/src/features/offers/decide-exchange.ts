@@ -1,6 +1,7 @@
 import { anyOf } from '../../db/expressions';
 import type { CallerContext, Input, Output } from '../../operation';
 import { applyChanges } from '../roster/apply-changes';
+
 import { notifyGuardsOfOffer } from './offer-messages';
 import {
   getColleague,

@@ -10,6 +10,7 @@ import { judgeAssignments, loadRosterFacts, releaseBooking } from '../roster/ros
 import { getOwnShift } from '../shifts/read-own-shifts';
 import { findCandidates } from '../vacancies/candidates';
 import { lockSiteCover } from '../vacancies/vacancies';
+
 import { buildExchangeChanges } from './decide-exchange';
 import { notifyGuardsOfOffer, notifyManagersOfOffer } from './offer-messages';
 import { getOwnOffer } from './read-offers';

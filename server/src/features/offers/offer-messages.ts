@@ -7,6 +7,7 @@ import type { CallerContext } from '../../operation';
 import { getCompany } from '../company/company';
 import { notifyManagers } from '../notifications/notify-managers';
 import { notifyUsers } from '../notifications/notify-users';
+
 import type { StoredOffer } from './stored-offers';
 
 function describeOffer({ returnShift, note, ...offer }: StoredOffer, zone: string): string {

@@ -3,13 +3,14 @@ import type { ManagedOffer } from '@scheduling/domain/api/offers';
 import type { Vacancy } from '@scheduling/domain/api/vacancies';
 import { hasEnded, type Period } from '@scheduling/domain/shifts/period';
 
-import { getManagedOffer } from './read-offers';
-import { insertOffer, sendOffer } from './send-offer';
-import { selectOffers, type StoredOffer, updateOffer } from './stored-offers';
 import { countRows } from '../../db/expressions';
 import type { CallerContext, Input } from '../../operation';
 import { findCandidates } from '../vacancies/candidates';
 import { lockVacancy } from '../vacancies/vacancies';
+
+import { getManagedOffer } from './read-offers';
+import { insertOffer, sendOffer } from './send-offer';
+import { selectOffers, type StoredOffer, updateOffer } from './stored-offers';
 
 /** Offering a vacancy again widens its open offer, so nobody is asked twice. */
 export async function offerVacancy(

@@ -3,6 +3,10 @@ import type { NotNull } from 'kysely';
 import type { ManagedOffer, OwnOffer } from '@scheduling/domain/api/offers';
 import { isExchange, isUndecided } from '@scheduling/domain/offers/offer-kinds';
 
+import { withSystemAccess } from '../../db/database';
+import { countRows } from '../../db/expressions';
+import type { CallerContext, Input } from '../../operation';
+
 import {
   getCurrentState,
   getStoredOffer,
@@ -11,9 +15,6 @@ import {
   selectRecipientsWithShift,
   type StoredOffer,
 } from './stored-offers';
-import { withSystemAccess } from '../../db/database';
-import { countRows } from '../../db/expressions';
-import type { CallerContext, Input } from '../../operation';
 
 function listUnendedOffers(context: CallerContext): Promise<StoredOffer[]> {
   return selectOffers(context)

@@ -4,6 +4,7 @@ import type { Candidate } from '@scheduling/domain/api/vacancies';
 
 import { insertRows } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
+
 import { notifyGuardsOfOffer } from './offer-messages';
 import { getStoredOffer, selectRecipients, type StoredOffer } from './stored-offers';
 

@@ -3,6 +3,7 @@ import { isExchange } from '@scheduling/domain/offers/offer-kinds';
 
 import { withSystemAccess } from '../../db/database';
 import type { CallerContext, Input } from '../../operation';
+
 import { notifyGuardsOfOffer } from './offer-messages';
 import { getStoredOffer, lockOffer, selectRecipients, updateOffer } from './stored-offers';
 

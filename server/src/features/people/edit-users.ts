@@ -1,13 +1,14 @@
 import { ApiError } from '@scheduling/domain/api/errors';
 import type { IssuedPassword, ManagedUser } from '@scheduling/domain/api/people';
 
-import { insertAccount } from './insert-account';
-import { getUser } from './read-users';
 import { withSystemAccess } from '../../db/database';
 import type { Db } from '../../db/transaction-driver';
 import type { CallerContext, Input } from '../../operation';
 import { invalidateTicketsAndCodes, revokeAccess } from '../auth/accounts';
 import { resetAccountSecondFactor } from '../auth/recovery';
+
+import { insertAccount } from './insert-account';
+import { getUser } from './read-users';
 
 export async function createUser(
   context: CallerContext,

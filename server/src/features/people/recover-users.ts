@@ -1,9 +1,10 @@
 import type { IssuedPassword, ManagedUser } from '@scheduling/domain/api/people';
 
-import { getUser } from './read-users';
 import { withSystemAccess } from '../../db/database';
 import type { CallerContext, Input } from '../../operation';
 import { resetAccountPassword, resetAccountSecondFactor, unlockAccount } from '../auth/recovery';
+
+import { getUser } from './read-users';
 
 // Each operation first reads the user as the manager, which refuses another company's.
 

@@ -1,12 +1,13 @@
 import { sql } from 'kysely';
 
-import { PERSONAL_TABLES } from './personal-tables';
 import type { Db } from '../../db/transaction-driver';
 import type { Transaction } from '../../operation';
 import { clearAttempts } from '../auth/attempts';
 import { getFileKey, scheduleFileDeletion } from '../documents/unattached-files';
 import { recordAccountEvent } from '../history/record-event';
 import { assertManagerRemains } from '../people/edit-users';
+
+import { PERSONAL_TABLES } from './personal-tables';
 
 interface ErasedUser {
   id: string;

@@ -4,11 +4,12 @@ import { ZipFile } from 'yazl';
 
 import { getFileExtension } from '@scheduling/domain/api/documents';
 
-import { PERSONAL_TABLES } from './personal-tables';
 import { withSystemAccess } from '../../db/database';
 import type { Db } from '../../db/transaction-driver';
 import type { CallerContext, Download } from '../../operation';
 import { reportServerError } from '../crashes/report-error';
+
+import { PERSONAL_TABLES } from './personal-tables';
 
 async function collectRecords(db: Db, userId: string): Promise<Record<string, unknown>> {
   const records: Record<string, unknown> = {

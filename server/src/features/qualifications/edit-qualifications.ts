@@ -5,6 +5,7 @@ import { findValidityProblem } from '@scheduling/domain/qualifications/validity'
 import type { CallerContext, Input } from '../../operation';
 import { getCompanyToday } from '../company/company';
 import { getUser } from '../people/read-users';
+
 import { registerQualificationName } from './qualification-names';
 import { getQualification } from './read-qualifications';
 
@@ -37,15 +38,24 @@ export async function updateQualification(
   context: CallerContext,
   { id, warnDays, ...changes }: Input<'updateQualification'>,
 ): Promise<Qualification> {
-  const { name, grantedOn, validUntil } = { ...(await getQualification(context, id)), ...changes };
+  const stored = await getQualification(context, id);
+  const { name, grantedOn, validUntil } = { ...stored, ...changes };
   assertNoProblem('validUntil', findValidityProblem({ grantedOn, validUntil }));
 
   const storedName = await registerQualificationName(context, name, warnDays);
-  await context.db
-    .updateTable('qualifications')
-    .set({ name: storedName, grantedOn, validUntil })
-    .where('id', '=', id)
-    .execute();
+  if (
+    storedName !== stored.name ||
+    grantedOn !== stored.grantedOn ||
+    validUntil !== stored.validUntil
+  ) {
+    // The proof of licensing names whoever entered the values that it shows.
+    const recorder = { recordedBy: context.caller.userId, recordedAt: context.now.toISOString() };
+    await context.db
+      .updateTable('qualifications')
+      .set({ name: storedName, grantedOn, validUntil, ...recorder })
+      .where('id', '=', id)
+      .execute();
+  }
   return getQualification(context, id);
 }
 

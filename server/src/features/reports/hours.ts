@@ -11,12 +11,13 @@ import {
 } from '@scheduling/domain/reports/premium-hours';
 import { type DateRange, getMonthDates } from '@scheduling/domain/time/day-number';
 
-import { selectCountedShifts } from './counted-shifts';
-import { listPublicHolidays } from './holidays';
 import type { CallerContext, Download, Input } from '../../operation';
 import { type SpreadsheetFormat, writeSpreadsheet } from '../../spreadsheets/write-spreadsheet';
 import { getCompany } from '../company/company';
 import { toEpochMilliseconds } from '../roster/roster-entries';
+
+import { selectCountedShifts } from './counted-shifts';
+import { listPublicHolidays } from './holidays';
 
 type HoursQuery = Input<'listHours'>;
 type ShiftTimes = [start: number, end: number];

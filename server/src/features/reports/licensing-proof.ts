@@ -4,11 +4,12 @@ import { PROOF_COLUMNS, toProofCells } from '@scheduling/domain/reports/proof-ta
 import { checkQualifications } from '@scheduling/domain/roster/blocking-rules';
 import { toHeldQualification, toSlot } from '@scheduling/domain/roster/facts';
 
-import { selectCountedShifts } from './counted-shifts';
-import { loadRequirementHistory } from './requirement-history';
 import type { CallerContext, Download, Input } from '../../operation';
 import { writeSpreadsheet } from '../../spreadsheets/write-spreadsheet';
 import { getSite, getSiteZone } from '../sites/read-sites';
+
+import { selectCountedShifts } from './counted-shifts';
+import { loadRequirementHistory } from './requirement-history';
 
 export async function listLicensingProof(
   context: CallerContext,

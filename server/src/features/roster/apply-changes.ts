@@ -8,6 +8,7 @@ import { insertRows } from '../../db/expressions';
 import type { CallerContext, Input, Output } from '../../operation';
 import { notifyUsers } from '../notifications/notify-users';
 import { lockVacancy } from '../vacancies/vacancies';
+
 import { lockChanges, type LockedChange } from './lock-changes';
 import {
   describeSubject,

@@ -5,6 +5,7 @@ import type { DraftingResult } from '@scheduling/domain/api/roster';
 import type { Assignment } from '@scheduling/domain/shifts/assignment';
 
 import type { CallerContext } from '../../operation';
+
 import { judgeAssignments, lockRosterFacts, toFindings } from './roster-facts';
 import { writeChanges } from './write-changes';
 

@@ -3,10 +3,11 @@ import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { ApiError } from '@scheduling/domain/api/errors';
 import type { Draft, RosterChange } from '@scheduling/domain/api/roster';
 
-import { applyChanges } from './apply-changes';
-import { listEntries } from './roster-entries';
 import type { CallerContext, Input } from '../../operation';
 import { buildSiteJson } from '../shifts/shift-queries';
+
+import { applyChanges } from './apply-changes';
+import { listEntries } from './roster-entries';
 
 export function getDraft({ db, caller }: CallerContext, { id }: Input<'getDraft'>): Promise<Draft> {
   return db

@@ -5,6 +5,7 @@ import { findObjections, omitBooking } from '@scheduling/domain/roster/rule-engi
 import type { Assignment } from '@scheduling/domain/shifts/assignment';
 
 import type { CallerContext, Input } from '../../operation';
+
 import { type EntryFilter, getEntry, listEntries } from './roster-entries';
 import { loadRosterFacts, type RosterFacts } from './roster-facts';
 

@@ -7,12 +7,11 @@ import type { Period } from '@scheduling/domain/shifts/period';
 import { getDayRange, type InstantRange } from '@scheduling/domain/time/calendar';
 import { fromDayNumber, getDayNumber } from '@scheduling/domain/time/day-number';
 
-import { loadEntryTimes } from './entry-times';
-import { selectEntries } from './roster-entries';
 import { anyOf } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
 
-export type RosterPerson = Awaited<ReturnType<typeof loadPeople>>[number];
+import { loadEntryTimes } from './entry-times';
+import { selectEntries } from './roster-entries';
 
 interface PeopleQuery {
   company: Company;

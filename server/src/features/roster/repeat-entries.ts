@@ -4,6 +4,7 @@ import { addDays } from '@scheduling/domain/time/calendar';
 
 import type { CallerContext, Input } from '../../operation';
 import { getSiteZone } from '../sites/read-sites';
+
 import { createDrafts } from './create-drafts';
 import { assertShiftCountAllowed, getEntry, listEntries } from './roster-entries';
 

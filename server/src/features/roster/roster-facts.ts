@@ -11,6 +11,7 @@ import { anyOf } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
 import { getCompany } from '../company/company';
 import { selectSites } from '../sites/read-sites';
+
 import { loadPeople, lockPeople } from './person-facts';
 
 export type RosterFacts = Awaited<ReturnType<typeof loadRosterFacts>>;

@@ -2,6 +2,7 @@ import { needsReconfirmation, pickAssignment } from '@scheduling/domain/shifts/a
 
 import { anyOf, insertRows, updateRows } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
+
 import type { LockedChange } from './lock-changes';
 
 export interface WriteOptions {

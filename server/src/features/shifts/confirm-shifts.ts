@@ -3,9 +3,10 @@ import type { ConfirmationResult, Shift } from '@scheduling/domain/api/shifts';
 import { findSkipReason } from '@scheduling/domain/shifts/confirmation';
 import { hasEnded } from '@scheduling/domain/shifts/period';
 
-import { getOwnShift } from './read-own-shifts';
 import { anyOf } from '../../db/expressions';
 import type { CallerContext, Input } from '../../operation';
+
+import { getOwnShift } from './read-own-shifts';
 
 export async function confirmShifts(
   context: CallerContext,

@@ -5,6 +5,7 @@ import type { ManagedShift } from '@scheduling/domain/api/shifts';
 
 import type { CallerContext, Input } from '../../operation';
 import { applyChanges } from '../roster/apply-changes';
+
 import { getManagedShift } from './read-managed-shifts';
 
 export function createShift(context: CallerContext, input: Input<'createShift'>) {
@@ -38,7 +39,7 @@ async function saveShift(context: CallerContext, change: Omit<RosterChange, 'isD
   return { ...shift, warnings: warnings.map(({ code, message }) => ({ code, message })) };
 }
 
-export function lockShift({ db, caller }: CallerContext, id: string) {
+function lockShift({ db, caller }: CallerContext, id: string) {
   return db
     .selectFrom('shifts')
     .selectAll()

@@ -3,9 +3,10 @@ import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { instant } from '@scheduling/domain/api/primitives';
 import type { ManagedShift } from '@scheduling/domain/api/shifts';
 
-import { selectShiftsWithSite } from './shift-queries';
 import { selectPage } from '../../db/paging';
 import type { CallerContext, Input } from '../../operation';
+
+import { selectShiftsWithSite } from './shift-queries';
 
 export function selectManagedShifts({ db, caller }: CallerContext) {
   return selectShiftsWithSite(db)

@@ -3,10 +3,11 @@ import { sql } from 'kysely';
 import type { Shift } from '@scheduling/domain/api/shifts';
 import { MILLISECONDS_PER_DAY } from '@scheduling/domain/time/calendar';
 
-import { buildSiteJson, selectShiftsWithSite } from './shift-queries';
 import { selectJsonArray, toSerializedJson } from '../../db/json';
 import { type GetParameter, precompileQuery } from '../../db/precompile-query';
 import type { CallerContext, Input } from '../../operation';
+
+import { buildSiteJson, selectShiftsWithSite } from './shift-queries';
 
 /** Covers a running shift and the whole of today, whatever the device's time zone. */
 const UPCOMING_LOOKBACK_MS = 2 * MILLISECONDS_PER_DAY;

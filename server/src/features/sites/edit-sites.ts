@@ -1,7 +1,9 @@
 import type { Site } from '@scheduling/domain/api/sites';
 
 import type { CallerContext, Input } from '../../operation';
+import { notifyUsers } from '../notifications/notify-users';
 import { registerQualificationName } from '../qualifications/qualification-names';
+
 import { getSite } from './read-sites';
 
 async function registerNames(context: CallerContext, names: string[]): Promise<string[]> {
@@ -28,10 +30,38 @@ export async function updateSite(
     context,
     changes.requiredQualifications ?? site.requiredQualifications,
   );
-  return context.db
+  const updatedSite = await context.db
     .updateTable('sites')
     .set({ ...changes, requiredQualifications })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
+  if (updatedSite.address !== site.address) await notifyOfNewAddress(context, updatedSite);
+  return updatedSite;
+}
+
+/** A guard who knows the way would otherwise drive to the old address. */
+async function notifyOfNewAddress(
+  context: CallerContext,
+  { id, name, address }: Site,
+): Promise<void> {
+  const nextShifts = await context.db
+    .selectFrom('shifts')
+    .distinctOn('userId')
+    .select(['id as shiftId', 'userId'])
+    .where('siteId', '=', id)
+    .where('startAt', '>', context.now.toISOString())
+    .where('state', '<>', 'cancelled')
+    .orderBy('userId')
+    .orderBy('startAt')
+    .execute();
+  await notifyUsers(
+    context,
+    nextShifts.map(({ shiftId, userId }) => ({
+      userId,
+      title: `New address for ${name}`,
+      body: address,
+      data: { shiftId },
+    })),
+  );
 }

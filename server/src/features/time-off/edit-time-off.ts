@@ -6,7 +6,6 @@ import { formatCount } from '@scheduling/domain/text/format-count';
 import { addDays } from '@scheduling/domain/time/calendar';
 import { formatDateRange } from '@scheduling/domain/time/format';
 
-import { getTimeOff } from './read-time-off';
 import type { CallerContext, Input } from '../../operation';
 import { notifyManagers } from '../notifications/notify-managers';
 import { notifyUsers } from '../notifications/notify-users';
@@ -14,6 +13,8 @@ import { getUser } from '../people/read-users';
 import { applyChanges } from '../roster/apply-changes';
 import { lockPeople } from '../roster/person-facts';
 import { listEntries } from '../roster/roster-entries';
+
+import { getTimeOff } from './read-time-off';
 
 export async function requestTimeOff(
   context: CallerContext,

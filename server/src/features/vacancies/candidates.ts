@@ -10,6 +10,7 @@ import { listAbsentUserIds } from '../absences/absences';
 import { getCompany } from '../company/company';
 import { loadPeople } from '../roster/person-facts';
 import { getManagedShift } from '../shifts/read-managed-shifts';
+
 import { getVacancy } from './vacancies';
 
 /** Ranks the active employees for a shift, leaving out whoever has it or can't work then. */

@@ -8,8 +8,9 @@ import {
   getDeterminingWindow,
 } from '@scheduling/domain/vacancies/uncovered-posts';
 
-import { loadCoverFacts } from './cover-facts';
 import type { CallerContext } from '../../operation';
+
+import { loadCoverFacts } from './cover-facts';
 
 export interface SiteCover {
   site: Site;

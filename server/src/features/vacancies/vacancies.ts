@@ -9,6 +9,7 @@ import { pageArray } from '../../db/page-array';
 import type { CallerContext, Input } from '../../operation';
 import { getEnclosingRange, selectEntries } from '../roster/roster-entries';
 import { getSite, getSiteZone } from '../sites/read-sites';
+
 import { computeCover, omitZone, toVacancies } from './compute-cover';
 
 export async function listVacancies(

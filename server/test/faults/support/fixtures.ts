@@ -6,10 +6,6 @@ import path from 'node:path';
 import { CompiledQuery } from 'kysely';
 import { inject, it as base, vi } from 'vitest';
 
-import { buildRelease } from './build-release';
-import { createDatabase, startDatabaseProxy } from './postgres';
-import { spawnServer } from './server-process';
-import { startTcpProxy } from './tcp-proxy';
 import { systemClock } from '../../../adapters/system-clock';
 import { openDatabase } from '../../../src/db/database';
 import { createKeyring } from '../../../src/keyring';
@@ -17,6 +13,11 @@ import { createLogger } from '../../../src/logger';
 import { startExpoPushService } from '../../support/expo-push-service';
 import { TEST_APP_SECRET } from '../../support/start-test-server';
 import { createTestCompany } from '../../support/test-company';
+
+import { buildRelease } from './build-release';
+import { createDatabase, startDatabaseProxy } from './postgres';
+import { spawnServer } from './server-process';
+import { startTcpProxy } from './tcp-proxy';
 
 // Each test starts one or more processes, which is slow on a busy machine.
 vi.setConfig({ testTimeout: 120_000 });

@@ -8,6 +8,7 @@ import { formatTimeRange } from '@scheduling/domain/shifts/period';
 import { formatDay } from '@scheduling/domain/time/format';
 
 import { itemStateBadges } from '../item-state';
+
 import { TILE_HEIGHT } from './geometry';
 import { useSelectionStore } from './selection-store';
 import { TileIcon } from './tile-icon';

@@ -11,6 +11,7 @@ import { VACANCY_ROW_ID } from '@scheduling/domain/board/place-items';
 import { listDates } from '@scheduling/domain/time/day-number';
 
 import { useBoardView } from '../board-view';
+
 import { BoardGrid } from './board-grid';
 import { buildShortcuts } from './board-shortcuts';
 import { CellHandlersContext } from './cell-handlers';

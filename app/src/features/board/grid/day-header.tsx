@@ -1,12 +1,13 @@
 import { type Animated, Pressable, StyleSheet, View } from 'react-native';
 
+import { Text } from '@/ui/text';
+import { DISPLAY_FONT, useColors } from '@/ui/theme';
 import type { DayCover } from '@scheduling/domain/api/board';
 import { type CalendarDate, toDateTime } from '@scheduling/domain/time/calendar';
 import { formatDay } from '@scheduling/domain/time/format';
-import { Text } from '@/ui/text';
-import { DISPLAY_FONT, useColors } from '@/ui/theme';
 
 import { useCompanyToday } from '../../company/use-company';
+
 import { hasRoomForNames } from './geometry';
 import { NameColumn } from './name-column';
 

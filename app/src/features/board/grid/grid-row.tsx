@@ -1,13 +1,13 @@
 import { memo } from 'react';
 import { type Animated, StyleSheet, View } from 'react-native';
 
+import { Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
 import type { BoardRow } from '@scheduling/domain/api/board';
 import { listItems, VACANCY_ROW_ID } from '@scheduling/domain/board/place-items';
 import { groupBy } from '@scheduling/domain/collections/group-by';
 import { formatHours, getDurationHours } from '@scheduling/domain/shifts/period';
 import type { CalendarDate } from '@scheduling/domain/time/calendar';
-import { Text } from '@/ui/text';
-import { useColors } from '@/ui/theme';
 
 import { BoardCell } from './board-cell';
 import { getRowHeight } from './geometry';

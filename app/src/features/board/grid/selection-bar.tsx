@@ -8,6 +8,7 @@ import { spacing, useColors } from '@/ui/theme';
 import { pickItems } from '@scheduling/domain/board/place-items';
 
 import { itemStateBadges } from '../item-state';
+
 import { describeItem } from './board-tile';
 import { useSelectionStore } from './selection-store';
 import type { BoardEdits } from './use-board-edits';

@@ -1,5 +1,5 @@
-import type { BoardItem, CellAddress, PickedItem } from '@scheduling/domain/board/place-items';
 import { createSessionScopedStore } from '@/data/session-scoped-store';
+import type { BoardItem, CellAddress, PickedItem } from '@scheduling/domain/board/place-items';
 
 interface SelectionState {
   cursor: CellAddress | null;

@@ -12,6 +12,7 @@ import { type CalendarDate, getDayRange } from '@scheduling/domain/time/calendar
 import { useCompanyZone } from '../../company/use-company';
 import { useBoardView } from '../board-view';
 import { getItemHref } from '../item-state';
+
 import { isSameCell, useSelectionStore } from './selection-store';
 
 export type BoardCursor = ReturnType<typeof useBoardCursor>;

@@ -13,8 +13,9 @@ import {
 } from '@scheduling/domain/board/place-items';
 import { previewEdits } from '@scheduling/domain/board/preview-edits';
 
-import { isSameCell, useSelectionStore } from './selection-store';
 import { askBeforePublishedChange, useRosterEdits } from '../../roster/use-roster-edits';
+
+import { isSameCell, useSelectionStore } from './selection-store';
 
 export type BoardEdits = ReturnType<typeof useBoardEdits>;
 

@@ -1,15 +1,16 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 
-import { sortByUrgency } from '@scheduling/domain/documents/urgency';
 import { useDeviceTime } from '@/data/device-time';
 import { RowGroup, Section } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { LinkButton } from '@/ui/navigation/link-button';
 import { QueryList } from '@/ui/screen/query-list';
 import { Screen } from '@/ui/screen/screen';
+import { sortByUrgency } from '@scheduling/domain/documents/urgency';
 
 import { DocumentRow } from '../document-row';
+
 import { useOwnDocuments } from './use-own-documents';
 
 export function DocumentsScreen() {

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 
-import { getStanding, needsRenewal, sortByUrgency } from '@scheduling/domain/documents/urgency';
-import { formatCount } from '@scheduling/domain/text/format-count';
 import { useDeviceTime } from '@/data/device-time';
 import { Notice } from '@/ui/notice';
+import { getStanding, needsRenewal, sortByUrgency } from '@scheduling/domain/documents/urgency';
+import { formatCount } from '@scheduling/domain/text/format-count';
 
 import { useOwnDocuments } from './use-own-documents';
 

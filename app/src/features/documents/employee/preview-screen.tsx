@@ -2,9 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
 
-import { type Document, documentEndpoints } from '@scheduling/domain/api/documents';
-import { findRenewal } from '@scheduling/domain/documents/renewal';
-import { needsRenewal } from '@scheduling/domain/documents/urgency';
 import { useDeviceTime } from '@/data/device-time';
 import { ActionButton } from '@/ui/action-button';
 import { EmptyState } from '@/ui/empty-state';
@@ -14,9 +11,13 @@ import { goBack } from '@/ui/navigation/navigate';
 import { Notice } from '@/ui/notice';
 import { Screen, ScreenFooter } from '@/ui/screen/screen';
 import { WhenLoaded } from '@/ui/screen/scroll-body';
+import { type Document, documentEndpoints } from '@scheduling/domain/api/documents';
+import { findRenewal } from '@scheduling/domain/documents/renewal';
+import { needsRenewal } from '@scheduling/domain/documents/urgency';
 
 import { DocumentFacts } from '../document-facts';
 import { DocumentViewer } from '../viewer/document-viewer';
+
 import { useOwnDocuments } from './use-own-documents';
 
 export function PreviewScreen() {

@@ -1,15 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { documentEndpoints, type ManagedDocument } from '@scheduling/domain/api/documents';
 import { useApiQuery } from '@/data/use-api-query';
 import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen/screen';
 import { ScrollBody, WhenLoaded } from '@/ui/screen/scroll-body';
+import { documentEndpoints, type ManagedDocument } from '@scheduling/domain/api/documents';
 
 import { DocumentFacts } from '../document-facts';
 import { DocumentViewer } from '../viewer/document-viewer';
+
 import { ReviewForm } from './review-form';
 
 const SIDE_BY_SIDE_WINDOW_WIDTH = 1200;

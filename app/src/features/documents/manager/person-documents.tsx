@@ -1,9 +1,9 @@
-import { documentEndpoints } from '@scheduling/domain/api/documents';
-import { limits } from '@scheduling/domain/api/limits';
-import { sortByUrgency } from '@scheduling/domain/documents/urgency';
 import { useDeviceTime } from '@/data/device-time';
 import { usePagedQuery } from '@/data/use-paged-query';
 import { RowGroup, Section } from '@/ui/card';
+import { documentEndpoints } from '@scheduling/domain/api/documents';
+import { limits } from '@scheduling/domain/api/limits';
+import { sortByUrgency } from '@scheduling/domain/documents/urgency';
 
 import { DocumentRow } from '../document-row';
 

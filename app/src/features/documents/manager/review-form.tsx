@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { documentEndpoints, type ManagedDocument } from '@scheduling/domain/api/documents';
 import { useApiMutation } from '@/data/use-api-mutation';
 import { usePagedQuery } from '@/data/use-paged-query';
 import { OnlineButton } from '@/ui/button';
@@ -11,6 +10,7 @@ import { SubmitButton } from '@/ui/form/submit-button';
 import { useShapeForm } from '@/ui/form/use-shape-form';
 import { goBack } from '@/ui/navigation/navigate';
 import { showToast } from '@/ui/overlay/toast';
+import { documentEndpoints, type ManagedDocument } from '@scheduling/domain/api/documents';
 
 import { QualificationNameField } from '../../qualifications/qualification-name-field';
 

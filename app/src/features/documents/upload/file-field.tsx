@@ -4,8 +4,6 @@ import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 
-import { limits } from '@scheduling/domain/api/limits';
-import { formatFileSize } from '@scheduling/domain/text/format-file-size';
 import { useServices } from '@/data/services';
 import type { LocalFile } from '@/file-ports';
 import { Button } from '@/ui/button';
@@ -14,6 +12,8 @@ import { FieldFrame } from '@/ui/form/field';
 import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
+import { limits } from '@scheduling/domain/api/limits';
+import { formatFileSize } from '@scheduling/domain/text/format-file-size';
 
 import { CameraDialog } from './camera-dialog';
 import type { FileChoice } from './use-file-choice';

@@ -1,8 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { type Document, documentEndpoints } from '@scheduling/domain/api/documents';
-import { getReplacedId } from '@scheduling/domain/documents/renewal';
 import { useServices } from '@/data/services';
 import { Button } from '@/ui/button';
 import { toOptions } from '@/ui/choice';
@@ -16,9 +14,12 @@ import { Column, Row } from '@/ui/layout';
 import { Progress } from '@/ui/progress';
 import { Screen } from '@/ui/screen/screen';
 import { WhenLoaded } from '@/ui/screen/scroll-body';
+import { type Document, documentEndpoints } from '@scheduling/domain/api/documents';
+import { getReplacedId } from '@scheduling/domain/documents/renewal';
 
 import { documentTypeLabels } from '../document-badges';
 import { useOwnDocuments } from '../employee/use-own-documents';
+
 import { FileField } from './file-field';
 import { useDocumentUpload } from './use-document-upload';
 import { useFileChoice } from './use-file-choice';

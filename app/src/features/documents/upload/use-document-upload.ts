@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { documentEndpoints } from '@scheduling/domain/api/documents';
 import { hasErrorCode } from '@/data/request-error';
 import { useServices } from '@/data/services';
 import { uploadFile } from '@/data/transfers';
 import type { LocalFile } from '@/file-ports';
 import { FormError } from '@/ui/form/use-shape-form';
+import { documentEndpoints } from '@scheduling/domain/api/documents';
 
 /** Sends a document's file with progress. Leaving the screen cancels it. */
 export function useDocumentUpload() {

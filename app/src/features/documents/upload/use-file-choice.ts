@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { limits } from '@scheduling/domain/api/limits';
-import { findFileSizeProblem } from '@scheduling/domain/text/format-file-size';
 import { useServices } from '@/data/services';
 import type { LocalFile } from '@/file-ports';
+import { limits } from '@scheduling/domain/api/limits';
+import { findFileSizeProblem } from '@scheduling/domain/text/format-file-size';
 
 interface FileState {
   file?: LocalFile;

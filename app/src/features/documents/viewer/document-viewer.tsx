@@ -1,11 +1,11 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 
-import type { Document } from '@scheduling/domain/api/documents';
 import { describeError } from '@/data/request-error';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Column } from '@/ui/layout';
 import { Spinner } from '@/ui/screen/query-status';
+import type { Document } from '@scheduling/domain/api/documents';
 
 import { ImageViewer } from './image-viewer';
 import { PdfViewer } from './pdf-viewer';

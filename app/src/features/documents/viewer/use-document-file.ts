@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
-import { type Document, documentEndpoints } from '@scheduling/domain/api/documents';
 import { useServices } from '@/data/services';
 import { downloadFile } from '@/data/transfers';
 import type { LocalFile } from '@/file-ports';
+import { type Document, documentEndpoints } from '@scheduling/domain/api/documents';
 
 /** Downloads a document's file, and keeps it on the device only while the component is mounted. */
 export function useDocumentFile({ id, mimeType }: Pick<Document, 'id' | 'mimeType'>) {

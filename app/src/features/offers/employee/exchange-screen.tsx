@@ -2,7 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 
-import { offerEndpoints } from '@scheduling/domain/api/offers';
 import { usePagedQuery } from '@/data/use-paged-query';
 import { ActionButton } from '@/ui/action-button';
 import { Choice, toOptions } from '@/ui/choice';
@@ -13,6 +12,7 @@ import { goBack } from '@/ui/navigation/navigate';
 import { QueryList } from '@/ui/screen/query-list';
 import { Screen } from '@/ui/screen/screen';
 import { Text } from '@/ui/text';
+import { offerEndpoints } from '@scheduling/domain/api/offers';
 
 const explanationByKind = {
   handover:

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
-import { offerEndpoints, type OwnOffer } from '@scheduling/domain/api/offers';
-import { describeDatedShift } from '@scheduling/domain/shifts/messages';
-import { hasStarted } from '@scheduling/domain/shifts/period';
 import { useDeviceTime } from '@/data/device-time';
 import { ActionButton } from '@/ui/action-button';
 import { Choice } from '@/ui/choice';
 import { FieldFrame } from '@/ui/form/field';
 import { Row } from '@/ui/layout';
+import { offerEndpoints, type OwnOffer } from '@scheduling/domain/api/offers';
+import { describeDatedShift } from '@scheduling/domain/shifts/messages';
+import { hasStarted } from '@scheduling/domain/shifts/period';
 
 import { useUpcomingShifts } from '../../shifts/employee/shift-queries';
 

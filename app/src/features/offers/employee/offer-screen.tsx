@@ -10,6 +10,7 @@ import { offerEndpoints, type OwnOffer } from '@scheduling/domain/api/offers';
 import { isUndecided } from '@scheduling/domain/offers/offer-kinds';
 
 import { offerKindBadges, OfferSummary } from '../offer-summary';
+
 import { describeOwnOffer } from './describe-own-offer';
 import { OfferAnswers } from './offer-answers';
 

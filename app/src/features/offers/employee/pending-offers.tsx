@@ -12,6 +12,7 @@ import { getCalendarDate } from '@scheduling/domain/time/calendar';
 import { DateBlock } from '../../shifts/date-block';
 import { TimeRange } from '../../shifts/time-range';
 import { offerKindBadges } from '../offer-summary';
+
 import { describeOwnOffer } from './describe-own-offer';
 
 /** The offers that await the guard's answer, and their undecided exchanges. */

@@ -1,11 +1,6 @@
 import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 
-import { limits } from '@scheduling/domain/api/limits';
-import { offerEndpoints } from '@scheduling/domain/api/offers';
-import { clockTime, integer, text } from '@scheduling/domain/api/primitives';
-import { anyObject, object } from '@scheduling/domain/api/shape';
-import { findNextInstant } from '@scheduling/domain/time/wall-clock';
 import { useDeviceTime } from '@/data/device-time';
 import { useApiMutation } from '@/data/use-api-mutation';
 import { TimeField } from '@/ui/form/date-time-fields';
@@ -16,6 +11,11 @@ import { TextField } from '@/ui/form/text-field';
 import { FormError, useShapeForm } from '@/ui/form/use-shape-form';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen/screen';
+import { limits } from '@scheduling/domain/api/limits';
+import { offerEndpoints } from '@scheduling/domain/api/offers';
+import { clockTime, integer, text } from '@scheduling/domain/api/primitives';
+import { anyObject, object } from '@scheduling/domain/api/shape';
+import { findNextInstant } from '@scheduling/domain/time/wall-clock';
 
 import { useSiteZone } from '../../company/use-company';
 import { SiteField, type SiteOption } from '../../sites/site-options';

@@ -1,9 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 
-import { type ManagedOffer, offerEndpoints } from '@scheduling/domain/api/offers';
-import { isExchange } from '@scheduling/domain/offers/offer-kinds';
-import { hasEnded } from '@scheduling/domain/shifts/period';
 import { useDeviceTime } from '@/data/device-time';
 import { useApiMutation } from '@/data/use-api-mutation';
 import { useApiQuery } from '@/data/use-api-query';
@@ -14,9 +11,13 @@ import { Notice } from '@/ui/notice';
 import { PagedSection } from '@/ui/paged-section';
 import { Screen } from '@/ui/screen/screen';
 import { QueryBody } from '@/ui/screen/scroll-body';
+import { type ManagedOffer, offerEndpoints } from '@scheduling/domain/api/offers';
+import { isExchange } from '@scheduling/domain/offers/offer-kinds';
+import { hasEnded } from '@scheduling/domain/shifts/period';
 
 import { saveUnlessWarned } from '../../roster/save-unless-warned';
 import { offerKindBadges, OfferSummary } from '../offer-summary';
+
 import { AnswerRow } from './answer-row';
 import { describeProgress } from './managed-offers';
 

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import Send from 'lucide-react-native/icons/send';
 
+import { ActionButton } from '@/ui/action-button';
+import { Row } from '@/ui/layout';
 import { absenceEndpoints } from '@scheduling/domain/api/absences';
 import { offerEndpoints } from '@scheduling/domain/api/offers';
 import { formatCount } from '@scheduling/domain/text/format-count';
-import { ActionButton } from '@/ui/action-button';
-import { Row } from '@/ui/layout';
 
 import { useAbsence } from '../../absences/absence-notice';
 import type { OpenPost } from '../../vacancies/assign-button';
@@ -38,7 +38,8 @@ export function OfferButton({ post, chosenIds }: { post: OpenPost; chosenIds: st
     router.replace(offerId ? `/manage/offer/${offerId}` : `/manage/vacancy/${vacancyId}`);
   const question = {
     title: `Release ${user.fullName}?`,
-    message: 'Their shift is cancelled, and the post is vacant until somebody takes it.',
+    message:
+      'They are taken off what is left of the shift, and the post is vacant until somebody takes it.',
   };
   return (
     <Row wrap>

@@ -6,6 +6,7 @@ import { QueryList } from '@/ui/screen/query-list';
 import { Screen } from '@/ui/screen/screen';
 
 import { useAffectedShiftIds } from '../../attention/coverage-gap-notices';
+
 import { useUpcomingShifts } from './shift-queries';
 import { ShiftRow } from './shift-row';
 

@@ -9,9 +9,6 @@ import type { Shift } from '@scheduling/domain/api/shifts';
 import { findNextShift, selectTodayShifts } from '@scheduling/domain/shifts/schedule';
 import { formatDay } from '@scheduling/domain/time/format';
 
-import { ShiftCard } from './shift-card';
-import { useUpcomingShifts } from './shift-queries';
-import { ShiftRow } from './shift-row';
 import { CoverageGapNotices } from '../../attention/coverage-gap-notices';
 import { SessionExpiryNotice } from '../../auth/session-expiry-notice';
 import { ExpiryBanner } from '../../documents/employee/expiry-banner';
@@ -19,6 +16,10 @@ import { InboxButton } from '../../notifications/inbox-button';
 import { NotificationHint } from '../../notifications/notification-hint';
 import { OfferSection, usePendingOffers } from '../../offers/employee/pending-offers';
 import { DutyToggle } from '../../profile/duty-status';
+
+import { ShiftCard } from './shift-card';
+import { useUpcomingShifts } from './shift-queries';
+import { ShiftRow } from './shift-row';
 
 export function DashboardScreen() {
   const { today } = useDeviceTime();

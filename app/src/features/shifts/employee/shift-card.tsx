@@ -18,6 +18,7 @@ import { SiteAddress } from '../../sites/site-card';
 import { DayStrip } from '../day-strip';
 import { ShiftStateBadge } from '../shift-state-badge';
 import { TimeRange } from '../time-range';
+
 import { ConfirmShiftButton } from './confirm-shift-button';
 
 export function ShiftCard({ shift }: { shift: Shift }) {

@@ -11,6 +11,7 @@ import { ShiftCoverActions } from '../../absences/shift-cover-actions';
 import { SiteCard } from '../../sites/site-card';
 import { ShiftStateBadge } from '../shift-state-badge';
 import { ShiftSummary } from '../shift-summary';
+
 import { ConfirmShiftButton } from './confirm-shift-button';
 import { useOwnShift } from './shift-queries';
 

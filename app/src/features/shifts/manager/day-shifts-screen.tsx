@@ -14,8 +14,9 @@ import { shiftEndpoints, type ShiftState } from '@scheduling/domain/api/shifts';
 import { type CalendarDate, getDayRange } from '@scheduling/domain/time/calendar';
 import { formatRelativeDay } from '@scheduling/domain/time/format';
 
-import { ManagedShiftRow } from './managed-shift-row';
 import { useCompanyToday, useCompanyZone } from '../../company/use-company';
+
+import { ManagedShiftRow } from './managed-shift-row';
 
 export function DayShiftsScreen() {
   const today = useCompanyToday();
@@ -59,7 +60,7 @@ export function DayShiftsScreen() {
         emptyState={
           <EmptyState
             icon={CalendarClock}
-            title={state ? 'Nobody has yet to confirm' : 'No shifts on this day'}
+            title={state ? 'Everything is confirmed' : 'No shifts on this day'}
             message={state ? undefined : 'Add one with New shift.'}
           />
         }

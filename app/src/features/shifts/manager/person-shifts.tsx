@@ -14,6 +14,7 @@ import { hasEnded } from '@scheduling/domain/shifts/period';
 import { addDays, getDayRange } from '@scheduling/domain/time/calendar';
 
 import { CoverageGapNotices, useAffectedShiftIds } from '../../attention/coverage-gap-notices';
+
 import { ManagedShiftRow } from './managed-shift-row';
 
 const PREVIEW_COUNT = 3;

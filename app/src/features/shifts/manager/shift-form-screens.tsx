@@ -1,10 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import { type Draft, rosterEndpoints } from '@scheduling/domain/api/roster';
-import { shiftEndpoints } from '@scheduling/domain/api/shifts';
-import type { RosterEdit } from '@scheduling/domain/roster/edits';
-import { toTypedPeriod } from '@scheduling/domain/shifts/typed-period';
 import { useServices } from '@/data/services';
 import { useApiQuery } from '@/data/use-api-query';
 import { FormError } from '@/ui/form/use-shape-form';
@@ -13,10 +9,15 @@ import { showToast } from '@/ui/overlay/toast';
 import { Spinner } from '@/ui/screen/query-status';
 import { Screen } from '@/ui/screen/screen';
 import { WhenLoaded } from '@/ui/screen/scroll-body';
+import { type Draft, rosterEndpoints } from '@scheduling/domain/api/roster';
+import { shiftEndpoints } from '@scheduling/domain/api/shifts';
+import type { RosterEdit } from '@scheduling/domain/roster/edits';
+import { toTypedPeriod } from '@scheduling/domain/shifts/typed-period';
 
 import { useCompanyToday, useSiteZone } from '../../company/use-company';
 import { usePreselection } from '../../roster/use-preselection';
 import { useRosterEdits } from '../../roster/use-roster-edits';
+
 import { ShiftForm } from './shift-form';
 
 function useSaveEditAndClose(isDraft: boolean) {

@@ -8,10 +8,11 @@ import { anyObject, type Infer, object } from '@scheduling/domain/api/shape';
 import { assignmentFields } from '@scheduling/domain/api/shifts';
 import type { Assignment } from '@scheduling/domain/shifts/assignment';
 
-import { PeriodFields, requirePeriod, typedPeriodFields } from './period-fields';
 import { useSiteZone } from '../../company/use-company';
 import { type EmployeeOption, EmployeeOptions } from '../../people/employee-options';
 import { SiteField, type SiteOption } from '../../sites/site-options';
+
+import { PeriodFields, requirePeriod, typedPeriodFields } from './period-fields';
 
 const shiftForm = object({
   user: anyObject<EmployeeOption>(),

@@ -1,7 +1,8 @@
-import type { Choice } from './choices';
-import type { CostToGo, RowProblem, RowState } from './cost-to-go';
 import { getSuccessionCost } from '../row';
 import { countNewWeekend, extendRun, getRunCost, getWeekIndex } from '../runs';
+
+import type { Choice } from './choices';
+import type { CostToGo, RowProblem, RowState } from './cost-to-go';
 
 /** The choices of a partial row, last first. */
 interface Path {

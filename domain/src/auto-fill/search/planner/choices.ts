@@ -1,9 +1,10 @@
-import type { Charges } from './cap-prices';
-import type { DurationScale } from './corridor';
 import type { Model, Person, Shift } from '../model';
 import type { Random } from '../random';
 import type { Row } from '../row';
 import { getWeekIndex } from '../runs';
+
+import type { Charges } from './cap-prices';
+import type { DurationScale } from './corridor';
 
 /** Breaks ties at random, so that repeated plans explore equally good rows. */
 export const TIE_NOISE = 1e-4;

@@ -1,8 +1,9 @@
+import { getQuotaCost, type Model, type Person } from '../model';
+import { countNewWeekend, extendRun, getRunCost } from '../runs';
+
 import type { Choice } from './choices';
 import type { Corridor } from './corridor';
 import { INFEASIBLE_LAYER, type Layer, type Layers, type Transition } from './layers';
-import { getQuotaCost, type Model, type Person } from '../model';
-import { countNewWeekend, extendRun, getRunCost } from '../runs';
 
 export interface RowProblem {
   model: Model;

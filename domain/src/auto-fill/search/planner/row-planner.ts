@@ -1,3 +1,8 @@
+import type { Budget } from '../budget';
+import type { Model, Person } from '../model';
+import type { Random } from '../random';
+import { evaluateRow, getReducedCost, type Row } from '../row';
+
 import { type BeamOptions, BeamSearch } from './beam-search';
 import type { CapPrices } from './cap-prices';
 import { listChoices, TIE_NOISE } from './choices';
@@ -5,10 +10,6 @@ import { createCorridor, createDurationScale, type DurationScale } from './corri
 import { CostToGo, type RowProblem } from './cost-to-go';
 import { type Effort, QUICK_EFFORT, REPAIR_EFFORT, THOROUGH_EFFORT } from './effort';
 import { Layers } from './layers';
-import type { Budget } from '../budget';
-import type { Model, Person } from '../model';
-import type { Random } from '../random';
-import { evaluateRow, getReducedCost, type Row } from '../row';
 
 const TARGET_SHARES = [1, 0.95, 0.8, 0.6, 0.3, 0];
 
