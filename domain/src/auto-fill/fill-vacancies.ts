@@ -6,8 +6,9 @@ import { searchRoster } from './search/search-roster';
 interface FillOptions {
   seed: number;
   /**
-   * Called every few milliseconds with the moves made so far, a move being one day of one person's
-   * row planned. The search paces itself by the result, and returns soon after it reaches 1.
+   * Called every few milliseconds with the moves made so far, a move being one choice among a
+   * day's shifts for one person. The search paces itself by the result, and returns soon after it
+   * reaches 1.
    */
   getSpentFraction: (moveCount: number) => number;
 }

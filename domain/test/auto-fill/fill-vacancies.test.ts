@@ -17,7 +17,7 @@ const listIndexes = (count) => [...Array(count).keys()];
 
 /** The demands that each person gets. */
 function fillRows(people, demands) {
-  const placements = fillWithinMoves(buildProblem(people, demands));
+  const placements = fillWithinMoves(buildProblem(people, demands), 2000 + 200 * demands.length);
   return people.map((_, index) => listPlacedDemands({ demands }, placements, index));
 }
 

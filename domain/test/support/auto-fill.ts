@@ -45,7 +45,7 @@ export function buildProblem(people, demands, limits = {}) {
   };
 }
 
-export function fillWithinMoves(problem, maxMoveCount = 20_000, seed = 1) {
+export function fillWithinMoves(problem, maxMoveCount, seed = 1) {
   return fillVacancies(problem, {
     seed,
     getSpentFraction: (moveCount) => moveCount / maxMoveCount,

@@ -1,10 +1,6 @@
-/** Roughly a millisecond of work. */
-const MOVES_PER_POLL = 200;
-
-/** Counts work in moves, a move being one day of one person's row planned, and polls the caller. */
+/** Counts work in moves, and asks the caller how much of the budget they have spent. */
 export class Budget {
   private moveCount = 0;
-  private nextPollCount = 0;
   private fraction = 0;
 
   constructor(private readonly getSpentFraction: (moveCount: number) => number) {
@@ -21,7 +17,7 @@ export class Budget {
 
   addMoves(moveCount: number): void {
     this.moveCount += moveCount;
-    if (this.moveCount >= this.nextPollCount) this.poll();
+    this.poll();
   }
 
   /** Like `map`, but the result is cut short if the budget runs out. */
@@ -41,6 +37,5 @@ export class Budget {
   /** For work that takes time but makes no moves. */
   poll(): void {
     this.fraction = Math.max(this.fraction, this.getSpentFraction(this.moveCount));
-    this.nextPollCount = this.moveCount + MOVES_PER_POLL;
   }
 }

@@ -11,7 +11,8 @@ import { RowMix } from './row-mix';
 import { EXACT_PRICING, getMultiplierRate } from './schedule';
 
 const REBALANCES_PER_SWEEP = 6;
-const CONSTRUCTION_PRICING: Pricing = { penalty: 10, reinforcement: 10 };
+/** The bonus puts cover first, since the first roster may be the only one. */
+const CONSTRUCTION_PRICING: Pricing = { penalty: 10, reinforcement: 10, shortageBonus: 100 };
 const SHORTAGE_BONUSES = [4, 6, 8, 12, 16, 24, 32, 48, 64, 96];
 /** How many people are replanned at each bonus. */
 const BATCH_SHARE = 0.2;
@@ -71,7 +72,7 @@ export class Relaxation {
     for (let count = 0; count < REBALANCES_PER_SWEEP && !this.budget.isExhausted(); count++) {
       for (const { mix } of members) mix.rebalance();
       this.cover.updateMultipliers(getMultiplierRate(pricing) / REBALANCES_PER_SWEEP);
-      this.budget.addMoves(members.length);
+      this.budget.poll();
     }
   }
 

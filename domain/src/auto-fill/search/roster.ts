@@ -7,6 +7,11 @@ export interface Roster {
   cost: number;
 }
 
+/** A tie goes to `newer`, so that later dives start from different rosters. */
+export function selectCheaper(older: Roster, newer: Roster): Roster {
+  return newer.cost <= older.cost ? newer : older;
+}
+
 /** Combines one row for each person, leaving out shifts that would be a forbidden surplus. */
 export function assembleRoster(model: Model, candidateRows: Row[]): Roster {
   const loads = new Int32Array(model.shifts.length);

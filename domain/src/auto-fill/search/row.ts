@@ -1,6 +1,8 @@
 import { getQuotaCost, type Model, type Person, type Shift } from './model';
 import { countNewWeekend, extendRun, getRunCost, getWeekIndex } from './runs';
 
+const SCAN_STRIDE = 8;
+
 /** One person's part of a roster. */
 export interface Row {
   /** Ascending. */
@@ -50,11 +52,20 @@ export function getReducedCost({ cost, shiftIndexes }: Row, prices: Float64Array
   return reducedCost;
 }
 
+/** The first position from `start` whose value is at least `value`. It is usually a day away. */
+function findPosition(sorted: Int32Array, value: number, start: number): number {
+  let position = start;
+  while (position + SCAN_STRIDE < sorted.length && sorted[position + SCAN_STRIDE]! <= value)
+    position += SCAN_STRIDE;
+  while (position < sorted.length && sorted[position]! < value) position++;
+  return position;
+}
+
 function sumShiftCosts(person: Person, shiftIndexes: readonly number[]): number {
   let cost = 0;
   let position = 0;
   for (const shiftIndex of shiftIndexes) {
-    while (person.shiftIndexes[position]! < shiftIndex) position++;
+    position = findPosition(person.shiftIndexes, shiftIndex, position);
     if (person.shiftIndexes[position] !== shiftIndex) return Infinity;
     cost += person.shiftCosts[position]!;
   }

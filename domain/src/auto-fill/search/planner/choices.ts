@@ -1,4 +1,4 @@
-import type { Model, Person, Shift } from '../model';
+import { compareShifts, type Model, type Person, type Shift } from '../model';
 import type { Random } from '../random';
 import type { Row } from '../row';
 import { getWeekIndex } from '../runs';
@@ -14,6 +14,7 @@ const SHORTLIST_NOISE = 1;
 /** A shift that the planner considers for its day. */
 export interface Choice {
   shiftIndex: number;
+  /** The first shift of the group, which stands for its times and kind. */
   shift: Shift;
   /** The person's own cost plus charges, less the shift's price. */
   cost: number;
@@ -26,23 +27,52 @@ interface ChoiceOptions {
   prices: Float64Array;
   charges: Charges;
   scale: DurationScale;
+  shiftGroups: Int32Array;
   guide: Row;
   maxChoiceCount: number;
+  isAllowed: ((shift: Shift) => boolean) | null;
   random: Random;
+}
+
+/** By shift: the index of the first shift with the same times and kind. */
+export function groupShifts({ shifts }: Model): Int32Array {
+  let group = 0;
+  return Int32Array.from(shifts, (shift, index) => {
+    if (compareShifts(shifts[group]!, shift) !== 0) group = index;
+    return group;
+  });
 }
 
 /** The choices of each day, ordered by start. Of interchangeable shifts only the cheapest is kept. */
 export function listChoices(model: Model, person: Person, options: ChoiceOptions): Choice[][] {
-  const { prices, charges, scale, random } = options;
+  const { prices, charges, scale, shiftGroups, isAllowed, random } = options;
   const days: Choice[][] = [];
   for (let day = 0; day < model.dayCount; day++) days.push([]);
   let previous: Choice | undefined;
-  for (let position = 0; position < person.shiftIndexes.length; position++) {
-    const shiftIndex = person.shiftIndexes[position]!;
-    const shift = model.shifts[shiftIndex]!;
-    const charge =
+  const { shiftIndexes, shiftCosts } = person;
+  let position = 0;
+  while (position < shiftIndexes.length) {
+    // A large firm has many shifts to a group, and this loop reads none of their objects.
+    const group = shiftGroups[shiftIndexes[position]!]!;
+    let shiftIndex = group;
+    let cost = Infinity;
+    for (
+      ;
+      position < shiftIndexes.length && shiftGroups[shiftIndexes[position]!] === group;
+      position++
+    ) {
+      const otherCost =
+        shiftCosts[position]! - prices[shiftIndexes[position]!]! - TIE_NOISE * random();
+      if (otherCost < cost) {
+        shiftIndex = shiftIndexes[position]!;
+        cost = otherCost;
+      }
+    }
+
+    const shift = model.shifts[group]!;
+    if (isAllowed && !isAllowed(shift)) continue;
+    cost +=
       charges.kinds[shift.kind]! + charges.weeks[getWeekIndex(model, shift.day)]! * shift.duration;
-    const cost = person.shiftCosts[position]! + charge - prices[shiftIndex]! - TIE_NOISE * random();
     if (!previous || !areInterchangeable(charges, previous.shift, shift)) {
       previous = { shiftIndex, shift, cost, units: scale.units[shiftIndex]!, firstSuccessor: 0 };
       days[shift.day]!.push(previous);

@@ -5,13 +5,19 @@ import { evaluateRow, getReducedCost, type Row } from '../row';
 
 import { type BeamOptions, BeamSearch } from './beam-search';
 import type { CapPrices } from './cap-prices';
-import { listChoices, TIE_NOISE } from './choices';
+import { groupShifts, listChoices, TIE_NOISE } from './choices';
 import { createCorridor, createDurationScale, type DurationScale } from './corridor';
 import { CostToGo, type RowProblem } from './cost-to-go';
 import { type Effort, QUICK_EFFORT, REPAIR_EFFORT, THOROUGH_EFFORT } from './effort';
 import { Layers } from './layers';
+import { createRationing } from './rationing';
 
 const TARGET_SHARES = [1, 0.95, 0.8, 0.6, 0.3, 0];
+
+/** Tried in order while a row gets no longer. */
+const REPAIR_ATTEMPTS = [THOROUGH_EFFORT, THOROUGH_EFFORT, REPAIR_EFFORT, REPAIR_EFFORT].flatMap(
+  (effort) => [true, false].map((rationsKinds) => ({ effort, rationsKinds })),
+);
 
 /** Smaller savings are rounding errors. */
 const MIN_SAVING = 1e-3;
@@ -22,12 +28,15 @@ interface PlanRequest {
   capPrices: CapPrices;
   effort: Effort;
   targetShare?: number;
+  /** Finds a worse row, but finds it even where the beam search would run into caps on kinds. */
+  rationsKinds?: boolean;
 }
 
 /** Finds one person's cheapest legal row, given what each shift earns at `prices`. */
 export class RowPlanner {
   private readonly layers = new Layers();
   private readonly scale: DurationScale;
+  private readonly shiftGroups: Int32Array;
 
   constructor(
     private readonly model: Model,
@@ -36,13 +45,20 @@ export class RowPlanner {
     private readonly budget: Budget,
   ) {
     this.scale = createDurationScale(model);
+    this.shiftGroups = groupShifts(model);
   }
 
   /** A row that spreads the person's target over the horizon, or as much of it as fits. */
   planFirstRow(person: Person, capPrices: CapPrices): Row {
     const guide = evaluateRow(this.model, person, []);
     for (const targetShare of TARGET_SHARES) {
-      const row = this.improveRow(person, { guide, capPrices, effort: QUICK_EFFORT, targetShare });
+      const row = this.improveRow(person, {
+        guide,
+        capPrices,
+        effort: QUICK_EFFORT,
+        targetShare,
+        rationsKinds: targetShare < 1,
+      });
       if (row) return row;
     }
     return guide;
@@ -51,11 +67,12 @@ export class RowPlanner {
   /** Improves `row` until it reaches the person's minimum duration, or stops improving. */
   repairShortfall(person: Person, capPrices: CapPrices, row: Row): Row {
     let guide = row;
+    let stallCount = 0;
     while (guide.duration < person.duration.min && !this.budget.isExhausted()) {
-      const improved =
-        this.improveRow(person, { guide, capPrices, effort: THOROUGH_EFFORT }) ??
-        this.improveRow(person, { guide, capPrices, effort: REPAIR_EFFORT });
-      if (!improved) break;
+      const attempt = REPAIR_ATTEMPTS[stallCount];
+      if (!attempt) break;
+      const improved = this.improveRow(person, { guide, capPrices, ...attempt }) ?? guide;
+      stallCount = improved.duration > guide.duration ? 0 : stallCount + 1;
       guide = improved;
     }
     return guide;
@@ -63,10 +80,11 @@ export class RowPlanner {
 
   /** A legal row with a lower reduced cost than the guide, or null if none is found. */
   improveRow(person: Person, request: PlanRequest): Row | null {
-    const { model, prices, scale, random } = this;
-    const { guide, capPrices, effort, targetShare } = request;
+    const { model, prices, scale, shiftGroups, random } = this;
+    const { guide, capPrices, effort, targetShare, rationsKinds } = request;
     const { maxChoiceCount, durationRadius, weekendRadius } = effort;
     const charges = capPrices.getCharges(guide);
+    const isAllowed = rationsKinds ? createRationing(model, person, guide, random) : null;
     const problem = {
       model,
       person,
@@ -76,6 +94,8 @@ export class RowPlanner {
         scale,
         guide,
         maxChoiceCount,
+        shiftGroups,
+        isAllowed,
         random,
       }),
       corridor: createCorridor(model, person, scale, {
@@ -86,7 +106,7 @@ export class RowPlanner {
       }),
     };
     const costToGo = new CostToGo(problem, this.layers);
-    this.budget.addMoves(model.dayCount);
+    this.budget.addMoves(problem.choices.filter((choices) => choices.length > 0).length);
 
     // The table's own best row is usually legal, and then its cost prunes the whole second search.
     const uncappedRows = findRows(problem, costToGo, {
