@@ -34,8 +34,9 @@ create table shifts (
   constraint shifts_no_overlap exclude using gist (user_id with =, tstzrange(start_at, end_at) with &&)
     where (state <> 'cancelled') deferrable
 );
-create index on shifts (user_id, start_at);
-create index on shifts (company_id, start_at, id);
+-- The included columns let planning read weeks of shifts from the indexes alone.
+create index on shifts (user_id, start_at) include (end_at, company_id, site_id, state);
+create index on shifts (company_id, start_at, id) include (end_at, site_id, user_id, state);
 create index on shifts (site_id, user_id);
 call protect_company_table('shifts');
 create policy own_read on shifts for select using (user_id = (select caller_id()));

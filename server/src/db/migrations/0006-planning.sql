@@ -10,7 +10,7 @@ alter table sites
   add phone text not null default '';
 call track_history('sites', 'name', 'address', 'lat', 'lng', 'time_zone', 'required_qualifications', 'instructions', 'phone');
 
-create index on shifts (site_id, start_at);
+create index on shifts (site_id, start_at) include (user_id, state);
 
 create table cover_needs (
   id uuid primary key,
