@@ -1,6 +1,7 @@
 import { getErrorMessage } from '../api/errors';
 import { type DayNumber, fromDayNumber } from '../time/day-number';
 import { formatDayOfMonth } from '../time/format';
+import { memoizeZoneLookup } from '../time/memoize-zone-lookup';
 
 import type { DaySpan, PersonFacts, Slot } from './facts';
 
@@ -40,11 +41,13 @@ function findFirstUncoveredDay(spans: DaySpan[], fromDay: DayNumber): DayNumber 
   return day;
 }
 
+/** One lapse is described again for every shift that it blocks. */
+const formatDayNumber = memoizeZoneLookup((day: DayNumber) => formatDayOfMonth(fromDayNumber(day)));
+
 function describeLapse(name: string, spans: DaySpan[], uncoveredDay: DayNumber): string {
   const endDays = spans.map(({ lastDay }) => lastDay).filter((lastDay) => lastDay < uncoveredDay);
-  if (endDays.length > 0)
-    return `${name} ends ${formatDayOfMonth(fromDayNumber(Math.max(...endDays)))}`;
+  if (endDays.length > 0) return `${name} ends ${formatDayNumber(Math.max(...endDays), 'utc')}`;
   return spans[0]
-    ? `${name} starts ${formatDayOfMonth(fromDayNumber(spans[0].firstDay))}`
+    ? `${name} starts ${formatDayNumber(spans[0].firstDay, 'utc')}`
     : `${name} is missing`;
 }

@@ -1,0 +1,56 @@
+import { sql } from 'kysely';
+
+import { type Instant, MILLISECONDS_PER_DAY } from '@scheduling/domain/time/calendar';
+
+import type { CallerContext } from '../../operation';
+
+interface SearchScope {
+  /** By default everybody in the company. */
+  userId?: string;
+  /** Only shifts that start before it count. */
+  horizon?: Instant;
+}
+
+/**
+ * A superset of the people with coverage gaps. It starts from the causes, which are few, and reads
+ * only the shifts that they could affect. Two days' margin allows for any time zone and shift length.
+ */
+export async function listPossiblyAffectedUsers(
+  { db, caller: { companyId }, now }: CallerContext,
+  { userId, horizon = 'infinity' }: SearchScope = {},
+): Promise<string[]> {
+  const earliestStart = sql`${new Date(now.getTime() - MILLISECONDS_PER_DAY).toISOString()}::timestamptz`;
+  const isInScope = (userColumn: string) =>
+    sql`company_id = ${companyId} ${userId ? sql`and ${sql.ref(userColumn)} = ${userId}` : sql``}`;
+
+  const { rows } = await sql<{ userId: string }>`
+    with held as (
+      select user_id, name, max(coalesce(least(valid_until, withdrawn_on), 'infinity')) as until_date
+      from qualifications where ${isInScope('userId')} and granted_on < ${earliestStart}::date
+      group by user_id, name
+    ), causes (user_id, from_date, until_date, lapsing_names) as (
+      select id, '-infinity'::date, 'infinity'::date, null::text[]
+      from users where ${isInScope('id')} and not active
+      union all
+      select user_id, from_date, until_date, null from time_off
+      where ${isInScope('userId')} and state = 'approved' and until_date >= ${earliestStart}::date - 2
+      union all
+      select users.id, min(coalesce(until_date, '-infinity')), 'infinity', array_agg(names.name)
+      from users join qualification_names names using (company_id)
+      left join held on held.user_id = users.id and held.name = names.name
+      where ${isInScope('users.id')} and coalesce(until_date, '-infinity') - 2 < (
+        select max(start_at) from shifts where ${isInScope('userId')} and start_at < ${horizon})
+      group by users.id
+    ), affected_periods as materialized (
+      -- Materialized, because under row-level security an index cannot use computed bounds.
+      select user_id, lapsing_names, greatest(${earliestStart}, from_date - 2) as min_start,
+        least(${horizon}::timestamptz, until_date + 2) as max_start
+      from causes
+    )
+    select distinct user_id from affected_periods, lateral (
+      select distinct site_id from shifts
+      where user_id = affected_periods.user_id and start_at > min_start and start_at < max_start) as booked
+    join sites on sites.id = site_id
+    where lapsing_names is null or lapsing_names && required_qualifications`.execute(db);
+  return rows.map((row) => row.userId);
+}
