@@ -1,4 +1,3 @@
-import { groupBy } from '../collections/group-by';
 import { MILLISECONDS_PER_DAY } from '../time/calendar';
 
 import type { Interval, Post } from './posts';
@@ -32,6 +31,9 @@ function coverPartially(posts: Post[], staffing: Interval[]): Post[] {
   let spareTime: Interval[] = [];
 
   return posts.flatMap((post) => {
+    const nextStart = upcomingTime.at(-1)?.start ?? Infinity;
+    if (spareTime.length === 0 && nextStart >= post.end) return post;
+
     const laterCount = upcomingTime.findLastIndex(({ start }) => start >= post.end) + 1;
     spareTime = spareTime
       .concat(upcomingTime.splice(laterCount))
@@ -55,15 +57,33 @@ function coverPartially(posts: Post[], staffing: Interval[]): Post[] {
   });
 }
 
+/** Binary search for the first of `sortedIntervals` that starts at or after `time`. */
+function findFirstIndexFrom(sortedIntervals: Interval[], time: number): number {
+  let low = 0;
+  let high = sortedIntervals.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if ((sortedIntervals[middle]?.start ?? time) < time) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 /** The parts of one site's posts that nobody covers. A one-off post needs a shift with its exact times. */
 export function findUncoveredPosts(posts: Post[], oneOffPosts: OneOffPost[], staffing: Interval[]) {
-  const staffingByStart = groupBy(staffing, ({ start }) => start);
+  const shifts = [...staffing].sort((first, second) => first.start - second.start);
+  const isTaken = shifts.map(() => false);
 
   function takeExactMatch({ start, end }: Post, reservedCount = 0): boolean {
-    const shifts: Interval[] = staffingByStart.get(start) ?? [];
-    const match = shifts.filter((shift) => shift.end === end)[reservedCount];
-    if (match) shifts.splice(shifts.indexOf(match), 1);
-    return match !== undefined;
+    let matchCount = 0;
+    for (let index = findFirstIndexFrom(shifts, start); shifts[index]?.start === start; index++) {
+      if (isTaken[index] || shifts[index]?.end !== end) continue;
+      matchCount++;
+      if (matchCount <= reservedCount) continue;
+      isTaken[index] = true;
+      return true;
+    }
+    return false;
   }
 
   // The latest one-off post has the fewest shifts to choose from, so it is matched first.
@@ -75,6 +95,9 @@ export function findUncoveredPosts(posts: Post[], oneOffPosts: OneOffPost[], sta
     .sort((first, second) => first.start - second.start);
   return {
     oneOff,
-    recurring: coverPartially(unmatchedPosts, [...staffingByStart.values()].flat()),
+    recurring: coverPartially(
+      unmatchedPosts,
+      shifts.filter((_, index) => !isTaken[index]),
+    ),
   };
 }

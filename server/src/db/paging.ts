@@ -17,7 +17,7 @@ export interface PageOrder<Row> {
   direction?: 'asc' | 'desc';
 }
 
-interface PageRequest {
+export interface PageRequest {
   limit?: number;
   cursor?: string;
 }

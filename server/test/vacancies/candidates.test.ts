@@ -74,3 +74,30 @@ it("omits a shift's own guard, managers and disabled people", async () => {
     { userId: colleague.id },
   ]);
 });
+
+it('returns the same ranking in pages of one as in a single page', async () => {
+  const { manager, site, addSite, addUser, addShift } = await createTestCompany(server);
+  const depot = await addSite({ name: 'Depot' });
+  for (const [siteId, period] of [
+    [depot.id, buildPeriod('2027-05-10', '00:00', '08:00')],
+    [depot.id, buildPeriod('2027-05-16', '23:30', '05:30')],
+    [depot.id, buildPeriod('2027-05-11', '08:00', '12:00')],
+    [depot.id, buildPeriod('2027-05-17', '00:00', '12:00')],
+    [site.id, buildPeriod('2027-05-15', '08:00', '12:00')],
+    [site.id, buildPeriod('2027-05-11', '08:00', '20:00')],
+  ]) {
+    await addShift({ userId: (await addUser()).id, siteId, ...period });
+  }
+  const period = buildPeriod('2027-05-15', '18:00', '22:00');
+  const { id } = await manager.call('createVacancy', { siteId: site.id, ...period });
+  const expected = await manager.call('listVacancyCandidates', { id });
+
+  const pages = await Promise.all(
+    expected.map((_, index) =>
+      manager.call('listVacancyCandidates', { id, limit: 1, cursor: String(index) }),
+    ),
+  );
+
+  expect(expected).toHaveLength(7);
+  expect(pages.flat()).toEqual(expected);
+});

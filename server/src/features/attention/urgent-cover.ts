@@ -1,14 +1,12 @@
 import { instant } from '@scheduling/domain/api/primitives';
-import { hasEnded } from '@scheduling/domain/shifts/period';
 import { type InstantRange, MILLISECONDS_PER_DAY } from '@scheduling/domain/time/calendar';
 
 import { countRows } from '../../db/expressions';
-import { pageArray } from '../../db/page-array';
 import { selectPage } from '../../db/paging';
 import type { CallerContext, Input } from '../../operation';
 import { selectEntries } from '../roster/roster-entries';
 import { selectManagedShifts } from '../shifts/read-managed-shifts';
-import { computeCover, omitZone, toVacancies } from '../vacancies/compute-cover';
+import { computeCover, pageVacancies, sortUncoveredPosts } from '../vacancies/compute-cover';
 
 /** The starts of whatever is running now or begins within 48 hours. */
 function getUrgentRange(now: Date): InstantRange {
@@ -21,9 +19,9 @@ export async function listUrgentVacancies(
   context: CallerContext,
   page: Input<'listUrgentVacancies'>,
 ) {
-  const vacancies = toVacancies(await computeCover(context, getUrgentRange(context.now)));
-  return pageArray(
-    vacancies.filter((vacancy) => !hasEnded(vacancy, context.now)).map(omitZone),
+  const posts = sortUncoveredPosts(await computeCover(context, getUrgentRange(context.now)));
+  return pageVacancies(
+    posts.filter(({ post }) => post.end > context.now.getTime()),
     page,
   );
 }

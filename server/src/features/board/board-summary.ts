@@ -11,23 +11,33 @@ import {
   listDates,
   toDayNumber,
 } from '@scheduling/domain/time/day-number';
-import type { Post } from '@scheduling/domain/vacancies/posts';
 import { getPostId } from '@scheduling/domain/vacancies/vacancy-id';
 
 import type { CallerContext, Input, Output } from '../../operation';
 import { getCompany } from '../company/company';
 import { getEnclosingRange, selectEntries } from '../roster/roster-entries';
-import { computeCover, type SiteCover, toVacancies } from '../vacancies/compute-cover';
+import {
+  computeCover,
+  type SiteCover,
+  type SitePost,
+  sortUncoveredPosts,
+  toVacancy,
+} from '../vacancies/compute-cover';
 
 const LISTED_VACANCIES_PER_DAY = 2;
 
-export function toBoardVacancies(cover: SiteCover): BoardVacancy[] {
-  return toVacancies([cover]).map(({ site, isOneOff, ...vacancy }) => ({
+function toBoardVacancy(sitePost: SitePost): BoardVacancy {
+  const { site, isOneOff, ...vacancy } = toVacancy(sitePost);
+  return {
     ...vacancy,
     siteName: site.name,
-    date: getStartDate(vacancy, cover.zone),
+    date: getStartDate(vacancy, vacancy.zone),
     state: 'vacant',
-  }));
+  };
+}
+
+export function toBoardVacancies(cover: SiteCover): BoardVacancy[] {
+  return sortUncoveredPosts([cover]).map(toBoardVacancy);
 }
 
 /** Counts what `listEntries` would list, without reading each draft. */
@@ -46,34 +56,26 @@ async function countDrafts(context: CallerContext, scope: RosterScope): Promise<
   }, 0);
 }
 
-/** `covers` hold only the posts that start on `date`. */
-function summarizeDay(date: CalendarDate, covers: SiteCover[]): DayCover {
-  const neededCount = covers.reduce((total, { posts }) => total + posts.length, 0);
-  const vacancies = covers
-    .flatMap((cover) => cover.uncoveredPosts.map((post) => ({ cover, post })))
-    .sort((first, second) => first.post.start - second.post.start);
+function summarizeDay(date: CalendarDate, neededCount = 0, vacancies: SitePost[] = []): DayCover {
   const unfilledCount = new Set(vacancies.map(({ post }) => getPostId(post.id))).size;
   return {
     date,
     neededCount,
     filledCount: Math.max(0, neededCount - unfilledCount),
     vacancyCount: vacancies.length,
-    firstVacancies: vacancies
-      .slice(0, LISTED_VACANCIES_PER_DAY)
-      .flatMap(({ cover, post }) => toBoardVacancies({ ...cover, uncoveredPosts: [post] })),
+    firstVacancies: vacancies.slice(0, LISTED_VACANCIES_PER_DAY).map(toBoardVacancy),
   };
 }
 
-function indexCoverByDay({ site, zone, posts, uncoveredPosts }: SiteCover) {
-  const getStartDay = ({ start }: Post) => getDayNumber(start, zone);
-  const postsByDay = groupBy(posts, getStartDay);
-  const uncoveredByDay = groupBy(uncoveredPosts, getStartDay);
-  return (day: DayNumber): SiteCover => ({
-    site,
-    zone,
-    posts: postsByDay.get(day) ?? [],
-    uncoveredPosts: uncoveredByDay.get(day) ?? [],
-  });
+function countPostsByDay(covers: SiteCover[]): Map<DayNumber, number> {
+  const counts = new Map<DayNumber, number>();
+  for (const { posts, zone } of covers) {
+    for (const { start } of posts) {
+      const day = getDayNumber(start, zone);
+      counts.set(day, (counts.get(day) ?? 0) + 1);
+    }
+  }
+  return counts;
 }
 
 export async function getBoardSummary(
@@ -84,13 +86,13 @@ export async function getBoardSummary(
     computeCover(context, getEnclosingRange(scope), scope.siteId ? [scope.siteId] : undefined),
     countDrafts(context, scope),
   ]);
-  const coverLookups = covers.map(indexCoverByDay);
+  const neededCountByDay = countPostsByDay(covers);
+  const vacanciesByDay = groupBy(sortUncoveredPosts(covers), ({ cover, post }) =>
+    getDayNumber(post.start, cover.zone),
+  );
   const days = listDates(scope).map((date) => {
     const day = toDayNumber(date);
-    return summarizeDay(
-      date,
-      coverLookups.map((getCover) => getCover(day)),
-    );
+    return summarizeDay(date, neededCountByDay.get(day), vacanciesByDay.get(day));
   });
   return { draftCount, days };
 }

@@ -1,35 +1,35 @@
-import type { Site } from '@scheduling/domain/api/sites';
 import type { Candidate } from '@scheduling/domain/api/vacancies';
 import { rankCandidates } from '@scheduling/domain/roster/candidates';
 import { toSlot } from '@scheduling/domain/roster/facts';
-import type { Period } from '@scheduling/domain/shifts/period';
 
 import { pageArray } from '../../db/page-array';
+import type { PageRequest } from '../../db/paging';
 import type { CallerContext, Input } from '../../operation';
 import { listAbsentUserIds } from '../absences/absences';
 import { getCompany } from '../company/company';
 import { loadPeople } from '../roster/person-facts';
 import { getManagedShift } from '../shifts/read-managed-shifts';
 
+import { listLikeliestUserIds, selectFormerStaff, type ShiftToFill } from './candidate-shortlist';
 import { getVacancy } from './vacancies';
 
-/** Ranks the active employees for a shift, leaving out whoever has it or can't work then. */
+/** The shortlist holds this many people for each row of the page. */
+const SHORTLIST_FACTOR = 4;
+
+/**
+ * Ranks the active employees, or those among `userIds`, for a shift. Leaves out whoever has it or
+ * has reported an absence for that time.
+ */
 export async function findCandidates(
   context: CallerContext,
-  shift: Period & { site: Site; userId?: string },
+  shift: ShiftToFill,
+  userIds?: string[],
 ): Promise<Candidate[]> {
   const company = await getCompany(context);
   const [people, absentUserIds, formerStaff] = await Promise.all([
-    loadPeople(context, { company, periods: [shift] }),
+    loadPeople(context, { company, userIds, periods: [shift] }),
     listAbsentUserIds(context, shift),
-    context.db
-      .selectFrom('shifts')
-      .select('userId')
-      .distinct()
-      .where('siteId', '=', shift.site.id)
-      .where('startAt', '<', shift.startAt)
-      .where('state', '<>', 'cancelled')
-      .execute(),
+    selectFormerStaff(context, shift).execute(),
   ]);
   const employees = people.filter(
     ({ id, role, active }) =>
@@ -43,16 +43,33 @@ export async function findCandidates(
   );
 }
 
+/** Judges everybody only if the shortlist cannot fill the page with people who raise no objection. */
+async function pageCandidates(context: CallerContext, shift: ShiftToFill, page: PageRequest) {
+  if (page.limit) {
+    const userIds = await listLikeliestUserIds(context, shift, SHORTLIST_FACTOR * page.limit);
+    const shortlist = await findCandidates(context, shift, userIds);
+    const isEverybodyListed = userIds.length < SHORTLIST_FACTOR * page.limit;
+    if (isEverybodyListed) return pageArray(shortlist, page);
+
+    const shortlistPage = pageArray(
+      shortlist.filter(({ reasons }) => reasons.length === 0),
+      page,
+    );
+    if (shortlistPage.nextCursor) return shortlistPage;
+  }
+  return pageArray(await findCandidates(context, shift), page);
+}
+
 export async function listVacancyCandidates(
   context: CallerContext,
   { id, ...page }: Input<'listVacancyCandidates'>,
 ) {
-  return pageArray(await findCandidates(context, await getVacancy(context, { id })), page);
+  return pageCandidates(context, await getVacancy(context, { id }), page);
 }
 
 export async function listShiftCandidates(
   context: CallerContext,
   { id, ...page }: Input<'listShiftCandidates'>,
 ) {
-  return pageArray(await findCandidates(context, await getManagedShift(context, { id })), page);
+  return pageCandidates(context, await getManagedShift(context, { id }), page);
 }

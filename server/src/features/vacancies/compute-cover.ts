@@ -8,6 +8,8 @@ import {
   getDeterminingWindow,
 } from '@scheduling/domain/vacancies/uncovered-posts';
 
+import { pageArray } from '../../db/page-array';
+import type { PageRequest } from '../../db/paging';
 import type { CallerContext } from '../../operation';
 
 import { loadCoverFacts } from './cover-facts';
@@ -71,19 +73,32 @@ export function omitZone({ zone, ...vacancy }: ZonedVacancy): Vacancy {
 }
 
 /** By start, then by site name. */
-export function toVacancies(covers: SiteCover[]): ZonedVacancy[] {
+export function sortUncoveredPosts(covers: SiteCover[]) {
   return covers
-    .flatMap(({ site, zone, uncoveredPosts }) =>
-      uncoveredPosts.map((post) => ({ site, zone, post })),
-    )
-    .sort((first, second) => first.post.start - second.post.start)
-    .map(({ site, zone, post: { id, start, end, isOneOff } }) => ({
-      id,
-      siteId: site.id,
-      startAt: new Date(start).toISOString(),
-      endAt: new Date(end).toISOString(),
-      isOneOff,
-      site,
-      zone,
-    }));
+    .flatMap((cover) => cover.uncoveredPosts.map((post) => ({ cover, post })))
+    .sort((first, second) => first.post.start - second.post.start);
+}
+
+export type SitePost = ReturnType<typeof sortUncoveredPosts>[number];
+
+export function toVacancy({ cover: { site, zone }, post }: SitePost): ZonedVacancy {
+  return {
+    id: post.id,
+    siteId: site.id,
+    startAt: new Date(post.start).toISOString(),
+    endAt: new Date(post.end).toISOString(),
+    isOneOff: post.isOneOff,
+    site,
+    zone,
+  };
+}
+
+export function toVacancies(covers: SiteCover[]): ZonedVacancy[] {
+  return sortUncoveredPosts(covers).map(toVacancy);
+}
+
+/** Converts only the posts on the page, because formatting their times is the slow part. */
+export function pageVacancies(posts: SitePost[], page: PageRequest) {
+  const { items, nextCursor } = pageArray(posts, page);
+  return { items: items.map(toVacancy).map(omitZone), nextCursor };
 }

@@ -5,23 +5,24 @@ import { findPeriodProblem, type Period } from '@scheduling/domain/shifts/period
 import { fromDayNumber } from '@scheduling/domain/time/day-number';
 import { getNeedId, getVacancyDay } from '@scheduling/domain/vacancies/vacancy-id';
 
-import { pageArray } from '../../db/page-array';
 import type { CallerContext, Input } from '../../operation';
 import { getEnclosingRange, selectEntries } from '../roster/roster-entries';
 import { getSite, getSiteZone } from '../sites/read-sites';
 
-import { computeCover, omitZone, toVacancies } from './compute-cover';
+import {
+  computeCover,
+  omitZone,
+  pageVacancies,
+  sortUncoveredPosts,
+  toVacancies,
+} from './compute-cover';
 
 export async function listVacancies(
   context: CallerContext,
   { from, to, siteId, ...page }: Input<'listVacancies'>,
 ) {
-  return pageArray(
-    toVacancies(await computeCover(context, { from, to }, siteId ? [siteId] : undefined)).map(
-      omitZone,
-    ),
-    page,
-  );
+  const covers = await computeCover(context, { from, to }, siteId ? [siteId] : undefined);
+  return pageVacancies(sortUncoveredPosts(covers), page);
 }
 
 /** The site's vacancies with exactly these times. They are interchangeable. */
