@@ -52,19 +52,25 @@ export function checkWeekHours(
     : [];
 }
 
-export function checkConsecutiveDays(
-  slot: Slot,
-  { bookings }: PersonFacts,
-  { maxConsecutiveDays }: WorkLimits,
-): string[] {
+function countConsecutiveDays(slot: Slot, bookings: readonly Booking[]): number {
   const workingDays = new Set(bookings.map(({ day }) => day));
   let firstDay = slot.day;
   let lastDay = slot.day;
   while (workingDays.has(firstDay - 1)) firstDay--;
   while (workingDays.has(lastDay + 1)) lastDay++;
+  return lastDay - firstDay + 1;
+}
 
-  const dayCount = lastDay - firstDay + 1;
-  return dayCount > maxConsecutiveDays
-    ? [`${dayCount} days in a row (limit ${maxConsecutiveDays})`]
+export function checkConsecutiveDays(
+  slot: Slot,
+  { bookings }: PersonFacts,
+  { maxConsecutiveDays }: WorkLimits,
+): string[] {
+  // The nearby bookings decide the rule. Only the message needs the length of the whole run.
+  const nearbyBookings = bookings.filter(
+    ({ day }) => Math.abs(day - slot.day) <= maxConsecutiveDays,
+  );
+  return countConsecutiveDays(slot, nearbyBookings) > maxConsecutiveDays
+    ? [`${countConsecutiveDays(slot, bookings)} days in a row (limit ${maxConsecutiveDays})`]
     : [];
 }

@@ -5,7 +5,7 @@ import { addDays } from '@scheduling/domain/time/calendar';
 import { anyOf } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
 import { lockPeople } from '../roster/person-facts';
-import { getEnclosingRange, selectEntries } from '../roster/roster-entries';
+import { getEnclosingRange, selectUserEntries } from '../roster/roster-entries';
 
 export type StoredRoster = Awaited<ReturnType<typeof loadStoredRoster>>;
 
@@ -44,9 +44,8 @@ export async function lockStoredRoster(
 export async function loadStoredRoster(context: CallerContext, roster: ImportedRoster) {
   const { userIds, range } = getScope(roster);
   const [entries, timeOff] = await Promise.all([
-    selectEntries(context, range)
+    selectUserEntries(context, range, userIds)
       .select(['id', 'userId', 'siteId', 'startAt', 'endAt', 'notes', 'version', 'state'])
-      .where('userId', '=', anyOf(userIds))
       .execute(),
     context.db
       .selectFrom('timeOff')

@@ -11,7 +11,7 @@ import { anyOf } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
 
 import { loadEntryTimes } from './entry-times';
-import { selectEntries } from './roster-entries';
+import { selectEntries, selectUserEntries } from './roster-entries';
 
 interface PeopleQuery {
   company: Company;
@@ -27,12 +27,14 @@ function getRelevantRange(
   { maxConsecutiveDays, timeZone }: Company,
 ): InstantRange {
   const marginDays = Math.max(6, maxConsecutiveDays);
-  const days = periods
-    .map(({ startAt }) => getDayNumber(Date.parse(startAt), timeZone))
+  const starts = periods
+    .map(({ startAt }) => Date.parse(startAt))
     .sort((first, second) => first - second);
+  const firstDay = getDayNumber(starts.at(0) ?? 0, timeZone);
+  const lastDay = getDayNumber(starts.at(-1) ?? 0, timeZone);
   return {
-    from: getDayRange(fromDayNumber((days.at(0) ?? 0) - marginDays), timeZone).from,
-    to: getDayRange(fromDayNumber((days.at(-1) ?? 0) + marginDays), timeZone).to,
+    from: getDayRange(fromDayNumber(firstDay - marginDays), timeZone).from,
+    to: getDayRange(fromDayNumber(lastDay + marginDays), timeZone).to,
   };
 }
 
@@ -68,7 +70,7 @@ export async function loadPeople(
       .where('untilDate', '>=', range.from)
       .execute(),
     loadEntryTimes(
-      selectEntries(context, range).where(isIncluded('userId')),
+      userIds ? selectUserEntries(context, range, userIds) : selectEntries(context, range),
       'userId',
       ({ start, end, isDraft }): Booking => ({
         start,

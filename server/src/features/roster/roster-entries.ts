@@ -20,13 +20,24 @@ export function toEpochMilliseconds(column: string) {
   return sql<number>`round(date_part('epoch', ${sql.ref(column)}) * 1000)`;
 }
 
+function selectEntriesInRange({ db }: CallerContext, { from, to }: InstantRange) {
+  return db.selectFrom('rosterEntries').where('startAt', '>=', from).where('startAt', '<', to);
+}
+
 /** Shifts that are not cancelled, and drafts. */
-export function selectEntries({ db, caller }: CallerContext, { from, to }: InstantRange) {
-  return db
-    .selectFrom('rosterEntries')
-    .where('rosterEntries.companyId', '=', caller.companyId)
-    .where('startAt', '>=', from)
-    .where('startAt', '<', to);
+export function selectEntries(context: CallerContext, range: InstantRange) {
+  const { companyId } = context.caller;
+  return selectEntriesInRange(context, range).where('rosterEntries.companyId', '=', companyId);
+}
+
+/**
+ * No index serves `is not distinct from`. That keeps the planner off the company's index, which it
+ * prefers while its statistics still show a newly planned period as empty.
+ */
+export function selectUserEntries(context: CallerContext, range: InstantRange, userIds: string[]) {
+  return selectEntriesInRange(context, range)
+    .where('rosterEntries.companyId', 'is not distinct from', context.caller.companyId)
+    .where('userId', '=', anyOf(userIds));
 }
 
 export interface EntryFilter extends RosterScope {
