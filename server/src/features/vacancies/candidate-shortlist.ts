@@ -2,7 +2,11 @@ import { sql } from 'kysely';
 
 import type { Site } from '@scheduling/domain/api/sites';
 import type { Period } from '@scheduling/domain/shifts/period';
-import { getDayRange, type InstantRange } from '@scheduling/domain/time/calendar';
+import {
+  getDayRange,
+  type InstantRange,
+  MILLISECONDS_PER_HOUR,
+} from '@scheduling/domain/time/calendar';
 import { fromDayNumber, getDayNumber, getWeekday } from '@scheduling/domain/time/day-number';
 
 import type { CallerContext } from '../../operation';
@@ -30,21 +34,29 @@ function getWeekRange({ startAt }: Period, zone: string): InstantRange {
   };
 }
 
-/** The first `count` active employees in the order of `rankCandidates`, had no rule any objection. */
+/**
+ * The first `count` active employees, ordered as `rankCandidates` orders those without objections.
+ * Whoever works within the minimum rest of the shift is sure to get one, and comes last.
+ */
 export async function listLikeliestUserIds(
   context: CallerContext,
   shift: ShiftToFill,
   count: number,
 ): Promise<string[]> {
   const company = await getCompany(context);
+  const minRestMs = Math.floor(company.minRestHours * MILLISECONDS_PER_HOUR);
+  const restStart = new Date(Date.parse(shift.startAt) - minRestMs).toISOString();
+  const restEnd = new Date(Date.parse(shift.endAt) + minRestMs).toISOString();
   const weekTotals = selectEntries(context, getWeekRange(shift, company.timeZone))
     .select(['userId', sql`sum(end_at - start_at)`.as('duration')])
+    .select(sql`bool_or(start_at < ${restEnd} and end_at > ${restStart})`.as('isBusy'))
     .groupBy('userId');
   const users = await context.db
     .selectFrom('users')
     .leftJoin(weekTotals.as('weekTotals'), 'weekTotals.userId', 'users.id')
     .select('id')
     .where((eb) => eb.and({ companyId: company.id, role: 'employee', active: true }))
+    .orderBy(sql`is_busy is true`)
     .orderBy((eb) => eb('id', 'in', selectFormerStaff(context, shift)), 'desc')
     .orderBy('duration', (order) => order.asc().nullsFirst())
     .orderBy('fullName')
