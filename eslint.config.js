@@ -63,6 +63,13 @@ export default defineConfig(
       // Kysely's expression builder and the ports are closures that are meant to be destructured.
       '@typescript-eslint/unbound-method': 'off',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      // An annotation that names a domain type documents the value even where it could be inferred.
+      '@typescript-eslint/no-unnecessary-type-annotations': 'off',
+      // These walk every member of Kysely's and React Native's types, which takes minutes.
+      '@typescript-eslint/no-generated-empty-object-type': 'off',
+      '@typescript-eslint/no-unsafe-class-instance-assignment': 'off',
+      '@typescript-eslint/no-unsafe-enum-assignment': 'off',
+      '@typescript-eslint/no-unsafe-never': 'off',
     },
   },
   {

@@ -38,7 +38,7 @@ await runEntryPoint(async () => {
     database: await openDatabase(settings.DATABASE_URL, logger),
     keyring: createKeyring(settings.APP_SECRET),
     clock: systemClock,
-    threads: createSourceThreadPool(),
+    threads: createSourceThreadPool(logger),
     files: createDiskFileStore(settings.FILES_DIR),
     notifier,
     webPushPublicKey: null,

@@ -45,7 +45,7 @@ async function createServices(settings: Settings): Promise<Services> {
   const { SMTP_URL, MAIL_FROM, RAYGUN_API_KEY } = settings;
   return {
     ...core,
-    threads: createThreadPool(new URL('tasks.js', import.meta.url)),
+    threads: createThreadPool(new URL('tasks.js', import.meta.url), logger),
     files: createDiskFileStore(settings.FILES_DIR),
     notifier: createPlatformNotifier(
       createExpoNotifier(settings.EXPO_ACCESS_TOKEN),

@@ -54,6 +54,14 @@ describe('refresh', () => {
     expect(sendRefresh).toHaveBeenCalledTimes(1);
   });
 
+  test('a second refusal signs out', async () => {
+    refuseProfileRequests(2);
+
+    await expect(getProfile()).rejects.toThrow();
+
+    expect(getAccount()).toBeNull();
+  });
+
   test.each([
     ['a 503', () => buildErrorResponse('service_unavailable')],
     ["a proxy's 502 page", () => new Response('<h1>Bad Gateway</h1>', { status: 502 })],

@@ -44,7 +44,7 @@ import {
   listManagedDocuments,
   listOwnDocuments,
 } from './features/documents/read-documents';
-import { reviewDocument } from './features/documents/review-document';
+import { archiveDocument, reviewDocument } from './features/documents/review-document';
 import { listHistory } from './features/history/read-history';
 import {
   downloadImportTemplate,
@@ -204,6 +204,7 @@ export const operations: Operations = {
   listManagedDocuments,
   getManagedDocument,
   reviewDocument,
+  archiveDocument,
 
   exportOwnData,
   requestDeletion,

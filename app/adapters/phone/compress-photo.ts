@@ -5,7 +5,7 @@ import { Image as Compressor } from 'react-native-compressor';
 import type { LocalFile } from '@/file-ports';
 import { limits } from '@scheduling/domain/api/limits';
 
-import { createTemporaryLocation } from './temporary-files';
+import { createTemporaryLocation, deleteFile } from './temporary-files';
 
 /**
  * The compressor copies the GPS position, crashes on iOS when it cannot decode its input, and on
@@ -24,8 +24,8 @@ async function decodeToJpeg(uri: string): Promise<string> {
   }
 }
 
-export async function compressPhoto(photoUri: string): Promise<LocalFile> {
-  const uri = await Compressor.compress(await decodeToJpeg(photoUri), {
+async function shrinkJpeg(jpegUri: string): Promise<LocalFile> {
+  const uri = await Compressor.compress(jpegUri, {
     // "manual" would also enlarge a small photo.
     compressionMethod: 'auto',
     maxWidth: limits.photoEdgePixels,
@@ -36,4 +36,10 @@ export async function compressPhoto(photoUri: string): Promise<LocalFile> {
   const photo = createTemporaryLocation('photo.jpg');
   await new File(uri).move(photo);
   return { uri: photo.uri, name: photo.name, mimeType: 'image/jpeg', sizeBytes: photo.size };
+}
+
+/** `photoUri` is the camera's or picker's copy in the cache. Only the result is left on disk. */
+export async function compressPhoto(photoUri: string): Promise<LocalFile> {
+  const jpegUri = await decodeToJpeg(photoUri).finally(() => deleteFile(photoUri));
+  return shrinkJpeg(jpegUri).finally(() => deleteFile(jpegUri));
 }

@@ -9,7 +9,7 @@ import {
 import type { DeviceFiles } from '@/file-ports';
 
 import { compressPhoto } from './compress-photo';
-import { createTemporaryLocation, deleteTemporaryFiles } from './temporary-files';
+import { createTemporaryLocation, deleteFile, deleteTemporaryFiles } from './temporary-files';
 
 export const phoneFiles: DeviceFiles = {
   async pickPhoto() {
@@ -52,10 +52,7 @@ export const phoneFiles: DeviceFiles = {
     return { uri: file.uri, name, mimeType, sizeBytes: file.size };
   },
 
-  release({ uri }) {
-    const file = new File(uri);
-    if (file.exists) file.delete();
-  },
+  release: ({ uri }) => deleteFile(uri),
 
   releaseAll: () => Promise.resolve().then(deleteTemporaryFiles),
 };

@@ -19,6 +19,11 @@ export function createTemporaryLocation(fileName: string): File {
   return new File(directory, fileName);
 }
 
+export function deleteFile(uri: string): void {
+  const file = new File(uri);
+  if (file.exists) file.delete();
+}
+
 export function deleteTemporaryFiles(): void {
   for (const name of USER_FILE_DIRECTORIES) {
     const directory = new Directory(Paths.cache, name);

@@ -18,8 +18,12 @@ function requireToken(userId: string | undefined): string | null {
   throw new RequestError(error.status, error.toBody());
 }
 
+function isAccessRefused(error: unknown): boolean {
+  return hasErrorCode(error, 'session_invalid') || hasErrorCode(error, 'wrong_role');
+}
+
 export function createApiClient({ server }: Ports, session: SessionController) {
-  /** Runs `request` with the session token. A 401 or 403 gets one refresh and one retry. */
+  /** Runs `request` with the session token. A 401 or 403 gets one refresh, and a second signs out. */
   async function authorize<Result>(
     request: (token: string | null) => Promise<Result>,
   ): Promise<Result> {
@@ -29,13 +33,25 @@ export function createApiClient({ server }: Ports, session: SessionController) {
 
     const token = requireToken(userId);
     const result = await request(token).catch(async (error: unknown) => {
-      if (!hasErrorCode(error, 'session_invalid') && !hasErrorCode(error, 'wrong_role'))
-        throw error;
+      if (!isAccessRefused(error)) throw error;
       if (requireToken(userId) === token) await session.refresh();
-      return request(requireToken(userId));
+      return retryOrExpire(request, requireToken(userId));
     });
     requireToken(userId);
     return result;
+  }
+
+  async function retryOrExpire<Result>(
+    request: (token: string | null) => Promise<Result>,
+    token: string | null,
+  ): Promise<Result> {
+    try {
+      return await request(token);
+    } catch (error) {
+      if (isAccessRefused(error) && useSessionStore.getState().token === token)
+        await session.expire();
+      throw error;
+    }
   }
 
   function call<E extends Endpoint>(

@@ -25,7 +25,12 @@ export function createSessionController(ports: Ports, queryClient: QueryClient) 
       // The iOS keychain outlives a reinstall, unlike AsyncStorage.
       await tokenStore.clear();
     }
-    // Offline, no 401 would ever end the access to the cached data.
+    await expireIfDue();
+  }
+
+  /** Offline, no 401 would ever end the access to the cached data. */
+  async function expireIfDue(): Promise<void> {
+    const { account } = useSessionStore.getState();
     if (account && new Date(account.expiresAt) <= ports.clock.now()) await expire();
   }
 
@@ -81,7 +86,7 @@ export function createSessionController(ports: Ports, queryClient: QueryClient) 
     await tokenStore.clear();
   }
 
-  /** While the server cannot be reached, the mark stays for the next try. */
+  /** If the server is unreachable, `isRevocationPending` stays set for the next attempt. */
   async function finishRevocation(): Promise<void> {
     if (useSessionStore.getState().isRevocationPending)
       await Promise.allSettled([revokePrevious()]);
@@ -93,5 +98,14 @@ export function createSessionController(ports: Ports, queryClient: QueryClient) 
     await Promise.all([eraseUserData(), finishRevocation()]);
   }
 
-  return { restore, start, refresh, revokePrevious, finishRevocation, signOut };
+  return {
+    restore,
+    start,
+    refresh,
+    expire,
+    expireIfDue,
+    revokePrevious,
+    finishRevocation,
+    signOut,
+  };
 }

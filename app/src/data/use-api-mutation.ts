@@ -5,6 +5,7 @@ import { shiftEndpoints } from '@scheduling/domain/api/shifts';
 
 import { hasErrorCode } from './request-error';
 import { useServices } from './services';
+import { useIsMounted } from './use-is-mounted';
 
 export type MutationOptions<E extends Endpoint> = Pick<
   UseMutationOptions<EndpointOutput<E>, Error, EndpointInput<E>>,
@@ -25,15 +26,21 @@ function isShiftQuery({ queryKey: [path] }: Query): boolean {
  * Writes through an endpoint, then reloads whatever is on screen, so no feature has to list what
  * its write outdates. A conflict reloads too: it means that the screen was out of date.
  */
-export function useApiMutation<E extends Endpoint>(endpoint: E, options?: MutationOptions<E>) {
+export function useApiMutation<E extends Endpoint>(
+  endpoint: E,
+  { onSuccess, onError }: MutationOptions<E> = {},
+) {
   const { api, queryClient } = useServices();
+  const isMounted = useIsMounted();
   return useMutation({
     mutationFn: (input: EndpointInput<E>) => api.call(endpoint, input),
+    // It usually navigates, which would close another screen once the user has left this one.
+    onSuccess: (...result) => isMounted() && onSuccess?.(...result),
+    onError,
     async onSettled(_output, error) {
       if (hasErrorCode(error, 'unreachable')) return;
       const isConfirmed = !error && CONFIRMATION_ENDPOINTS.includes(endpoint);
       await queryClient.invalidateQueries(isConfirmed ? { predicate: isShiftQuery } : {});
     },
-    ...options,
   });
 }

@@ -29,9 +29,10 @@ export function useConnectionMonitor(): void {
       void session.finishRevocation();
       void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
     });
-    const appState = AppState.addEventListener('change', (state) =>
-      focusManager.setFocused(state === 'active'),
-    );
+    const appState = AppState.addEventListener('change', (state) => {
+      void session.expireIfDue();
+      focusManager.setFocused(state === 'active');
+    });
     void session.finishRevocation();
 
     return () => {

@@ -51,8 +51,11 @@ test("releaseAll deletes the app's files and those that the Expo modules left", 
 });
 
 describe('compressPhoto', () => {
+  let original, decoded;
   beforeEach(() => {
-    const image = { saveAsync: async () => ({ uri: 'file:///decoded.jpg' }), release: jest.fn() };
+    original = createCachedFile('ImagePicker/original.heic');
+    decoded = createCachedFile('ImageManipulator/decoded.jpg');
+    const image = { saveAsync: async () => decoded, release: jest.fn() };
     ImageManipulator.manipulate.mockReturnValue({
       renderAsync: async () => image,
       release: jest.fn(),
@@ -61,16 +64,22 @@ describe('compressPhoto', () => {
   });
 
   test('the compressor gets a decoded JPEG to shrink to 2000 px, never the original', async () => {
-    await phoneFiles.compressPhoto('file:///original.heic');
+    await phoneFiles.compressPhoto(original.uri);
 
     expect(Compressor.compress).toHaveBeenCalledWith(
-      'file:///decoded.jpg',
+      decoded.uri,
       expect.objectContaining({ compressionMethod: 'auto', maxWidth: 2000, maxHeight: 2000 }),
     );
   });
 
+  test('the full-size copies are deleted', async () => {
+    await phoneFiles.compressPhoto(original.uri);
+
+    expect([original.exists, decoded.exists]).toEqual([false, false]);
+  });
+
   test("the result is moved out of the compressor's directory, which sign-out skips", async () => {
-    const photo = await phoneFiles.compressPhoto('file:///original.heic');
+    const photo = await phoneFiles.compressPhoto(original.uri);
 
     expect(photo).toMatchObject({ uri: expect.stringContaining('/UserFiles/'), sizeBytes: 5 });
     expect(new File(Paths.cache, 'compressed.jpg').exists).toBe(false);

@@ -13,7 +13,6 @@ import {
   nullable,
   object,
   oneOf,
-  optional,
   optionalFields,
   optionalOrEmpty,
   refineField,
@@ -37,7 +36,7 @@ const document = object({
   rejectReason: nullable(reason),
   uploadedAt: instant,
   replacesId: nullable(uuid),
-  /** When its renewal was approved. */
+  /** When it moved to the history: its renewal was approved, or a manager archived it. */
   replacedAt: nullable(instant),
   warnDays: companyFields.warnDays,
 });
@@ -133,13 +132,20 @@ export const documentEndpoints = defineEndpoints({
     input: refineField(
       object({
         review: oneOf('approved', 'rejected'),
-        rejectReason: optional(reason),
+        rejectReason: optionalOrEmpty(reason),
         ...optionalFields(dateFields),
         qualificationName: optionalOrEmpty(qualificationName),
       }),
       'rejectReason',
       (input) => (input.review === 'rejected' && !input.rejectReason ? 'Required' : undefined),
     ),
+    output: managedDocument,
+  },
+  archiveDocument: {
+    method: 'POST',
+    path: '/admin/documents/{id}/archive',
+    access: 'manager',
+    summary: 'Move a document that is no longer needed to the history, which ends its warnings.',
     output: managedDocument,
   },
 });

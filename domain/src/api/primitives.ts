@@ -83,7 +83,7 @@ export const instant = refine(
   (value) =>
     isValidInstant(value)
       ? findYearProblem(new Date(value).getUTCFullYear())
-      : 'Use a date and time with an offset, such as 2027-05-15T18:00:00+02:00',
+      : 'Use a date and time with an offset, such as 2027-05-15T18:00:00+02:00 (in a URL, + is %2B)',
 );
 
 export const calendarDate = refine(

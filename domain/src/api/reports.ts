@@ -1,5 +1,5 @@
 import { defineEndpoints } from './endpoint';
-import { calendarDate, hours, integer, text, timeZone, uuid } from './primitives';
+import { calendarDate, email, hours, integer, text, timeZone, uuid } from './primitives';
 import { dateRangeFields, periodFields, withDateRange } from './ranges';
 import { type Infer, list, nullable, object, oneOf, optionalFields, refine } from './shape';
 import { validate } from './validate';
@@ -19,6 +19,8 @@ const hoursRow = object({
   id: uuid,
   name: text(),
   guardId,
+  /** Tells apart people who share a name and have no guard ID. Null for a site. */
+  email: nullable(email),
   shiftCount: integer(),
   hours,
   nightHours: hours,

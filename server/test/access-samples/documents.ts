@@ -29,5 +29,6 @@ export default {
   deleteDocument: buildIdInput,
   listManagedDocuments: buildListInput,
   getManagedDocument: buildIdInput,
+  archiveDocument: buildIdInput,
   reviewDocument: async (company) => ({ ...(await buildIdInput(company)), review: 'approved' }),
 };

@@ -101,6 +101,15 @@ it('replaces a document only when its renewal is approved', async () => {
   expect(new Date((await getDocument()).replacedAt)).toEqual(server.clock.now());
 });
 
+it('archives an approved document that has no renewal', async () => {
+  const { id, manager, submitReview, getDocument } = await createPendingDocument();
+  await submitReview();
+
+  await manager.call('archiveDocument', { id });
+
+  expect(new Date((await getDocument()).replacedAt)).toEqual(server.clock.now());
+});
+
 it('keeps a document whose renewal is rejected', async () => {
   const { id, guard, submitReview, getDocument } = await createPendingDocument();
   const renewal = await addDocument(guard, { replacesId: id });

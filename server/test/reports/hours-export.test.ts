@@ -28,15 +28,15 @@ it('writes CSV with a byte order mark and quoted text', async () => {
   const bytes = await exportHours('exportHoursCsv');
 
   expect(parseCsv(bytes)).toEqual([
-    ['\ufeffName', 'Guard ID', ...TOTAL_COLUMNS],
-    ['Jörg "Jo" Weiß, Jr.', '007', '1', '8.5', '4.5', '2.5', '0'],
+    ['\ufeffName', 'Guard ID', 'Email', ...TOTAL_COLUMNS],
+    ['Jörg "Jo" Weiß, Jr.', '007', expect.stringContaining('@'), '1', '8.5', '4.5', '2.5', '0'],
   ]);
 });
 
 it('writes a workbook with hours as numbers and guard IDs as text', async () => {
   expect(await readSheet(await exportHours('exportHoursXlsx'))).toEqual([
-    ['Name', 'Guard ID', ...TOTAL_COLUMNS],
-    ['Jörg "Jo" Weiß, Jr.', '007', 1, 8.5, 4.5, 2.5, 0],
+    ['Name', 'Guard ID', 'Email', ...TOTAL_COLUMNS],
+    ['Jörg "Jo" Weiß, Jr.', '007', expect.stringContaining('@'), 1, 8.5, 4.5, 2.5, 0],
   ]);
 });
 

@@ -2,7 +2,13 @@ import { describe, expect, it } from 'vitest';
 
 import { buildPeriod } from '../../../domain/test/support/periods';
 import { registerDevice } from '../support/devices';
-import { addDraft, listMayEntries, MAY_DATES, MAY_INSTANTS } from '../support/roster';
+import {
+  addDraft,
+  buildDraftCreation,
+  listMayEntries,
+  MAY_DATES,
+  MAY_INSTANTS,
+} from '../support/roster';
 import { setUpServer } from '../support/set-up-server';
 import { createTestCompany } from '../support/test-company';
 
@@ -134,4 +140,13 @@ it('keeps the shifts when the drafts are discarded', async () => {
   await company.manager.call('discardDrafts', MAY_DATES);
 
   expect(await listMayStates(company)).toEqual(['assigned']);
+});
+
+it('accepts a repeated creation, as sent after a lost response', async () => {
+  const company = await createTestCompany(server);
+  const changes = [buildDraftCreation(company)];
+  await company.manager.call('changeRoster', { changes });
+
+  expect(await company.manager.call('changeRoster', { changes })).toMatchObject({ isSaved: true });
+  expect(await listMayEntries(company)).toHaveLength(1);
 });

@@ -47,7 +47,7 @@ export async function startTestServer({ templateName, ports, webDirectory }: Tes
     database: await openDatabase(settings.DATABASE_URL, logger),
     keyring: createKeyring(settings.APP_SECRET),
     clock: createTestClock(),
-    threads: createSourceThreadPool(),
+    threads: createSourceThreadPool(logger),
     files: createDiskFileStore(settings.FILES_DIR),
     notifier: createRecordingNotifier(),
     webPushPublicKey: null,

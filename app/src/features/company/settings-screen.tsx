@@ -6,7 +6,7 @@ import { FormBody } from '@/ui/form/form-body';
 import { NumberField } from '@/ui/form/number-field';
 import { SelectField } from '@/ui/form/select-field';
 import { TextField } from '@/ui/form/text-field';
-import { useShapeForm } from '@/ui/form/use-shape-form';
+import { useEditForm } from '@/ui/form/use-edit-form';
 import { showToast } from '@/ui/overlay/toast';
 import { Screen } from '@/ui/screen/screen';
 import { WhenLoaded } from '@/ui/screen/scroll-body';
@@ -22,10 +22,7 @@ export function SettingsScreen() {
   const query = useCompany();
   return (
     <Screen title="Settings">
-      {/* A new key restarts the form from what another manager has saved meanwhile. */}
-      <WhenLoaded query={query}>
-        {(company) => <SettingsForm key={JSON.stringify(company)} company={company} />}
-      </WhenLoaded>
+      <WhenLoaded query={query}>{(company) => <SettingsForm company={company} />}</WhenLoaded>
     </Screen>
   );
 }
@@ -34,9 +31,9 @@ function SettingsForm({ company: { id, ...settings } }: { company: Company }) {
   const updateCompany = useApiMutation(companyEndpoints.updateCompany, {
     onSuccess: () => showToast('Settings saved'),
   });
-  const form = useShapeForm({
+  const form = useEditForm({
     shape: companyEndpoints.updateCompany.input,
-    defaultValues: settings,
+    storedValues: settings,
     onSubmit: (input) => updateCompany.mutateAsync(input),
   });
 

@@ -26,7 +26,7 @@ export function DocumentBadges({ document }: { document: Document }) {
   return (
     <Row gap="xs" wrap>
       {document.replacedAt ? (
-        <Badge tone="muted" icon={Archive} label="Replaced" />
+        <Badge tone="muted" icon={Archive} label="Archived" />
       ) : (
         <TrafficLightBadge expiry={document} />
       )}

@@ -6,8 +6,9 @@ import { Button } from '@/ui/button';
 import { ChoiceField } from '@/ui/form/choice-field';
 import { FormBody } from '@/ui/form/form-body';
 import { emailInputProps, TextField } from '@/ui/form/text-field';
+import { useEditForm } from '@/ui/form/use-edit-form';
 import { useSaveAndClose } from '@/ui/form/use-save-and-close';
-import { useShapeForm } from '@/ui/form/use-shape-form';
+import { type ShapeForm, useShapeForm } from '@/ui/form/use-shape-form';
 import { goBack } from '@/ui/navigation/navigate';
 import { Screen } from '@/ui/screen/screen';
 import { ScrollBody, WhenLoaded } from '@/ui/screen/scroll-body';
@@ -37,6 +38,11 @@ const emptyPerson: PersonInput = {
 
 export function NewPersonScreen() {
   const createUser = useApiMutation(peopleEndpoints.createUser);
+  const form = useShapeForm({
+    shape: peopleEndpoints.createUser.input,
+    defaultValues: emptyPerson,
+    onSubmit: (input) => createUser.mutateAsync(input),
+  });
   if (createUser.data) {
     return (
       <Screen title="Account created">
@@ -49,11 +55,7 @@ export function NewPersonScreen() {
   }
   return (
     <Screen title="New employee">
-      <PersonForm
-        defaultValues={emptyPerson}
-        submitLabel="Create account"
-        onSubmit={(input) => createUser.mutateAsync(input)}
-      />
+      <PersonForm form={form} submitLabel="Create account" />
     </Screen>
   );
 }
@@ -61,30 +63,28 @@ export function NewPersonScreen() {
 export function EditPersonScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery(peopleEndpoints.getUser, { id });
-  const updateUser = useSaveAndClose(peopleEndpoints.updateUser, 'Details saved');
   return (
     <Screen title="Edit employee">
       <WhenLoaded query={query}>
         {({ email, role, guardId, ...user }) => (
-          <PersonForm
-            defaultValues={{ email, role, guardId, ...pickPersonalDetails(user) }}
-            submitLabel="Save"
-            onSubmit={(input) => updateUser({ id, ...input })}
-          />
+          <EditPersonForm id={id} person={{ email, role, guardId, ...pickPersonalDetails(user) }} />
         )}
       </WhenLoaded>
     </Screen>
   );
 }
 
-interface PersonFormProps {
-  defaultValues: PersonInput;
-  submitLabel: string;
-  onSubmit: (input: PersonInput) => Promise<unknown>;
+function EditPersonForm({ id, person }: { id: string; person: PersonInput }) {
+  const updateUser = useSaveAndClose(peopleEndpoints.updateUser, 'Details saved');
+  const form = useEditForm({
+    shape: peopleEndpoints.createUser.input,
+    storedValues: person,
+    onSubmit: (changes) => updateUser({ id, ...changes }),
+  });
+  return <PersonForm form={form} submitLabel="Save" />;
 }
 
-function PersonForm({ defaultValues, submitLabel, onSubmit }: PersonFormProps) {
-  const form = useShapeForm({ shape: peopleEndpoints.createUser.input, defaultValues, onSubmit });
+function PersonForm({ form, submitLabel }: { form: ShapeForm<PersonInput>; submitLabel: string }) {
   const [nameInput, ...contactInputs] = personalInputs;
   return (
     <FormBody form={form} submitLabel={submitLabel}>

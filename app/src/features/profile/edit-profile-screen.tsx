@@ -1,7 +1,7 @@
 import { FormBody } from '@/ui/form/form-body';
 import { TextField } from '@/ui/form/text-field';
+import { useEditForm } from '@/ui/form/use-edit-form';
 import { useSaveAndClose } from '@/ui/form/use-save-and-close';
-import { useShapeForm } from '@/ui/form/use-shape-form';
 import { Screen } from '@/ui/screen/screen';
 import { WhenLoaded } from '@/ui/screen/scroll-body';
 import { type Profile, profileEndpoints } from '@scheduling/domain/api/profile';
@@ -19,9 +19,9 @@ export function EditProfileScreen() {
 }
 
 function ProfileForm({ profile }: { profile: Profile }) {
-  const form = useShapeForm({
+  const form = useEditForm({
     shape: profileEndpoints.updateProfile.input,
-    defaultValues: pickPersonalDetails(profile),
+    storedValues: pickPersonalDetails(profile),
     onSubmit: useSaveAndClose(profileEndpoints.updateProfile, 'Details saved'),
   });
   return (

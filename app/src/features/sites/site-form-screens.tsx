@@ -7,10 +7,10 @@ import { Screen } from '@/ui/screen/screen';
 import { WhenLoaded } from '@/ui/screen/scroll-body';
 import { type Site, siteEndpoints } from '@scheduling/domain/api/sites';
 
-import { SiteFields, useSiteForm } from './site-form';
+import { SiteFields, useEditSiteForm, useNewSiteForm } from './site-form';
 
 export function NewSiteScreen() {
-  const form = useSiteForm(undefined, useSaveAndClose(siteEndpoints.createSite, 'Site created'));
+  const form = useNewSiteForm(useSaveAndClose(siteEndpoints.createSite, 'Site created'));
   return (
     <Screen title="New site">
       <FormBody form={form} submitLabel="Create site">
@@ -32,7 +32,7 @@ export function EditSiteScreen() {
 
 function EditSiteForm({ site }: { site: Site }) {
   const updateSite = useSaveAndClose(siteEndpoints.updateSite, 'Site saved');
-  const form = useSiteForm(site, (input) => updateSite({ id: site.id, ...input }));
+  const form = useEditSiteForm(site, (changes) => updateSite({ id: site.id, ...changes }));
   return (
     <FormBody form={form} submitLabel="Save">
       <SiteFields form={form} />

@@ -1,6 +1,7 @@
 import { Button } from '@/ui/button';
 import { type OptionListProps, SelectField } from '@/ui/form/select-field';
 import { TextField } from '@/ui/form/text-field';
+import { useEditForm } from '@/ui/form/use-edit-form';
 import { FormError, type ShapeForm, useShapeForm } from '@/ui/form/use-shape-form';
 import type { EndpointInput } from '@scheduling/domain/api/endpoint';
 import { text } from '@scheduling/domain/api/primitives';
@@ -25,27 +26,39 @@ function toFormValues(site: Site): Infer<typeof siteForm> {
   return { ...fields, location: formatCoordinates(site, ', ') };
 }
 
-export function useSiteForm(
-  site: Site | undefined,
-  onSave: (input: SiteInput) => Promise<unknown>,
-) {
+function requireCoordinates(location: string) {
+  const coordinates = parseCoordinates(location);
+  if (!coordinates) throw new FormError({ location: LOCATION_PROBLEM });
+  return coordinates;
+}
+
+export function useNewSiteForm(onSave: (input: SiteInput) => Promise<unknown>) {
   return useShapeForm({
     shape: siteForm,
-    defaultValues: site
-      ? toFormValues(site)
-      : {
-          name: '',
-          address: '',
-          location: '',
-          timeZone: null,
-          requiredQualifications: [],
-          instructions: '',
-          phone: '',
-        },
+    defaultValues: {
+      name: '',
+      address: '',
+      location: '',
+      timeZone: null,
+      requiredQualifications: [],
+      instructions: '',
+      phone: '',
+    },
     async onSubmit({ location, ...fields }) {
-      const coordinates = parseCoordinates(location);
-      if (!coordinates) throw new FormError({ location: LOCATION_PROBLEM });
-      await onSave({ ...fields, ...coordinates });
+      await onSave({ ...fields, ...requireCoordinates(location) });
+    },
+  });
+}
+
+export function useEditSiteForm(
+  site: Site,
+  onSave: (changes: Partial<SiteInput>) => Promise<unknown>,
+) {
+  return useEditForm({
+    shape: siteForm,
+    storedValues: toFormValues(site),
+    async onSubmit({ location, ...fields }) {
+      await onSave({ ...fields, ...(location && requireCoordinates(location)) });
     },
   });
 }

@@ -11,7 +11,7 @@ import { ListRow } from '@/ui/list-row';
 import { ScrollBody } from '@/ui/screen/scroll-body';
 import { type Site, siteEndpoints } from '@scheduling/domain/api/sites';
 
-import { SiteFields, useSiteForm } from './site-form';
+import { SiteFields, useNewSiteForm } from './site-form';
 import { SiteList } from './site-list';
 
 export type SiteOption = Pick<Site, 'id' | 'name' | 'timeZone'>;
@@ -39,7 +39,7 @@ function InlineSiteForm({ onSelect }: OptionListProps<SiteOption>) {
   const createSite = useApiMutation(siteEndpoints.createSite, {
     onSuccess: (site) => onSelect(site),
   });
-  const form = useSiteForm(undefined, (input) => createSite.mutateAsync(input));
+  const form = useNewSiteForm((input) => createSite.mutateAsync(input));
   return (
     <ScrollBody>
       <SiteFields form={form} />

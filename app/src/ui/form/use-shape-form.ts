@@ -11,9 +11,12 @@ import {
 } from 'react-hook-form';
 
 import { describeError, RequestError } from '@/data/request-error';
+import { useIsMounted } from '@/data/use-is-mounted';
 import type { FieldProblems } from '@scheduling/domain/api/errors';
 import type { Shape } from '@scheduling/domain/api/shape';
 import { validate } from '@scheduling/domain/api/validate';
+
+import { showToast } from '../overlay/toast';
 
 export interface ShapeForm<Values extends FieldValues> extends UseFormReturn<Values> {
   submit: () => void;
@@ -52,8 +55,13 @@ export function useShapeForm<Values extends FieldValues>({
 }: ShapeFormOptions<Values>): ShapeForm<Values> {
   const form = useForm<Values>({ defaultValues, resolver: createResolver(shape) });
   const { isSubmitting } = form.formState;
+  const isMounted = useIsMounted();
 
   function showError(error: unknown) {
+    if (!isMounted()) {
+      showToast(`Not saved. ${describeError(error)}`);
+      return;
+    }
     const hasFields = error instanceof RequestError || error instanceof FormError;
     const problems = hasFields ? Object.entries(error.fields) : [];
     if (problems.length === 0) form.setError('root', { message: describeError(error) });

@@ -36,6 +36,14 @@ export async function reviewDocument(
   return getManagedDocument(context, { id });
 }
 
+export async function archiveDocument(
+  context: CallerContext,
+  { id }: Input<'archiveDocument'>,
+): Promise<ManagedDocument> {
+  await markReplaced(context, id);
+  return getManagedDocument(context, { id });
+}
+
 async function markReplaced({ db, now }: CallerContext, id: string): Promise<void> {
   await db
     .updateTable('documents')

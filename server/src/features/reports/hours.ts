@@ -79,11 +79,12 @@ export async function listHours(context: CallerContext, query: HoursQuery): Prom
       : await db
           .selectFrom(groups)
           .innerJoin('users', 'id', 'ownerId')
-          .select(['id', 'fullName as name', 'guardId', 'times'])
+          .select(['id', 'fullName as name', 'guardId', 'email', 'times'])
           .orderBy('name')
           .execute();
   return rows.map(({ times, ...owner }) => ({
     guardId: '',
+    email: null,
     ...owner,
     ...times.map(splitHours).reduce(addTotals, ZERO_TOTALS),
   }));
@@ -97,7 +98,7 @@ async function exportHours(
   const { fromDate, untilDate } = resolveDates(query);
   const isBySite = query.by === 'site';
   const header = [
-    ...(isBySite ? ['Site'] : ['Name', 'Guard ID']),
+    ...(isBySite ? ['Site'] : ['Name', 'Guard ID', 'Email']),
     'Shifts',
     'Scheduled hours',
     'Night hours',
@@ -105,8 +106,8 @@ async function exportHours(
     'Public holiday hours',
   ];
   const rows = (await listHours(context, query)).map(
-    ({ name, guardId, shiftCount, hours, nightHours, sundayHours, holidayHours }) => [
-      ...(isBySite ? [name] : [name, guardId]),
+    ({ name, guardId, email, shiftCount, hours, nightHours, sundayHours, holidayHours }) => [
+      ...(isBySite ? [name] : [name, guardId, email ?? '']),
       shiftCount,
       hours,
       nightHours,

@@ -47,9 +47,10 @@ export async function lockChanges(
       throw new ApiError('shift_cancelled');
     if (!before && version !== undefined)
       throw new ApiError(isDraft ? 'drafts_changed' : 'not_found');
-    if (before?.version !== version) throw new ApiError('shift_changed');
 
     const isUnchanged = before && after ? isSameAssignment(before, after) : before === after;
+    const isRepeatedCreation = isUnchanged && version === undefined;
+    if (before?.version !== version && !isRepeatedCreation) throw new ApiError('shift_changed');
     return isUnchanged
       ? []
       : [{ shiftId: id, isDraft, before, after, nextVersion: (version ?? 0) + 1 }];

@@ -67,13 +67,12 @@ export function listUpcomingShifts(context: CallerContext) {
   return listOwnShifts(context, { from, to: 'infinity' });
 }
 
-/** Row-level security hides a colleague's shift from an employee, but not from a manager. */
 export function getOwnShift(
   { db, caller }: CallerContext,
   { id }: Input<'getOwnShift'>,
 ): Promise<Shift> {
   return selectShiftsWithSite(db)
     .where('shifts.id', '=', id)
-    .where('shifts.companyId', '=', caller.companyId)
+    .where('shifts.userId', '=', caller.userId)
     .executeTakeFirstOrThrow();
 }

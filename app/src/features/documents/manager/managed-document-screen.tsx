@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useApiQuery } from '@/data/use-api-query';
+import { ActionButton } from '@/ui/action-button';
 import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen/screen';
@@ -33,6 +34,18 @@ function FileWithDetails({ document }: { document: ManagedDocument }) {
     <>
       <DocumentFacts document={document} />
       {document.review === 'pending' && <ReviewForm document={document} />}
+      {document.review === 'approved' && document.replacedAt === null && (
+        <ActionButton
+          label="Archive"
+          endpoint={documentEndpoints.archiveDocument}
+          input={{ id: document.id }}
+          question={{
+            title: 'Archive this document?',
+            message: 'It stays on file, and no longer warns of its expiry. This cannot be undone.',
+          }}
+          successMessage="Document archived"
+        />
+      )}
     </>
   );
 

@@ -31,6 +31,7 @@ export function useFileChoice() {
     try {
       const file = (await getFile()) ?? state.file;
       const problem = file && findFileSizeProblem(file.sizeBytes, limits.documentBytes);
+      if (problem) files.release(file);
       setState(problem ? { problem } : { file });
     } catch {
       setState({ problem: 'That file could not be read. Choose another one.' });
