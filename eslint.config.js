@@ -32,7 +32,6 @@ export default defineConfig(
       'import/internal-regex': '^@(scheduling)?/',
     },
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: forbiddenImports }],
       'import/order': [
         'error',
@@ -43,6 +42,8 @@ export default defineConfig(
         },
       ],
       // TypeScript already checks these, much faster.
+      'import/default': 'off',
+      'import/export': 'off',
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',

@@ -2,13 +2,13 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot, SplashScreen } from 'expo-router';
 
-import { holdCrash } from './data/crash-store';
+import { enqueueCrash } from './data/crash-store';
 import { createServices, ServicesContext } from './data/services';
 import type { Ports } from './ports';
 
 /** Every entry point calls this with its own ports. */
 export function startApp(ports: Ports): void {
-  ports.onUncaughtError(holdCrash);
+  ports.onUncaughtError(enqueueCrash);
   const services = createServices(ports);
   const routes = require.context('./app');
   void SplashScreen.preventAutoHideAsync();

@@ -26,7 +26,7 @@ import { onUncaughtError } from './uncaught-errors';
 const TOKEN_KEY = 'session-token';
 
 function getTimeZone(): string {
-  // The system's answer follows a change at once, but Hermes's Intl does not know every name.
+  // The system's value follows a change at once, but Hermes's Intl does not know every name.
   const systemZone = getCalendars()[0].timeZone;
   return systemZone && IANAZone.create(systemZone).isValid
     ? systemZone
@@ -56,7 +56,7 @@ export function createPhonePorts(origin: string): Ports {
     onNewRelease: () => () => undefined,
     restartApp: () => void reloadAppAsync(),
     async openDirections(site) {
-      // Not `canOpenURL`, which answers false for any scheme that the manifest does not list.
+      // Not `canOpenURL`, which returns false for any scheme that the manifest does not list.
       await Linking.openURL(Platform.OS === 'ios' ? buildAppleMapsUrl(site) : buildGeoUri(site));
     },
     openSettings: () => Linking.openSettings(),

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-/** Online means that the server answers. A network that is up does not prove that. */
+/** Online means that the server responds. A network that is up does not prove that. */
 export const useConnectionStore = create(() => ({ isOnline: true }));
 
 export function setOnline(isOnline: boolean): void {

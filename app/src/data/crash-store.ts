@@ -19,7 +19,7 @@ export const useCrashStore = create<{ crashes: Crash[] }>()(
 );
 
 /** Resolves once the crash is on disk. */
-export async function holdCrash(error: unknown): Promise<void> {
+export async function enqueueCrash(error: unknown): Promise<void> {
   const { name, message, stack = '' } = error instanceof Error ? error : new Error();
   const crash: Crash = {
     name,

@@ -7,7 +7,7 @@ import type { Services } from './services';
 import {
   buildAuthorization,
   readResponse,
-  reportUnreachable,
+  throwUnreachable,
   REQUEST_TIMEOUT_MS,
 } from './transport';
 
@@ -34,7 +34,7 @@ async function runUntilStalled<Result>(
     });
   } catch (error) {
     if (cancelSignal?.aborted) throw error;
-    return reportUnreachable();
+    return throwUnreachable();
   } finally {
     clearTimeout(timer);
   }

@@ -16,7 +16,7 @@ export function buildAuthorization(token: string | null): Record<string, string>
   return token ? { authorization: `Bearer ${token}` } : {};
 }
 
-export function reportUnreachable(): never {
+export function throwUnreachable(): never {
   setOnline(false);
   throw createUnreachableError();
 }
@@ -28,7 +28,7 @@ export function readResponse({ status, body }: RawResponse): unknown {
     json = status === 204 ? undefined : JSON.parse(body);
   } catch {
     // A proxy's error page or a captive portal answered in place of the server.
-    reportUnreachable();
+    throwUnreachable();
   }
   const error = status < 300 ? null : new RequestError(status, json as ErrorBody);
   setOnline(error?.code !== 'service_unavailable');
@@ -50,7 +50,7 @@ export async function sendRequest<E extends Endpoint>(
     credentials,
     headers: { ...buildAuthorization(token), ...(body && { 'content-type': 'application/json' }) },
     body: body && JSON.stringify(body),
-  }).catch(reportUnreachable);
+  }).catch(throwUnreachable);
 
   const json = readResponse(response);
   const nextCursor = response.headers.get(NEXT_CURSOR_HEADER);

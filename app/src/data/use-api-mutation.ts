@@ -24,7 +24,7 @@ function isShiftQuery({ queryKey: [path] }: Query): boolean {
 
 /**
  * Writes through an endpoint, then reloads whatever is on screen, so no feature has to list what
- * its write outdates. A conflict reloads too: it means that the screen was out of date.
+ * its write invalidates. A conflict reloads too: it means that the screen was out of date.
  */
 export function useApiMutation<E extends Endpoint>(
   endpoint: E,

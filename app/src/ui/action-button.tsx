@@ -3,14 +3,14 @@ import { useApiMutation } from '@/data/use-api-mutation';
 import type { Endpoint, EndpointInput, EndpointOutput } from '@scheduling/domain/api/endpoint';
 
 import { type ButtonProps, OnlineButton } from './button';
-import { askConfirmation, type Question } from './overlay/confirmation';
+import { askConfirmation, type Confirmation } from './overlay/confirmation';
 import { showToast } from './overlay/toast';
 
 interface ActionButtonProps<E extends Endpoint> extends Omit<ButtonProps, 'onPress' | 'isPending'> {
   endpoint: E;
   input: EndpointInput<E>;
   /** Asked first. Its confirm button repeats `label`. */
-  question?: Pick<Question, 'title' | 'message'>;
+  confirmation?: Pick<Confirmation, 'title' | 'message'>;
   successMessage?: string;
   onSuccess?: (output: EndpointOutput<E>) => void;
 }
@@ -23,7 +23,7 @@ export function showErrorToast(error: unknown): void {
 export function ActionButton<E extends Endpoint>({
   endpoint,
   input,
-  question,
+  confirmation,
   successMessage,
   onSuccess,
   ...button
@@ -39,8 +39,8 @@ export function ActionButton<E extends Endpoint>({
   async function runAction() {
     const isDestructive = button.variant === 'danger';
     if (
-      question &&
-      !(await askConfirmation({ ...question, confirmLabel: button.label, isDestructive }))
+      confirmation &&
+      !(await askConfirmation({ ...confirmation, confirmLabel: button.label, isDestructive }))
     )
       return;
     mutation.mutate(input);

@@ -15,7 +15,7 @@ export interface ListRowProps {
   subtitle?: string;
   icon?: Glyph;
   leading?: ReactNode;
-  /** Stands at the right, and moves under the text when the row is narrow. */
+  /** Rendered at the right, and moves under the text when the row is narrow. */
   trailing?: ReactNode;
   /** Further lines under the subtitle. */
   children?: ReactNode;

@@ -4,26 +4,27 @@ import type { CalendarDate } from '../time/calendar';
 
 type RankedDocument = Pick<Document, 'review' | 'replacedAt' | 'expiresOn' | 'warnDays'>;
 
-const STANDINGS_BY_URGENCY = ['expired', 'rejected', 'expiring', 'valid', 'replaced'] as const;
+const STATUSES_BY_URGENCY = ['expired', 'rejected', 'expiring', 'valid', 'replaced'] as const;
 
 /** A rejected or replaced document no longer counts, whatever its expiry date. */
-export function getStanding(
+export function getDocumentStatus(
   document: RankedDocument,
   today: CalendarDate,
-): (typeof STANDINGS_BY_URGENCY)[number] {
+): (typeof STATUSES_BY_URGENCY)[number] {
   if (document.replacedAt !== null) return 'replaced';
   return document.review === 'rejected' ? 'rejected' : getTrafficLight(document, today);
 }
 
 export function needsRenewal(document: RankedDocument, today: CalendarDate): boolean {
-  return ['expired', 'expiring'].includes(getStanding(document, today));
+  return ['expired', 'expiring'].includes(getDocumentStatus(document, today));
 }
 
 export function sortByUrgency<Item extends RankedDocument>(
   documents: Item[],
   today: CalendarDate,
 ): Item[] {
-  const getRank = (document: Item) => STANDINGS_BY_URGENCY.indexOf(getStanding(document, today));
+  const getRank = (document: Item) =>
+    STATUSES_BY_URGENCY.indexOf(getDocumentStatus(document, today));
   const getExpiryTime = ({ expiresOn }: Item) =>
     expiresOn ? Date.parse(expiresOn) : Number.MAX_SAFE_INTEGER;
   return [...documents].sort(

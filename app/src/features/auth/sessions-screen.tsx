@@ -34,7 +34,7 @@ export function SessionsScreen() {
                   variant="danger"
                   endpoint={authEndpoints.endOwnSession}
                   input={{ id }}
-                  question={{
+                  confirmation={{
                     title: `Sign out ${deviceName}?`,
                     message: 'It stops getting your notifications.',
                   }}

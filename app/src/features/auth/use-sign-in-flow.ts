@@ -42,11 +42,11 @@ export function useSignInFlow() {
     throw isUnreachable ? createUnreachableError("Can't reach sign-in, try again") : error;
   }
 
-  function call<E extends Endpoint>(endpoint: E, input: EndpointInput<E>) {
+  function callEndpoint<E extends Endpoint>(endpoint: E, input: EndpointInput<E>) {
     return api.call(endpoint, input).catch(rethrowForSignIn);
   }
 
-  async function advance(nextStep: SignInStep) {
+  async function goToStep(nextStep: SignInStep) {
     if (nextStep.step !== 'done') {
       setPendingStep(nextStep);
       return;
@@ -58,10 +58,10 @@ export function useSignInFlow() {
   async function logIn(credentials: EndpointInput<typeof authEndpoints.logIn>) {
     setEmail(credentials.email);
     setNotice(null);
-    const nextStep = await call(authEndpoints.logIn, credentials);
+    const nextStep = await callEndpoint(authEndpoints.logIn, credentials);
     // On a shared phone, the last user's session may have expired or been left while offline.
     await session.revokePrevious().catch(rethrowForSignIn);
-    await advance(nextStep);
+    await goToStep(nextStep);
   }
 
   return {
@@ -70,7 +70,7 @@ export function useSignInFlow() {
     notice,
     logIn,
     call,
-    advance,
+    goToStep,
     restart,
     restartWithNotice,
     startRecovery,

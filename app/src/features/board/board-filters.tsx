@@ -77,7 +77,7 @@ export function SiteFilter() {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Dialog title="Shown sites" holdsList onClose={() => setIsOpen(false)}>
+        <Dialog title="Shown sites" hasScrollableContent onClose={() => setIsOpen(false)}>
           <SiteList
             renderSite={(site) => (
               <ListRow title={site.name} subtitle={site.address} onPress={() => showSite(site)} />

@@ -68,7 +68,7 @@ export function PlanToolsScreen() {
             variant="danger"
             endpoint={rosterEndpoints.discardDrafts}
             input={{ ...scope, expectedCount: draftCount }}
-            question={{
+            confirmation={{
               title: 'Discard these drafts?',
               message: 'Published shifts stay. This cannot be undone.',
             }}

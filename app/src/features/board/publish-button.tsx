@@ -16,7 +16,7 @@ export function PublishButton({ scope, draftCount }: { scope: RosterScope; draft
       variant="primary"
       endpoint={rosterEndpoints.publishDrafts}
       input={{ ...scope, expectedCount: draftCount }}
-      question={{
+      confirmation={{
         title: 'Publish these drafts?',
         message: `The drafts of ${formatDateRange(scope)} become shifts, and each guard gets one message.`,
       }}

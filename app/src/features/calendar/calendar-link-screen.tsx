@@ -15,7 +15,7 @@ import { QueryBody } from '@/ui/screen/scroll-body';
 import { Text } from '@/ui/text';
 import { calendarEndpoints } from '@scheduling/domain/api/calendar';
 
-const ENDING_QUESTION = {
+const ENDING_CONFIRMATION = {
   title: 'End your current link?',
   message: 'Calendars that use it stop getting your shifts.',
 };
@@ -42,7 +42,7 @@ export function CalendarLinkScreen() {
                   variant="primary"
                   endpoint={calendarEndpoints.createCalendarLink}
                   input={{}}
-                  question={createdAt ? ENDING_QUESTION : undefined}
+                  confirmation={createdAt ? ENDING_CONFIRMATION : undefined}
                   onSuccess={(link) => setUrl(link.url)}
                 />
               </>
@@ -53,7 +53,7 @@ export function CalendarLinkScreen() {
                 variant="danger"
                 endpoint={calendarEndpoints.revokeCalendarLink}
                 input={{}}
-                question={ENDING_QUESTION}
+                confirmation={ENDING_CONFIRMATION}
                 onSuccess={() => setUrl(undefined)}
               />
             ) : null}

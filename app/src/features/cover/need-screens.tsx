@@ -63,7 +63,7 @@ function EditNeedForm({ need }: { need: CoverNeed }) {
         variant="danger"
         endpoint={coverEndpoints.deleteCoverNeed}
         input={{ id }}
-        question={{
+        confirmation={{
           title: 'Delete this cover?',
           message: 'Its vacancies disappear. Shifts that are already planned stay.',
         }}

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '@/data/connection-store';
-import { holdCrash } from '@/data/crash-store';
+import { enqueueCrash } from '@/data/crash-store';
 import { clearOfflineCache } from '@/data/offline-cache';
 import { useServices } from '@/data/services';
 import { Button } from '@/ui/button';
@@ -18,7 +18,7 @@ export function CrashScreen({ error }: ErrorBoundaryProps) {
 
   useEffect(() => {
     SplashScreen.hide();
-    void holdCrash(error);
+    void enqueueCrash(error);
   }, [error]);
 
   function recoverFromCrash() {

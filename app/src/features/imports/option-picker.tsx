@@ -36,7 +36,7 @@ export function OptionPicker({ label, options, value, onChange }: OptionPickerPr
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Dialog title={label} holdsList onClose={() => setIsOpen(false)}>
+        <Dialog title={label} hasScrollableContent onClose={() => setIsOpen(false)}>
           <OptionList options={options} value={value} onChange={selectValue} />
         </Dialog>
       )}

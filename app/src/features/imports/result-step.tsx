@@ -23,7 +23,7 @@ import { setBoardView } from '../board/board-view';
 
 import { RowCounts } from './row-counts';
 
-const DISCARD_SLIPS_QUESTION = {
+const DISCARD_SLIPS_CONFIRMATION = {
   title: 'Have you printed the slips?',
   message: 'These passwords will not be shown again. A lost one can be reset under Employees.',
 };
@@ -112,7 +112,7 @@ export function ResultStep({
             {...closeButton}
             label="Done"
             variant={hasSlips || firstDate ? 'secondary' : 'primary'}
-            question={hasSlips ? DISCARD_SLIPS_QUESTION : undefined}
+            confirmation={hasSlips ? DISCARD_SLIPS_CONFIRMATION : undefined}
             onSuccess={onClose}
           />
           {hasSlips && (

@@ -33,7 +33,7 @@ export function AccountActions({ user }: { user: ManagedUser }) {
         label="Reset password"
         endpoint={peopleEndpoints.resetPassword}
         input={{ id }}
-        question={{
+        confirmation={{
           title: 'Reset the password?',
           message: `${fullName} is signed out everywhere and needs the temporary password that you get next.`,
         }}
@@ -44,7 +44,7 @@ export function AccountActions({ user }: { user: ManagedUser }) {
           label="Reset second factor"
           endpoint={peopleEndpoints.resetSecondFactor}
           input={{ id }}
-          question={{
+          confirmation={{
             title: 'Reset the second factor?',
             message: `${fullName} is signed out everywhere and sets up a new one at the next sign-in. Make sure that it is really them asking.`,
           }}
@@ -57,7 +57,7 @@ export function AccountActions({ user }: { user: ManagedUser }) {
           variant="danger"
           endpoint={peopleEndpoints.updateUser}
           input={{ id, active: false }}
-          question={{
+          confirmation={{
             title: `Disable ${fullName}?`,
             message:
               'They are signed out and cannot be given shifts. Their future shifts, listed on this page, will count as uncovered.',

@@ -23,7 +23,7 @@ export function DeletionRequests() {
                 label="Mark done"
                 endpoint={privacyEndpoints.completeDeletionRequest}
                 input={{ id }}
-                question={{
+                confirmation={{
                   title: 'Mark this request as done?',
                   message: `This deletes nothing. Whoever runs your server can erase the data of ${userName}.`,
                 }}

@@ -28,7 +28,7 @@ export function PrivacySection({ deletionRequestedAt }: { deletionRequestedAt: I
           variant="danger"
           endpoint={privacyEndpoints.requestDeletion}
           input={{}}
-          question={{
+          confirmation={{
             title: 'Request deletion of your data?',
             message:
               'Your company is asked to delete your account, personal details and documents.',

@@ -21,7 +21,7 @@ export const dutyStatusBadges: Record<DutyStatus, BadgeProps> = {
   off: { tone: 'muted', icon: Moon, label: 'Off Duty' },
 };
 
-/** Stands in the Dashboard's masthead. */
+/** Rendered in the Dashboard's masthead. */
 export function DutyToggle() {
   const colors = useColors();
   const { data: profile } = useProfile();

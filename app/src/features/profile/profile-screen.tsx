@@ -24,7 +24,7 @@ import { useRolePath } from '../shell/role-path';
 import { PersonalFacts } from './personal-fields';
 import { useProfile } from './use-profile';
 
-const SIGN_OUT_QUESTION = {
+const SIGN_OUT_CONFIRMATION = {
   title: 'Sign out?',
   message: 'This device will stop getting your notifications until you sign in again.',
   confirmLabel: 'Sign out',
@@ -36,7 +36,7 @@ export function ProfileScreen() {
   const rolePath = useRolePath();
 
   async function signOut() {
-    if (await askConfirmation(SIGN_OUT_QUESTION)) await session.signOut();
+    if (await askConfirmation(SIGN_OUT_CONFIRMATION)) await session.signOut();
   }
 
   return (

@@ -7,7 +7,7 @@ import { profileEndpoints } from '@scheduling/domain/api/profile';
 
 import { useProfile } from './use-profile';
 
-/** The server words pushes and times the 08:00 warning in the zone that the device reports. */
+/** The server formats pushes and schedules the 08:00 warning in the zone that the device reports. */
 export function useReportTimeZone(): void {
   const { zone } = useDeviceTime();
   const { data: profile } = useProfile();

@@ -103,7 +103,7 @@ function SavedRotations() {
                 variant="danger"
                 endpoint={rotationEndpoints.deleteRotation}
                 input={{ id }}
-                question={{
+                confirmation={{
                   title: `Delete ${name}?`,
                   message: 'Shifts that were made from it stay.',
                 }}

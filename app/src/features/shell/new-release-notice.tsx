@@ -6,7 +6,7 @@ import { Notice } from '@/ui/notice';
 import { askConfirmation } from '@/ui/overlay/confirmation';
 import { useColors } from '@/ui/theme';
 
-const RESTART_QUESTION = {
+const RESTART_CONFIRMATION = {
   title: 'Restart with the new version?',
   message: 'Save anything that you have typed first. You stay signed in.',
   confirmLabel: 'Restart',
@@ -21,7 +21,7 @@ export function NewReleaseNotice() {
   useEffect(() => onNewRelease(() => setHasNewRelease(true)), [onNewRelease]);
 
   async function confirmRestart() {
-    if (await askConfirmation(RESTART_QUESTION)) restartApp();
+    if (await askConfirmation(RESTART_CONFIRMATION)) restartApp();
   }
 
   if (!hasNewRelease) return null;

@@ -93,7 +93,10 @@ function TimeOffDecision({ timeOff }: { timeOff: TimeOff }) {
             fill
             endpoint={decideTimeOff}
             input={{ id, state: 'declined' }}
-            question={{ title: 'Decline this time off?', message: `${userName} is told at once.` }}
+            confirmation={{
+              title: 'Decline this time off?',
+              message: `${userName} is told at once.`,
+            }}
             onSuccess={goBack}
           />
         )}

@@ -51,7 +51,7 @@ export function CandidateList({
             variant="plain"
             endpoint={vacancyEndpoints.deleteVacancy}
             input={{ id: post.id }}
-            question={{
+            confirmation={{
               title: 'Delete this vacancy?',
               message: 'The post no longer counts as needed.',
             }}

@@ -11,7 +11,7 @@ import { ScrollBody } from '../screen/scroll-body';
 import { SubmitButton } from './submit-button';
 import type { ShapeForm } from './use-shape-form';
 
-const DISCARD_QUESTION = {
+const DISCARD_CONFIRMATION = {
   title: 'Discard changes?',
   message: 'What you entered has not been saved.',
   confirmLabel: 'Discard',
@@ -46,7 +46,7 @@ export function FormBody<Values extends FieldValues>({
   usePreventRemove(
     (isDirty || hasOtherInput) && !isSubmitting && !isSubmitSuccessful,
     ({ data }) => {
-      void askConfirmation(DISCARD_QUESTION).then((isConfirmed) => {
+      void askConfirmation(DISCARD_CONFIRMATION).then((isConfirmed) => {
         if (isConfirmed) navigation.dispatch(data.action);
       });
     },

@@ -52,7 +52,7 @@ export function MultiSelectField<Values extends FieldValues, Item extends { id: 
         />
       </Row>
       {isAdding && (
-        <Dialog title={label} holdsList onClose={() => setIsAdding(false)}>
+        <Dialog title={label} hasScrollableContent onClose={() => setIsAdding(false)}>
           <OptionList onSelect={addItem} />
         </Dialog>
       )}

@@ -42,7 +42,7 @@ export function SelectField<Values extends FieldValues, Value>(
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Dialog title={label} holdsList onClose={() => setIsOpen(false)}>
+        <Dialog title={label} hasScrollableContent onClose={() => setIsOpen(false)}>
           <OptionList onSelect={selectValue} />
         </Dialog>
       )}

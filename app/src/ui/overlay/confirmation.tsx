@@ -6,7 +6,7 @@ import { Text } from '../text';
 
 import { Dialog } from './dialog';
 
-export interface Question {
+export interface Confirmation {
   title: string;
   message: string;
   /** Names what will happen, such as "Cancel shift". Never "OK". */
@@ -15,23 +15,25 @@ export interface Question {
   isDestructive?: boolean;
 }
 
-interface OpenQuestion extends Question {
+interface PendingConfirmation extends Confirmation {
   resolve: (isConfirmed: boolean) => void;
 }
 
-const useQuestionStore = create<{ question: OpenQuestion | null }>(() => ({ question: null }));
+const useConfirmationStore = create<{ confirmation: PendingConfirmation | null }>(() => ({
+  confirmation: null,
+}));
 
 /** Do not call it from inside a `Dialog`: iOS presents only one sibling modal at a time. */
-export function askConfirmation(question: Question): Promise<boolean> {
+export function askConfirmation(confirmation: Confirmation): Promise<boolean> {
   dismissConfirmation();
   return new Promise((resolve) =>
-    useQuestionStore.setState({ question: { ...question, resolve } }),
+    useConfirmationStore.setState({ confirmation: { ...confirmation, resolve } }),
   );
 }
 
 function submitAnswer(isConfirmed: boolean): void {
-  useQuestionStore.getState().question?.resolve(isConfirmed);
-  useQuestionStore.setState({ question: null });
+  useConfirmationStore.getState().confirmation?.resolve(isConfirmed);
+  useConfirmationStore.setState({ confirmation: null });
 }
 
 export function dismissConfirmation(): void {
@@ -39,9 +41,9 @@ export function dismissConfirmation(): void {
 }
 
 export function ConfirmationHost() {
-  const question = useQuestionStore((state) => state.question);
-  if (!question) return null;
-  const { title, message, confirmLabel, dismissLabel = 'Go back', isDestructive } = question;
+  const confirmation = useConfirmationStore((state) => state.confirmation);
+  if (!confirmation) return null;
+  const { title, message, confirmLabel, dismissLabel = 'Go back', isDestructive } = confirmation;
 
   return (
     <Dialog title={title} onClose={dismissConfirmation}>

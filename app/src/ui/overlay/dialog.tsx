@@ -12,11 +12,11 @@ interface DialogProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
   /** The children scroll by themselves, and the dialog keeps its height as they change. */
-  holdsList?: boolean;
+  hasScrollableContent?: boolean;
 }
 
 /** Shown while it is mounted. Escape and Android's back button close it. */
-export function Dialog({ title, onClose, holdsList, children }: DialogProps) {
+export function Dialog({ title, onClose, hasScrollableContent, children }: DialogProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const frameStyle = {
@@ -41,7 +41,7 @@ export function Dialog({ title, onClose, holdsList, children }: DialogProps) {
       >
         <View
           onAccessibilityEscape={onClose}
-          style={[styles.frame, frameStyle, holdsList && styles.listFrame]}
+          style={[styles.frame, frameStyle, hasScrollableContent && styles.listFrame]}
         >
           <Row justify="space-between" style={styles.header}>
             <Text role="heading" aria-level={2} variant="heading">
@@ -49,7 +49,7 @@ export function Dialog({ title, onClose, holdsList, children }: DialogProps) {
             </Text>
             <IconButton icon={X} label="Close" onPress={onClose} />
           </Row>
-          {holdsList ? (
+          {hasScrollableContent ? (
             children
           ) : (
             <ScrollView

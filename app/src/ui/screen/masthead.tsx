@@ -17,7 +17,7 @@ export interface MastheadProps {
   title: string;
   subtitle?: string;
   actions?: ReactNode;
-  /** Stands under the title, on the masthead's background. */
+  /** Rendered under the title, on the masthead's background. */
   toolbar?: ReactNode;
 }
 

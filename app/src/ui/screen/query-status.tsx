@@ -64,7 +64,7 @@ export function Spinner() {
   );
 }
 
-/** Stands in for data that has not loaded. */
+/** The loading or error state of a query without data. */
 export function QueryPlaceholder({ query }: { query: QueryState }) {
   const isOnline = useIsOnline();
   const { isReloading, reload } = useReload();

@@ -2,7 +2,11 @@ import { router } from 'expo-router';
 
 import { useDeviceTime } from '@/data/device-time';
 import { Notice } from '@/ui/notice';
-import { getStanding, needsRenewal, sortByUrgency } from '@scheduling/domain/documents/urgency';
+import {
+  getDocumentStatus,
+  needsRenewal,
+  sortByUrgency,
+} from '@scheduling/domain/documents/urgency';
 import { formatCount } from '@scheduling/domain/text/format-count';
 
 import { useOwnDocuments } from './use-own-documents';
@@ -15,7 +19,7 @@ export function ExpiryBanner() {
   );
   if (!mostUrgent) return null;
 
-  const isExpired = getStanding(mostUrgent, today) === 'expired';
+  const isExpired = getDocumentStatus(mostUrgent, today) === 'expired';
   const rest =
     others.length > 0
       ? ` ${formatCount(others.length, 'more document needs', 'more documents need')} renewing.`

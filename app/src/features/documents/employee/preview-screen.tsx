@@ -80,7 +80,7 @@ function PreviewFooter({
             fill
             endpoint={documentEndpoints.deleteDocument}
             input={{ id }}
-            question={{
+            confirmation={{
               title: 'Delete this document?',
               message: `${title} and its file will be deleted for good.`,
             }}

@@ -39,7 +39,7 @@ function FileWithDetails({ document }: { document: ManagedDocument }) {
           label="Archive"
           endpoint={documentEndpoints.archiveDocument}
           input={{ id: document.id }}
-          question={{
+          confirmation={{
             title: 'Archive this document?',
             message: 'It stays on file, and no longer warns of its expiry. This cannot be undone.',
           }}

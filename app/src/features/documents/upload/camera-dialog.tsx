@@ -24,7 +24,7 @@ export function CameraDialog({ onAccept, onError, onClose }: CameraDialogProps) 
   const photoUri = capture.data;
 
   return (
-    <Dialog title="Take a photo" holdsList onClose={onClose}>
+    <Dialog title="Take a photo" hasScrollableContent onClose={onClose}>
       <View style={styles.viewfinder}>
         <Viewfinder ref={camera} onReady={() => setIsReady(true)} onError={onError} />
         {photoUri ? (

@@ -30,7 +30,7 @@ export function useDocumentUpload() {
       );
     } catch (error) {
       if (signal.aborted) throw new FormError({ file: 'Upload cancelled. Nothing was saved.' });
-      // An earlier try created the document, and only its answer was lost.
+      // An earlier attempt created the document, and only its response was lost.
       if (!hasErrorCode(error, 'document_exists')) throw error;
     } finally {
       setProgress(null);

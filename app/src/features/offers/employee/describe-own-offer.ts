@@ -29,7 +29,7 @@ function describeFilledOffer(offer: OwnOffer): string {
     : 'Taken by somebody else.';
 }
 
-/** Where an offer stands, as the signed-in guard should read it. */
+/** The status text of an offer for the signed-in guard. */
 export function describeOwnOffer(offer: OwnOffer): string {
   switch (offer.state) {
     case 'open':

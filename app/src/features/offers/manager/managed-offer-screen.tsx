@@ -70,7 +70,7 @@ function OfferActions({ offer }: { offer: ManagedOffer }) {
   const { now } = useDeviceTime();
   if (state === 'awaiting_approval') return <ExchangeDecision id={id} />;
   if (kind === 'call_out' && state !== 'withdrawn' && !hasEnded(offer, now)) {
-    const question = {
+    const confirmation = {
       title: 'End this call-out?',
       message: "The responders' shifts end now, and they are told.",
     };
@@ -80,19 +80,19 @@ function OfferActions({ offer }: { offer: ManagedOffer }) {
         variant="danger"
         endpoint={offerEndpoints.endCallOut}
         input={{ id }}
-        question={question}
+        confirmation={confirmation}
       />
     );
   }
   if (state !== 'open') return null;
-  const question = { title: 'Withdraw this offer?', message: 'Nobody can accept it any more.' };
+  const confirmation = { title: 'Withdraw this offer?', message: 'Nobody can accept it any more.' };
   return (
     <ActionButton
       label="Withdraw offer"
       variant="danger"
       endpoint={offerEndpoints.withdrawOffer}
       input={{ id }}
-      question={question}
+      confirmation={confirmation}
     />
   );
 }
@@ -114,7 +114,7 @@ function ExchangeDecision({ id }: { id: string }) {
         fill
         endpoint={offerEndpoints.decideExchange}
         input={{ id, isApproved: false }}
-        question={{
+        confirmation={{
           title: 'Decline this request?',
           message: 'Both guards are told, and keep their shifts.',
         }}

@@ -36,7 +36,7 @@ export function OfferButton({ post, chosenIds }: { post: OpenPost; chosenIds: st
   const { id, version, user } = post;
   const showResult = ({ offerId, vacancyId }: { offerId: string | null; vacancyId: string }) =>
     router.replace(offerId ? `/manage/offer/${offerId}` : `/manage/vacancy/${vacancyId}`);
-  const question = {
+  const confirmation = {
     title: `Release ${user.fullName}?`,
     message:
       'They are taken off what is left of the shift, and the post is vacant until somebody takes it.',
@@ -47,7 +47,7 @@ export function OfferButton({ post, chosenIds }: { post: OpenPost; chosenIds: st
         label="Release"
         endpoint={absenceEndpoints.releaseShift}
         input={{ id, version }}
-        question={question}
+        confirmation={confirmation}
         onSuccess={showResult}
       />
       <ActionButton
@@ -56,7 +56,7 @@ export function OfferButton({ post, chosenIds }: { post: OpenPost; chosenIds: st
         icon={undefined}
         endpoint={absenceEndpoints.releaseShift}
         input={{ id, version, offer: true, userIds }}
-        question={hasReportedAbsence ? undefined : question}
+        confirmation={hasReportedAbsence ? undefined : confirmation}
         onSuccess={showResult}
       />
     </Row>

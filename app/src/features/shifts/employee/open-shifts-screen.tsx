@@ -58,7 +58,7 @@ function ConfirmAllFooter({ shifts }: { shifts: Shift[] }) {
   const stillListed =
     confirmAll.data?.skipped.filter(({ id }) => shifts.some((shift) => shift.id === id)) ?? [];
 
-  // Started shifts are sent too: the server's clock decides, and its answer explains them.
+  // Started shifts are sent too: the server's clock decides, and its response explains them.
   const input = {
     ids: shifts.map(({ id }) => id),
     versions: Object.fromEntries(shifts.map(({ id, version }) => [id, version])),

@@ -69,7 +69,7 @@ function ManagedShiftDetails({ shift }: { shift: ManagedShift }) {
             fill
             endpoint={shiftEndpoints.cancelShift}
             input={{ id, version }}
-            question={{
+            confirmation={{
               title: 'Cancel this shift?',
               message: `${user.fullName} will be told that ${describeDatedShift(shift, site.name, siteZone.zone)} is cancelled. This cannot be undone.`,
             }}

@@ -44,7 +44,7 @@ function NewEntryScreen({ isDraft }: { isDraft: boolean }) {
     endTime = '',
   } = useLocalSearchParams<Partial<Record<'date' | 'startTime' | 'endTime', string>>>();
   const { isLoading, user, site } = usePreselection();
-  // A retry after a lost answer sends the same id, so it cannot make a second shift.
+  // A retry after a lost response sends the same id, so it cannot make a second shift.
   const [id] = useState(useServices().createUuid);
   const saveEdit = useSaveEditAndClose(isDraft);
 
