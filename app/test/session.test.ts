@@ -107,6 +107,15 @@ describe('sign-out', () => {
     expect(device.ports.notifications.dismissAll).toHaveBeenCalled();
   });
 
+  test('the next sign-in erases a cache entry that survived it', async () => {
+    await services.session.signOut();
+    writeCacheEntry('shifts', ['Harbour Gate'], device.ports.clock.now());
+
+    await services.session.start(company.manager.session);
+
+    expect(readCacheEntry('shifts')).toBeUndefined();
+  });
+
   test('a response that arrives after it is dropped', async () => {
     interceptRequests('/profile', async (_init, sendToServer) => {
       const response = await sendToServer();

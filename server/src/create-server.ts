@@ -14,7 +14,7 @@ export async function createServer(services: Services): Promise<FastifyInstance>
   await loadServerSecret(services, 'app-secret-check', 'ok');
 
   const server = await createHttpServer(services);
-  const worker = await startWorker(services);
+  const worker = startWorker(services);
   server.addHook('onClose', async () => {
     await worker.stop();
     await Promise.all([

@@ -35,6 +35,8 @@ export function createSessionController(ports: Ports, queryClient: QueryClient) 
   }
 
   async function start({ token, user, expiresAt }: Session): Promise<void> {
+    // The app may have been killed between the previous user's sign-out and its cache write.
+    if (!useSessionStore.getState().account) clearOfflineCache();
     const account = { userId: user.id, role: user.role, expiresAt };
     useSessionStore.setState({
       account,

@@ -18,7 +18,7 @@ export function CodeStep({ flow, ticket, method, autoFocus = true }: CodeStepPro
   const form = useShapeForm({
     shape: authEndpoints.verifyMfa.input,
     defaultValues: { ticket, code: '' },
-    onSubmit: (input) => flow.call(authEndpoints.verifyMfa, input).then(flow.advance),
+    onSubmit: (input) => flow.callEndpoint(authEndpoints.verifyMfa, input).then(flow.goToStep),
   });
   const hint =
     method === 'email' ? `We mailed it to ${flow.email}.` : 'Your authenticator app shows it.';

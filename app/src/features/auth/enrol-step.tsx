@@ -26,7 +26,8 @@ interface EnrolStepProps {
 
 export function EnrolStep({ flow, ticket, methods }: EnrolStepProps) {
   const enrol = useMutation({
-    mutationFn: (method: MfaMethod) => flow.call(authEndpoints.enrolMfa, { ticket, method }),
+    mutationFn: (method: MfaMethod) =>
+      flow.callEndpoint(authEndpoints.enrolMfa, { ticket, method }),
   });
   const enrolment = enrol.data;
 

@@ -11,7 +11,8 @@ export function FirstPasswordStep({ flow, ticket }: { flow: SignInFlow; ticket: 
   const form = useShapeForm({
     shape: authEndpoints.setFirstPassword.input,
     defaultValues: { ticket, newPassword: '' },
-    onSubmit: (input) => flow.call(authEndpoints.setFirstPassword, input).then(flow.advance),
+    onSubmit: (input) =>
+      flow.callEndpoint(authEndpoints.setFirstPassword, input).then(flow.goToStep),
   });
 
   return (

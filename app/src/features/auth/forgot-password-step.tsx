@@ -19,7 +19,9 @@ export function ForgotPasswordStep({ flow }: { flow: SignInFlow }) {
     shape: authEndpoints.requestPasswordRecovery.input,
     defaultValues: { email: flow.email },
     onSubmit: (input) =>
-      flow.call(authEndpoints.requestPasswordRecovery, input).then(() => setMailedTo(input.email)),
+      flow
+        .callEndpoint(authEndpoints.requestPasswordRecovery, input)
+        .then(() => setMailedTo(input.email)),
   });
 
   if (config?.isMailAvailable === false)
@@ -48,7 +50,7 @@ function NewPasswordForm({ flow, email }: { flow: SignInFlow; email: string }) {
     shape: authEndpoints.recoverPassword.input,
     defaultValues: { email, mailedCode: '', code: '', newPassword: '' },
     async onSubmit(input) {
-      await flow.call(authEndpoints.recoverPassword, input);
+      await flow.callEndpoint(authEndpoints.recoverPassword, input);
       flow.restartWithNotice('Password changed. Sign in with the new one.');
     },
   });

@@ -69,7 +69,7 @@ export function useSignInFlow() {
     email,
     notice,
     logIn,
-    call,
+    callEndpoint,
     goToStep,
     restart,
     restartWithNotice,

@@ -45,7 +45,7 @@ export function RunSummary({
         </Row>
         {vacancyCount === 0 && (
           <Text color="muted">
-            No future post is vacant in this period. A site's cover is set under Sites.
+            No future post is vacant in this period. A site&apos;s cover is set under Sites.
           </Text>
         )}
       </Card>
