@@ -37,14 +37,18 @@ describe.each(Object.entries(contract))('%s', (operationName, { access, output }
 
   if (access === 'public') return;
 
+  // A refused request changes nothing, so the tests below share one sample.
+  let samplePromise;
+  const getSample = () => (samplePromise ??= prepareSample(server, operationName));
+
   it('refuses a request without a session', async () => {
-    const { input } = await prepareSample(server, operationName);
+    const { input } = await getSample();
 
     expect((await server.anonymous.request(operationName, input)).status).toBe(401);
   });
 
   it("keeps a guard's records from another guard", async () => {
-    const sample = await prepareSample(server, operationName);
+    const sample = await getSample();
     const { company, caller, input, isSharedWithColleagues } = sample;
     const colleague = await company.addUser();
 
@@ -56,7 +60,7 @@ describe.each(Object.entries(contract))('%s', (operationName, { access, output }
   });
 
   it("keeps a company's records from another company's manager", async () => {
-    const sample = await prepareSample(server, operationName);
+    const sample = await getSample();
     const { company, caller, input } = sample;
     const { manager: foreignManager } = await createTestCompany(server);
 

@@ -29,8 +29,9 @@ export async function cancelShift(
   { id, version }: Input<'cancelShift'>,
 ): Promise<ManagedShift> {
   const shift = await lockShift(context, id);
-  if (shift.state === 'cancelled') return getManagedShift(context, { id });
-  return saveShift(context, { id, version: version ?? shift.version, assignment: null });
+  const change = { id, version: version ?? shift.version, isDraft: false, assignment: null };
+  if (shift.state !== 'cancelled') await applyChanges(context, [change]);
+  return getManagedShift(context, { id });
 }
 
 async function saveShift(context: CallerContext, change: Omit<RosterChange, 'isDraft'>) {
