@@ -38,7 +38,7 @@ function toPushResult(answer: ExpoPushTicket | ExpoPushReceipt): PushResult {
   return { status: 'rejected', reason };
 }
 
-/** A 4xx other than 429 gives the same answer on a retry. */
+/** A 4xx other than 429 would fail again on a retry. */
 function isPermanentFailure(error: unknown): error is { statusCode: number; code?: string } {
   const statusCode = error instanceof Error && 'statusCode' in error ? Number(error.statusCode) : 0;
   return statusCode >= 400 && statusCode < 500 && statusCode !== 429;

@@ -98,7 +98,7 @@ import { exportHoursCsv, exportHoursXlsx, listHours } from './features/reports/h
 import { exportLicensingProof, listLicensingProof } from './features/reports/licensing-proof';
 import { changeRoster } from './features/roster/apply-changes';
 import { discardDrafts, getDraft, publishDrafts } from './features/roster/drafts';
-import { listEntryObjections } from './features/roster/judged-entries';
+import { listEntryObjections } from './features/roster/evaluated-entries';
 import { copyWeeks, repeatWeekly } from './features/roster/repeat-entries';
 import {
   applyRotation,

@@ -11,7 +11,7 @@ export interface Endpoint {
   summary: string;
   /** The query string of a GET or an upload, otherwise the JSON body. */
   input?: Shape<object>;
-  /** The JSON response. An endpoint without one answers 204. */
+  /** The JSON response. An endpoint without one responds with 204. */
   output?: Shape;
   /** The output is one page of a list; see `paging.ts`. */
   isPaged?: true;

@@ -147,7 +147,7 @@ interface ApiErrorOptions {
   field?: string;
   /** A separate problem for each input field. */
   fields?: FieldProblems;
-  /** More exact words than the catalog's, such as a rule's objection. */
+  /** Overrides the catalog's message, for example with a rule violation. */
   message?: string;
   /** Values for the `{placeholders}` of the message. */
   values?: Record<string, string>;

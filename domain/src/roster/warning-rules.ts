@@ -4,7 +4,7 @@ import { type DayNumber, getWeekNumber } from '../time/day-number';
 
 import type { Booking, PersonFacts, Slot, WorkLimits } from './facts';
 
-// Limits are compared with unrounded time. Only the words are rounded.
+// Limits are compared with unrounded time. Only the messages are rounded.
 
 export function checkRest(
   slot: Slot,

@@ -42,9 +42,9 @@ function describeEvent(
   { shiftId, before, after }: ShiftEvent,
   facts: MessageFacts,
 ): AddressedNotification[] {
-  const describe = (shift: Assignment, format = describeDatedShift) =>
+  const formatShift = (shift: Assignment, format = describeDatedShift) =>
     format(shift, facts.getSiteName(shift.siteId), facts.getUserZone(shift.userId));
-  const address = ({ userId }: Assignment, title: string, body: string) => ({
+  const buildMessage = ({ userId }: Assignment, title: string, body: string) => ({
     userId,
     title,
     body,
@@ -54,21 +54,21 @@ function describeEvent(
   if (before && before.userId === after?.userId) {
     return needsReconfirmation(before, after)
       ? [
-          address(
+          buildMessage(
             after,
             getChangeTitle(before, after),
-            `${describe(after)}. Was ${describe(before)}.`,
+            `${formatShift(after)}. Was ${formatShift(before)}.`,
           ),
         ]
-      : [address(after, 'Shift notes changed', describe(after))];
+      : [buildMessage(after, 'Shift notes changed', formatShift(after))];
   }
 
   const messages = [];
   if (before)
     messages.push(
-      address(before, after ? 'Taken off a shift' : 'Shift cancelled', describe(before)),
+      buildMessage(before, after ? 'Taken off a shift' : 'Shift cancelled', formatShift(before)),
     );
-  if (after) messages.push(address(after, 'New shift', describe(after, describeShift)));
+  if (after) messages.push(buildMessage(after, 'New shift', formatShift(after, describeShift)));
   return messages;
 }
 

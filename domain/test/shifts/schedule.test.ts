@@ -17,7 +17,7 @@ describe('selectTodayShifts', () => {
     expect(selectTodayShifts([nightShift], toBerlinDate('2027-06-01 02:00'), BERLIN)).toEqual([]);
   });
 
-  it("judges the day in the device's zone", () => {
+  it("evaluates the day in the device's zone", () => {
     const shift = buildShift('2027-06-01', '00:30', '06:00');
     const now = toBerlinDate('2027-05-31 12:00');
 

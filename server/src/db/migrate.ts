@@ -12,7 +12,7 @@ import { CONNECT_TIMEOUT_MS, createPool } from './pool';
 
 const MIGRATIONS_DIRECTORY = new URL('migrations/', import.meta.url);
 
-/** Brings the schema up to date. Processes that start together take turns. */
+/** Brings the schema up to date. Concurrent runs are serialised. */
 export async function migrate(url: string, logger: Logger): Promise<void> {
   const loginClient = await connectAsLoginRole(url);
   const pool = createPool({ connectionString: url, max: 2 }, logger);

@@ -7,7 +7,7 @@ import type { Services } from '../operation';
 
 import { readBearerCaller } from './credentials';
 
-/** Words Fastify's own refusals, such as malformed JSON, like those of the operations. */
+/** Formats Fastify's own errors, such as malformed JSON, like those of the operations. */
 function toApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) return error;
   const { statusCode = 500, code } = error;

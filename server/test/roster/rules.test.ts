@@ -39,7 +39,7 @@ describe('a blocking rule', () => {
     });
   });
 
-  it("judges validity in the site's time zone", async () => {
+  it("evaluates validity in the site's time zone", async () => {
     const company = await createCompanyRequiringLicence({ timeZone: 'America/New_York' });
     await addQualification(company, { validUntil: '2027-05-15' });
 

@@ -30,7 +30,7 @@ export class FailedAttempt extends Error {
 
 /**
  * Runs one check of a password or code under the lock-out rules, in a system transaction. The
- * counter's row lock makes parallel attempts on one email take turns, across processes too.
+ * counter's row lock serialises parallel attempts on one email, across processes too.
  */
 export async function runAttempt<Result>(
   { services, now }: { services: Services; now: Date },

@@ -17,7 +17,7 @@ function canRecoverAlone(account: Account | undefined): account is Account {
   return account?.active === true && account.mfaMethod === 'totp';
 }
 
-/** Answers alike for every email, and does not wait for the mail, whose delay would tell. */
+/** Responds identically for every email, and does not await the mail, to avoid a timing leak. */
 export async function requestPasswordRecovery(
   context: PublicContext,
   { email }: Input<'requestPasswordRecovery'>,

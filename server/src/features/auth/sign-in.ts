@@ -75,7 +75,7 @@ export function setFirstPassword(
   });
 }
 
-/** Called only after the right password, so that neither answer reveals that an account exists. */
+/** Called only after the right password, so that neither response reveals that an account exists. */
 function assertUsable({ active, temporaryPasswordExpiresAt }: Account, now: Date): void {
   if (!active) throw new ApiError('account_disabled');
   if (temporaryPasswordExpiresAt && Date.parse(temporaryPasswordExpiresAt) <= now.getTime()) {

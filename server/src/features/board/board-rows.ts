@@ -5,7 +5,7 @@ import { groupBy } from '@scheduling/domain/collections/group-by';
 import { anyOf, containsText } from '../../db/expressions';
 import { selectPage } from '../../db/paging';
 import type { CallerContext, Input, Output } from '../../operation';
-import { listJudgedEntries } from '../roster/judged-entries';
+import { listJudgedEntries } from '../roster/evaluated-entries';
 import { getEnclosingRange, selectEntries } from '../roster/roster-entries';
 import { getSite, listSites } from '../sites/read-sites';
 import { computeCover } from '../vacancies/compute-cover';

@@ -11,8 +11,8 @@ import { insertJudgedDrafts } from '../roster/create-drafts';
 import { writeChanges } from '../roster/write-changes';
 
 import { writeInBatches } from './batched-writes';
+import { evaluateShifts } from './evaluate-shifts';
 import { unwrapOutcome } from './file-tasks';
-import { judgeShifts } from './judge-shifts';
 import { unpackRoster } from './roster-chunks';
 import { createImportOperation, type ProgressListener } from './run-import';
 import { loadStoredRoster, lockStoredRoster, type StoredRoster } from './stored-roster';
@@ -80,7 +80,7 @@ export const importShifts = createImportOperation('shifts', async (context, file
 
   if (!dryRun) await lockStoredRoster(context, roster);
   const stored = await loadStoredRoster(context, roster);
-  const drafts = await judgeShifts(context, roster, stored);
+  const drafts = await evaluateShifts(context, roster, stored);
   const timeOff = planTimeOff(roster.daysOff, stored, directory.companyZone);
 
   return {

@@ -5,7 +5,7 @@ import { groupBy } from '@scheduling/domain/collections/group-by';
 import type { readShifts } from '@scheduling/domain/imports/read-shifts';
 import type { ImportedRoster } from '@scheduling/domain/imports/shift-resolver';
 
-import { createPacer } from './pacer';
+import { createEventLoopYielder } from './event-loop-yielder';
 
 type ReadResult = ReturnType<typeof readShifts>;
 type Chunk = ImportedRoster & { rows: ImportRow[] };
@@ -30,11 +30,11 @@ export function packRoster({ preview, roster }: ReadResult) {
 }
 
 export async function unpackRoster(packed: ReturnType<typeof packRoster>): Promise<ReadResult> {
-  const pauseIfBusy = createPacer();
+  const yieldIfBusy = createEventLoopYielder();
   const chunks: Chunk[] = [];
   for (const bytes of packed.chunks) {
     chunks.push(deserialize(bytes) as Chunk);
-    await pauseIfBusy();
+    await yieldIfBusy();
   }
   return {
     preview: { ...packed.preview, rows: chunks.flatMap(({ rows }) => rows) },

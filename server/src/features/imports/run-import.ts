@@ -42,7 +42,7 @@ function parseAnswers(json = '{}'): ImportAnswers {
   throw new ApiError('invalid_input', { fields: { answers: 'Must be a JSON object of texts' } });
 }
 
-/** A company's saves take turns, so that the second of two equal ones finds nothing to change. */
+/** A company's saves are serialised, so that the second of two equal ones finds nothing to change. */
 async function lockCompanyImports({ db, caller }: CallerContext): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtextextended(${`imports ${caller.companyId}`}, 0))`.execute(
     db,
@@ -76,7 +76,7 @@ async function saveFile(
   return { isSaved: true, ...summary, ...preview, slips };
 }
 
-/** A save plans the file again, so it is judged against what is stored at that moment. */
+/** A save plans the file again, so it is evaluated against what is stored at that moment. */
 export function createImportOperation(kind: ImportKind, planImport: Planner) {
   return async (
     upload: UploadContext,
@@ -93,7 +93,7 @@ export function createImportOperation(kind: ImportKind, planImport: Planner) {
         ),
       );
     } finally {
-      // Tidying up must not replace a response that holds passwords.
+      // Cleanup must not replace a response that holds passwords.
       await run?.deleteObsoleteRuns().catch((error: unknown) => {
         upload.services.logger.warn({ error }, 'Could not delete obsolete import runs');
       });

@@ -7,7 +7,7 @@ import type { Services } from '../../operation';
 const RECEIPT_DELAY_MS = 15 * MILLISECONDS_PER_MINUTE;
 const RECEIPT_LIFETIME_MS = MILLISECONDS_PER_DAY;
 
-/** Most uninstalled apps show up only in the receipt, not in the answer to the send. */
+/** Most uninstalled apps show up only in the receipt, not in the send response. */
 export async function checkPushReceipts({
   database,
   clock,

@@ -126,7 +126,7 @@ async function createClaimedShift(context: CallerContext, offer: StoredOffer): P
       notification: 'none',
     });
   } catch (error) {
-    // The rule's own words would tell a guard about a draft.
+    // The rule's own message would tell a guard about a draft.
     throw error instanceof ApiError && error.code === 'shift_overlap'
       ? new ApiError('shift_overlap')
       : error;

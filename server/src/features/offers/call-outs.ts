@@ -25,12 +25,13 @@ export async function startCallOut(
   assertNoProblem('endAt', findPeriodProblem(callOut, await getSiteZone(context, siteId)));
 
   const offer = await insertOffer(context, { kind: 'call_out', ...callOut });
-  const candidates = await findCandidates(context, callOut);
-  await sendOffer(
-    context,
-    offer,
-    candidates.filter(({ dutyStatus }) => dutyStatus === 'ready'),
-  );
+  const readyUsers = await context.db
+    .selectFrom('users')
+    .select('id')
+    .where((eb) => eb.and({ companyId: offer.companyId, dutyStatus: 'ready' }))
+    .execute();
+  const readyUserIds = readyUsers.map(({ id }) => id);
+  await sendOffer(context, offer, await findCandidates(context, callOut, readyUserIds));
   return getManagedOffer(context, offer);
 }
 

@@ -6,7 +6,7 @@ import { hasStarted } from '@scheduling/domain/shifts/period';
 import { withSystemAccess } from '../../db/database';
 import { pageArray } from '../../db/page-array';
 import type { CallerContext, Input } from '../../operation';
-import { judgeAssignments, loadRosterFacts, releaseBooking } from '../roster/roster-facts';
+import { evaluateAssignments, loadRosterFacts, releaseBooking } from '../roster/roster-facts';
 import { getOwnShift } from '../shifts/read-own-shifts';
 import { findCandidates } from '../vacancies/candidates';
 import { lockSiteCover } from '../vacancies/vacancies';
@@ -70,12 +70,7 @@ export async function proposeExchange(
       shiftId,
       shiftVersion,
     });
-    const candidates = await findCandidates(context, shift);
-    await sendOffer(
-      context,
-      newOffer,
-      candidates.filter((candidate) => candidate.userId === userId),
-    );
+    await sendOffer(context, newOffer, await findCandidates(context, shift, [userId]));
     return newOffer;
   });
   return getOwnOffer(context, offer);
@@ -121,10 +116,10 @@ async function assertExchangePossible(context: CallerContext, offer: StoredOffer
     changes.flatMap(({ before, assignment }) => [before, assignment]),
   );
   for (const { before } of changes) releaseBooking(facts, before);
-  const judgements = judgeAssignments(
+  const ruleResults = evaluateAssignments(
     facts,
     changes.map(({ assignment }) => assignment),
   );
-  if (judgements.some(({ blockers }) => blockers.length > 0))
+  if (ruleResults.some(({ blockers }) => blockers.length > 0))
     throw new ApiError('exchange_not_possible');
 }

@@ -36,13 +36,7 @@ export async function offerVacancy(
       endAt,
     }));
 
-  const candidates = await findCandidates(context, vacancy);
-  const chosenIds = userIds && new Set(userIds);
-  await sendOffer(
-    context,
-    offer,
-    candidates.filter(({ userId }) => chosenIds?.has(userId) ?? true),
-  );
+  await sendOffer(context, offer, await findCandidates(context, vacancy, userIds));
   return getManagedOffer(context, offer);
 }
 

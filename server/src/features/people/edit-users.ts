@@ -24,7 +24,7 @@ export async function updateUser(
   { id, ...changes }: Input<'updateUser'>,
 ): Promise<ManagedUser> {
   const { db, caller } = context;
-  // Two managers who disable each other take turns, so the second finds that they are the last.
+  // Two managers who disable each other are serialised, so the second finds that they are the last.
   await db
     .selectFrom('companies')
     .select('id')

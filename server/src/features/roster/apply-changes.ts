@@ -12,7 +12,7 @@ import { lockVacancy } from '../vacancies/vacancies';
 import { lockChanges, type LockedChange } from './lock-changes';
 import {
   describeSubject,
-  judgeAssignments,
+  evaluateAssignments,
   lockRosterFacts,
   releaseBooking,
   type RosterFacts,
@@ -27,7 +27,7 @@ interface ApplyOptions extends WriteOptions {
   notification?: 'immediate' | 'bulk' | 'none';
 }
 
-type Judgement = ReturnType<typeof judgeChanges>[number];
+type RuleResult = ReturnType<typeof evaluateChanges>[number];
 
 /** The one way in which shifts change: lock, check the rules, write, tell the guards. */
 export async function applyChanges(
@@ -43,15 +43,15 @@ export async function applyChanges(
       .filter((assignment) => assignment !== null),
   );
 
-  const judgements = judgeChanges(facts, changes);
-  assertNotBlocked(facts, judgements);
-  const warnings = judgements.flatMap((judgement) =>
-    toFindings(facts, judgement.assignment, judgement.warnings),
+  const ruleResults = evaluateChanges(facts, changes);
+  assertNotBlocked(facts, ruleResults);
+  const warnings = ruleResults.flatMap((ruleResult) =>
+    toFindings(facts, ruleResult.assignment, ruleResult.warnings),
   );
   if (options.stopOnWarnings && warnings.length > 0) return { isSaved: false, warnings, saved: [] };
 
   await writeChanges(context, changes, options);
-  await recordWarnings(context, judgements);
+  await recordWarnings(context, ruleResults);
   if (options.notification !== 'none') {
     const messages = buildShiftMessages(
       changes.filter(({ isDraft }) => !isDraft),
@@ -76,32 +76,34 @@ export async function changeRoster(
   return applyChanges(context, changes, { stopOnWarnings });
 }
 
-/** A change of notes alone is not judged, so it works even on a shift that breaks a rule. */
-function judgeChanges(facts: RosterFacts, changes: LockedChange[]) {
+/** A change of notes alone is not evaluated, so it works even on a shift that breaks a rule. */
+function evaluateChanges(facts: RosterFacts, changes: LockedChange[]) {
   const placedAssignments = [];
   for (const { shiftId, isDraft, before, after } of changes) {
     if (before && after && !needsReconfirmation(before, after)) continue;
     if (before) releaseBooking(facts, before);
     if (after) placedAssignments.push({ ...after, shiftId, isDraft });
   }
-  return judgeAssignments(facts, placedAssignments);
+  return evaluateAssignments(facts, placedAssignments);
 }
 
-function assertNotBlocked(facts: RosterFacts, judgements: Judgement[]): void {
-  for (const { assignment, blockers } of judgements) {
+function assertNotBlocked(facts: RosterFacts, ruleResults: RuleResult[]): void {
+  for (const { assignment, blockers } of ruleResults) {
     if (!blockers[0]) continue;
     const objections = blockers.map(({ message }) => message).join('. ');
     const message =
-      judgements.length === 1 ? objections : `${describeSubject(facts, assignment)}: ${objections}`;
+      ruleResults.length === 1
+        ? objections
+        : `${describeSubject(facts, assignment)}: ${objections}`;
     throw new ApiError(blockers[0].code, { message });
   }
 }
 
 async function recordWarnings(
   { db, caller: { companyId } }: CallerContext,
-  judgements: Judgement[],
+  ruleResults: RuleResult[],
 ): Promise<void> {
-  const entries = judgements
+  const entries = ruleResults
     .filter(({ assignment, warnings }) => !assignment.isDraft && warnings.length > 0)
     .map(({ assignment: { shiftId, userId }, warnings }) => ({
       companyId,

@@ -6,10 +6,10 @@ import type { Assignment } from '@scheduling/domain/shifts/assignment';
 
 import type { CallerContext } from '../../operation';
 
-import { judgeAssignments, lockRosterFacts, toFindings } from './roster-facts';
+import { evaluateAssignments, lockRosterFacts, toFindings } from './roster-facts';
 import { writeChanges } from './write-changes';
 
-/** Stores assignments that `judgeAssignments` has passed in this transaction. Returns their ids. */
+/** Stores assignments that `evaluateAssignments` has passed in this transaction. Returns their ids. */
 export async function insertJudgedDrafts(
   context: CallerContext,
   assignments: Assignment[],
@@ -32,10 +32,10 @@ export async function createDrafts(
   { dryRun = false },
 ): Promise<DraftingResult> {
   const facts = await lockRosterFacts(context, assignments);
-  const judgements = judgeAssignments(facts, assignments);
-  const accepted = judgements.filter(({ blockers }) => blockers.length === 0);
-  const skipped = judgements.filter(({ blockers }) => blockers.length > 0);
-  const warned = judgements.filter(({ warnings }) => warnings.length > 0);
+  const ruleResults = evaluateAssignments(facts, assignments);
+  const accepted = ruleResults.filter(({ blockers }) => blockers.length === 0);
+  const skipped = ruleResults.filter(({ blockers }) => blockers.length > 0);
+  const warned = ruleResults.filter(({ warnings }) => warnings.length > 0);
 
   return {
     draftCount: accepted.length,

@@ -17,7 +17,7 @@ interface PeopleQuery {
   company: Company;
   /** By default everybody in the company. */
   userIds?: string[];
-  /** The facts are complete for judging any shift within these periods. */
+  /** The facts are complete for evaluation any shift within these periods. */
   periods: Period[];
 }
 
@@ -95,7 +95,7 @@ export async function loadPeople(
 }
 
 /**
- * Makes changes to these people's time take turns, so that the rules judge what is really stored.
+ * Serialises changes to these people's shifts, so that the rules evaluate what is really stored.
  * Row locks, unlike advisory ones, are not limited in number. Lock shifts first, then people.
  */
 export async function lockPeople({ db, caller }: CallerContext, userIds: string[]): Promise<void> {

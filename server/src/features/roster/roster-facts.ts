@@ -70,7 +70,10 @@ export function releaseBooking(facts: RosterFacts, { userId, startAt }: Assignme
  * Runs the rule engine over `assignments` in order, booking each that is not blocked in `facts`.
  * Warnings are found afterwards, so that they take the whole set into account.
  */
-export function judgeAssignments<Item extends Assignment>(facts: RosterFacts, assignments: Item[]) {
+export function evaluateAssignments<Item extends Assignment>(
+  facts: RosterFacts,
+  assignments: Item[],
+) {
   const placements = assignments.map((assignment) => {
     const person = facts.getPerson(assignment.userId);
     assertNoProblem('endAt', findPeriodProblem(assignment, facts.getSiteZone(assignment.siteId)));

@@ -66,7 +66,7 @@ export async function getVacancy(
   return omitZone(vacancy);
 }
 
-/** Makes those who fill a site's vacancies take turns. Take it before any lock on shifts or people. */
+/** Serialises the filling of a site's vacancies. Take it before any lock on shifts or people. */
 export async function lockSiteCover({ db }: CallerContext, siteId: string): Promise<void> {
   await db.selectFrom('sites').where('id', '=', siteId).forNoKeyUpdate().execute();
 }

@@ -13,13 +13,13 @@ import { toDaySpan, toSlot } from '@scheduling/domain/roster/facts';
 
 import type { CallerContext } from '../../operation';
 import {
-  judgeAssignments,
+  evaluateAssignments,
   loadRosterFacts,
   releaseBooking,
   type RosterFacts,
 } from '../roster/roster-facts';
 
-import { createPacer } from './pacer';
+import { createEventLoopYielder } from './event-loop-yielder';
 import type { StoredRoster } from './stored-roster';
 
 function describeOverlapInFile(draft: PlannedDraft, shifts: ImportedShift[]): string | undefined {
@@ -30,7 +30,7 @@ function describeOverlapInFile(draft: PlannedDraft, shifts: ImportedShift[]): st
     : `Overlaps the shift in row ${other.row.row}`;
 }
 
-function judgePersonShifts(
+function evaluatePersonShifts(
   facts: RosterFacts,
   shifts: ImportedShift[],
   entries: StoredEntry[],
@@ -40,7 +40,7 @@ function judgePersonShifts(
   const drafts = matchShifts(shifts, entries, facts.getSiteZone);
   for (const { replacedDraft } of drafts) if (replacedDraft) releaseBooking(facts, replacedDraft);
 
-  for (const { assignment: draft, blockers, warnings } of judgeAssignments(facts, drafts)) {
+  for (const { assignment: draft, blockers, warnings } of evaluateAssignments(facts, drafts)) {
     const { row, location } = draft;
     for (const { code, message } of blockers) {
       const overlapInFile =
@@ -53,7 +53,7 @@ function judgePersonShifts(
 }
 
 /** Runs the rule engine over the new and changed shifts, reports in their rows, and returns them. */
-export async function judgeShifts(
+export async function evaluateShifts(
   context: CallerContext,
   roster: ImportedRoster,
   { entriesByUser }: StoredRoster,
@@ -61,17 +61,17 @@ export async function judgeShifts(
   const facts = await loadRosterFacts(context, roster.shifts);
   const daysOffByUser = groupBy(roster.daysOff, ({ userId }) => userId);
 
-  const pauseIfBusy = createPacer();
+  const yieldIfBusy = createEventLoopYielder();
   const drafts = [];
   for (const [userId, shifts] of groupBy(roster.shifts, (shift) => shift.userId)) {
     for (const { date } of daysOffByUser.get(userId) ?? [])
       facts.getPerson(userId).approvedTimeOff.push(toDaySpan({ fromDate: date, untilDate: date }));
-    // Fills the cache of time zone lookups, the slow part of judging, in steps that can pause.
+    // Fills the cache of time zone lookups, the slow part of evaluation, in steps that can pause.
     for (const shift of shifts) {
       toSlot(shift, facts.getSite(shift.siteId), facts.company.timeZone);
-      await pauseIfBusy();
+      await yieldIfBusy();
     }
-    drafts.push(...judgePersonShifts(facts, shifts, entriesByUser.get(userId) ?? []));
+    drafts.push(...evaluatePersonShifts(facts, shifts, entriesByUser.get(userId) ?? []));
   }
   return drafts;
 }

@@ -7,7 +7,7 @@ const PAUSE_MS = 2;
  * Returns a function for a long loop to await. It pauses on a timer, because another request needs
  * several turns of the event loop, and `setImmediate` would give it only one.
  */
-export function createPacer(): () => Promise<void> {
+export function createEventLoopYielder(): () => Promise<void> {
   let busySince = performance.now();
   return async () => {
     if (performance.now() - busySince < MAX_BUSY_MS) return;

@@ -9,7 +9,7 @@ import type { CallerContext, Input } from '../../operation';
 import { type EntryFilter, getEntry, listEntries } from './roster-entries';
 import { loadRosterFacts, type RosterFacts } from './roster-facts';
 
-function judgeStoredEntry(
+function evaluateStoredEntry(
   { company, getPerson, getSite }: RosterFacts,
   entry: Assignment,
 ): Objection[] {
@@ -26,7 +26,7 @@ export async function listJudgedEntries(
   return entries.map((entry) => ({
     ...entry,
     userName: facts.getPerson(entry.userId).fullName,
-    objections: judgeStoredEntry(facts, entry),
+    objections: evaluateStoredEntry(facts, entry),
   }));
 }
 
@@ -35,5 +35,5 @@ export async function listEntryObjections(
   { id }: Input<'listEntryObjections'>,
 ): Promise<Objection[]> {
   const entry = await getEntry(context, id);
-  return judgeStoredEntry(await loadRosterFacts(context, [entry]), entry);
+  return evaluateStoredEntry(await loadRosterFacts(context, [entry]), entry);
 }
