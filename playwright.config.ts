@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
@@ -6,7 +8,8 @@ export default defineConfig({
   projects: [{ name: 'tests' }, { name: 'screenshots', testMatch: '*.screenshots.ts' }],
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  // Each worker's server may open 19 of PostgreSQL's default 100 connections.
+  workers: Math.min(4, availableParallelism()),
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',

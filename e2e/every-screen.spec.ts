@@ -26,14 +26,21 @@ async function findViolations(page: Page): Promise<string[]> {
     .map(({ id, nodes }) => `${new URL(page.url()).pathname}: ${id}: ${nodes[0].html}`);
 }
 
+// The manager's screens are split in two, so that they can run in parallel.
 const tours = [
-  { account: 'guard', viewport: SMALL_PHONE, pathPattern: /./ },
-  { account: 'manager', viewport: SMALL_PHONE, pathPattern: /./ },
-  { account: 'manager', viewport: DESK, pathPattern: /\/plan$|\/document\// },
+  { account: 'guard', screens: 'screens', viewport: SMALL_PHONE, pathPattern: /./ },
+  { account: 'manager', screens: 'record screens', viewport: SMALL_PHONE, pathPattern: /\d/ },
+  { account: 'manager', screens: 'other screens', viewport: SMALL_PHONE, pathPattern: /^\D*$/ },
+  {
+    account: 'manager',
+    screens: 'wide screens',
+    viewport: DESK,
+    pathPattern: /\/plan$|\/document\//,
+  },
 ];
 
-for (const { account, viewport, pathPattern } of tours) {
-  test(`axe finds no serious violation on a ${account}'s screens at ${viewport.width} px`, async ({
+for (const { account, screens, viewport, pathPattern } of tours) {
+  test(`axe finds no serious violation on a ${account}'s ${screens} at ${viewport.width} px`, async ({
     server,
     openApp,
   }) => {

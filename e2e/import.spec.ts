@@ -97,7 +97,7 @@ test('an empty company gets from three workbooks to a published month and its ho
   const download = page.waitForEvent('download');
   await getButton(page, 'CSV').click();
   const hoursCsv = await readFile(await (await download).path(), 'utf8');
-  expect(hoursCsv).toMatch(/Lena Vogt,0073,2,15\.5,.*\r\nOmar Aziz,0074,1,12,/);
+  expect(hoursCsv).toMatch(/Lena Vogt,0073,.*,2,15\.5,.*\r\nOmar Aziz,0074,.*,1,12,/);
   expect(String(await manager.call('exportHoursCsv', { month: '2027-10' }))).toBe(hoursCsv);
 });
 

@@ -12,7 +12,7 @@ for (const { name, account, ...options } of pictures) {
   test(`docs/images/${name}.png`, async ({ server, openApp }) => {
     const page = await openApp(await signInToDemo(server, account), options);
     await waitUntilLoaded(page);
-    await page.waitForLoadState('networkidle');
+
     await sharp(await page.screenshot())
       .png({ palette: true })
       .toFile(`docs/images/${name}.png`);

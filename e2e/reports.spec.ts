@@ -18,7 +18,7 @@ test("a manager downloads last month's hours", async ({ company, openApp }) => {
 
   expect(download.suggestedFilename()).toBe('scheduled-hours-by-person-2027-04-01.csv');
   expect(await readFile(await download.path(), 'utf8')).toContain(
-    'Amira Haddad,0042,1,8.5,4.5,2.5,0',
+    `Amira Haddad,0042,${company.guard.email},1,8.5,4.5,2.5,0`,
   );
 });
 

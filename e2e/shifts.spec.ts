@@ -63,9 +63,9 @@ test('the address can be copied when no map opens', async ({ company, openApp })
 
 test('the map preview shows the tile that holds the site', async ({ company, openApp }) => {
   await company.addShift();
-  const page = await openApp(company.guard, { serviceWorkers: 'block' });
+  const page = await openApp(company.guard);
   const tile = { contentType: 'image/svg+xml', body: '<svg xmlns="http://www.w3.org/2000/svg"/>' };
-  await page.route('https://tile.openstreetmap.org/**', (route) => route.fulfill(tile));
+  await page.context().route('https://tile.openstreetmap.org/**', (route) => route.fulfill(tile));
 
   await getText(page, 'Harbour Gate').click();
 

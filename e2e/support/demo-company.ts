@@ -81,4 +81,5 @@ export async function listDemoPaths(
 export async function waitUntilLoaded(page: Page): Promise<void> {
   await expect(page.getByRole('heading').first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  await page.waitForLoadState('networkidle');
 }

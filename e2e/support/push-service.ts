@@ -2,6 +2,8 @@ import { expect, type Page } from '@playwright/test';
 
 import type { TestServer } from '../../server/test/support/start-test-server';
 
+import { waitForServiceWorker } from './network';
+
 /** Stands in for the browser's push service: it carries the server's pushes to the service worker. */
 export async function connectPushService(server: TestServer, page: Page, userId: string) {
   const findTokens = () =>
@@ -18,6 +20,16 @@ export async function connectPushService(server: TestServer, page: Page, userId:
   await devTools.send('ServiceWorker.enable');
 
   const getWorker = () => page.context().serviceWorkers()[0];
+  await waitForServiceWorker(page);
+  // Listing notifications while one is being shown can lose it, so deliveries wait for this count.
+  await getWorker().evaluate(() => {
+    const showNotification = self.registration.showNotification.bind(self.registration);
+    self.shownCount = 0;
+    self.registration.showNotification = async (title, options) => {
+      await showNotification(title, options);
+      self.shownCount++;
+    };
+  });
   const listSentMessages = () => server.notifier.messages.filter(({ to }) => to === token);
   let deliveredCount = 0;
 
@@ -38,6 +50,7 @@ export async function connectPushService(server: TestServer, page: Page, userId:
         registrationId: await registrationId,
         data: JSON.stringify(content),
       });
+      await expect.poll(() => getWorker().evaluate(() => self.shownCount)).toBe(deliveredCount);
       await expect
         .poll(listShownNotifications)
         .toContainEqual({ title: content.title, body: content.body });

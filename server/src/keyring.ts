@@ -6,7 +6,7 @@ import type { Role } from '@scheduling/domain/api/people';
 
 interface TokenCodec<Claims> {
   sign(claims: Claims): string;
-  /** Checks the signature only. Expiry is evaluated by the caller, against the injected clock. */
+  /** Checks the signature only. Expiry is checked by the caller, against the injected clock. */
   verify(token: string): Claims | undefined;
 }
 

@@ -65,7 +65,8 @@ import { registerPushToken } from './features/notifications/push-tokens';
 import { answerOffer, claimVacancy } from './features/offers/answer-offer';
 import { endCallOut, startCallOut } from './features/offers/call-outs';
 import { decideExchange } from './features/offers/decide-exchange';
-import { listEligibleColleagues, proposeExchange } from './features/offers/exchanges';
+import { listEligibleColleagues } from './features/offers/eligible-colleagues';
+import { proposeExchange } from './features/offers/exchanges';
 import { offerVacancy } from './features/offers/offer-vacancy';
 import {
   getManagedOffer,

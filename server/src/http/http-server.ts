@@ -57,6 +57,8 @@ async function registerApi(api: FastifyInstance, services: Services): Promise<vo
   await api.register(compress, {
     encodings: ['gzip'],
     threshold: MIN_COMPRESSED_BYTES,
+    // The JSON is so repetitive that higher levels cost CPU time and save few bytes.
+    zlibOptions: { level: 1 },
     globalDecompression: false,
   });
   await registerRateLimit(api, services);

@@ -47,7 +47,7 @@ export function acceptOnlyJson(scope: FastifyInstance): void {
   );
 }
 
-/** Leaves the body unread, whatever type it claims: the operation evaluates it by its bytes. */
+/** Leaves the body unread, whatever type it claims: the operation detects the type from its bytes. */
 export function acceptAnyFile(scope: FastifyInstance): void {
   scope.removeAllContentTypeParsers();
   scope.addContentTypeParser('*', (_request, _body, done) => done(null));

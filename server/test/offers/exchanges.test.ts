@@ -201,3 +201,15 @@ it.each(['guard', 'colleague'])(
     }
   },
 );
+
+it('fills a page of colleagues from beyond a run of ineligible ones', async () => {
+  const company = await createTestCompany(server);
+  const { id } = await company.addShift();
+  for (const fullName of ['Ada', 'Ben', 'Cem', 'Dana'])
+    await grantDayOff(company, await company.addUser({ fullName }), '2027-05-15');
+  await company.addUser({ fullName: 'Zoe' });
+
+  const colleagues = await company.guard.call('listEligibleColleagues', { id, limit: 1 });
+
+  expect(colleagues).toMatchObject([{ fullName: 'Zoe' }]);
+});

@@ -40,7 +40,7 @@ async function addLaterShifts(context: CallerContext, gaps: CoverageGap[]): Prom
   return (await findGaps(context, userIds)).filter(({ id }) => gapIds.has(id));
 }
 
-/** Judges the shifts that have not ended and start before `horizon`. Ordered by the first shift. */
+/** Evaluates the shifts that have not ended and start before `horizon`. Ordered by the first shift. */
 async function findGaps(
   context: CallerContext,
   userIds: string[],

@@ -4,7 +4,7 @@ import { type InstantRange, MILLISECONDS_PER_DAY } from '@scheduling/domain/time
 import { countRows } from '../../db/expressions';
 import { selectPage } from '../../db/paging';
 import type { CallerContext, Input } from '../../operation';
-import { selectEntries } from '../roster/roster-entries';
+
 import { selectManagedShifts } from '../shifts/read-managed-shifts';
 import { computeCover, pageVacancies, sortUncoveredPosts } from '../vacancies/compute-cover';
 
@@ -40,8 +40,12 @@ export function listUrgentUnconfirmedShifts(
 }
 
 export async function countUrgentDrafts(context: CallerContext) {
-  const drafts = selectEntries(context, getUrgentRange(context.now))
-    .where('endAt', '>', context.now.toISOString())
-    .where((eb) => eb.ref('isDraft'));
+  const { from, to } = getUrgentRange(context.now);
+  const drafts = context.db
+    .selectFrom('drafts')
+    .where('companyId', '=', context.caller.companyId)
+    .where('startAt', '>=', from)
+    .where('startAt', '<', to)
+    .where('endAt', '>', context.now.toISOString());
   return { count: await countRows(drafts) };
 }

@@ -7,7 +7,7 @@ import type { Assignment } from '@scheduling/domain/shifts/assignment';
 import { anyOf, countRows } from '../../db/expressions';
 import { enqueueJob } from '../../jobs/enqueue-job';
 import type { CallerContext, Input } from '../../operation';
-import { insertJudgedDrafts } from '../roster/create-drafts';
+import { insertValidatedDrafts } from '../roster/create-drafts';
 import { lockPeople } from '../roster/person-facts';
 import { selectSites } from '../sites/read-sites';
 
@@ -93,7 +93,7 @@ export async function acceptAutoFill(
     .execute();
   await lockPeople(context, [...new Set(assignments.map(({ userId }) => userId))]);
   const problem = await loadProblem(context, scope);
-  const draftIds = await insertJudgedDrafts(
+  const draftIds = await insertValidatedDrafts(
     context,
     filterAllowedAssignments(problem, assignments),
   );

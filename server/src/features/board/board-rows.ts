@@ -5,7 +5,7 @@ import { groupBy } from '@scheduling/domain/collections/group-by';
 import { anyOf, containsText } from '../../db/expressions';
 import { selectPage } from '../../db/paging';
 import type { CallerContext, Input, Output } from '../../operation';
-import { listJudgedEntries } from '../roster/evaluated-entries';
+import { listEvaluatedEntries } from '../roster/evaluated-entries';
 import { getEnclosingRange, selectEntries } from '../roster/roster-entries';
 import { getSite, listSites } from '../sites/read-sites';
 import { computeCover } from '../vacancies/compute-cover';
@@ -55,7 +55,7 @@ async function listPersonRows(context: CallerContext, query: BoardQuery) {
   const userIds = people.map(({ id }) => id);
   const [entries, timeOff] = await Promise.all([
     // At every site, so that a busy day never looks free.
-    listJudgedEntries(context, { fromDate, untilDate, userIds }),
+    listEvaluatedEntries(context, { fromDate, untilDate, userIds }),
     context.db
       .selectFrom('timeOff')
       .select(['userId', 'fromDate', 'untilDate'])
@@ -88,7 +88,7 @@ async function listSiteRows(
     : await listSites(context, { search, limit, cursor });
   const siteIds = sites.map(({ id }) => id);
   const [entries, covers] = await Promise.all([
-    listJudgedEntries(context, { fromDate, untilDate, siteIds }),
+    listEvaluatedEntries(context, { fromDate, untilDate, siteIds }),
     computeCover(context, getEnclosingRange({ fromDate, untilDate }), siteIds),
   ]);
   const entriesBySite = groupBy(entries, (entry) => entry.siteId);

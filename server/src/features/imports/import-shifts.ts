@@ -7,7 +7,7 @@ import { getToday } from '@scheduling/domain/time/calendar';
 import { insertRows } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
 import { getCompany } from '../company/company';
-import { insertJudgedDrafts } from '../roster/create-drafts';
+import { insertValidatedDrafts } from '../roster/create-drafts';
 import { writeChanges } from '../roster/write-changes';
 
 import { writeInBatches } from './batched-writes';
@@ -64,7 +64,7 @@ async function saveDrafts(
   await writeInBatches(
     drafts.filter(({ replacedDraft }) => !replacedDraft),
     { batchSize: BATCH_SIZE, onProgress },
-    (batch) => insertJudgedDrafts(context, batch),
+    (batch) => insertValidatedDrafts(context, batch),
   );
 }
 

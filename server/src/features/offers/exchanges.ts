@@ -4,7 +4,6 @@ import { isUndecided } from '@scheduling/domain/offers/offer-kinds';
 import { hasStarted } from '@scheduling/domain/shifts/period';
 
 import { withSystemAccess } from '../../db/database';
-import { pageArray } from '../../db/page-array';
 import type { CallerContext, Input } from '../../operation';
 import { evaluateAssignments, loadRosterFacts, releaseBooking } from '../roster/roster-facts';
 import { getOwnShift } from '../shifts/read-own-shifts';
@@ -23,28 +22,11 @@ import {
   updateOffer,
 } from './stored-offers';
 
-async function getExchangeableShift(context: CallerContext, id: string) {
+export async function getExchangeableShift(context: CallerContext, id: string) {
   const shift = await getOwnShift(context, { id });
   if (shift.state === 'cancelled') throw new ApiError('shift_cancelled');
   if (hasStarted(shift, context.now)) throw new ApiError('shift_started');
   return shift;
-}
-
-export async function listEligibleColleagues(
-  context: CallerContext,
-  { id, search = '', ...page }: Input<'listEligibleColleagues'>,
-) {
-  const shift = await getExchangeableShift(context, id);
-  const candidates = await withSystemAccess(context.db, () => findCandidates(context, shift));
-  const { compare } = new Intl.Collator('en');
-  const colleagues = candidates
-    .filter(
-      ({ eligible, fullName }) => eligible && fullName.toLowerCase().includes(search.toLowerCase()),
-    )
-    .map(({ userId, fullName }) => ({ id: userId, fullName }))
-    // The ranking would give away their hours.
-    .sort((first, second) => compare(first.fullName, second.fullName));
-  return pageArray(colleagues, page);
 }
 
 export async function proposeExchange(

@@ -10,19 +10,19 @@ export async function listQualificationNames({ db, caller }: CallerContext): Pro
     .select('name')
     .where('companyId', '=', caller.companyId)
     // A mistyped name stops being suggested once nothing uses it.
-    .where(
-      'name',
-      'in',
-      db
-        .selectFrom('qualifications')
-        .select('name')
-        .where('companyId', '=', caller.companyId)
-        .unionAll(
-          db
-            .selectFrom('sites')
-            .select(sql<string>`unnest(required_qualifications)`.as('name'))
-            .where('companyId', '=', caller.companyId),
+    .where(({ exists, or, ref, selectFrom }) =>
+      or([
+        exists(
+          selectFrom('sites')
+            .where('companyId', '=', caller.companyId)
+            .where(ref('qualificationNames.name'), '=', sql<string>`any(required_qualifications)`),
         ),
+        exists(
+          selectFrom('qualifications')
+            .where('companyId', '=', caller.companyId)
+            .whereRef('qualifications.name', '=', 'qualificationNames.name'),
+        ),
+      ]),
     )
     .orderBy('nameKey')
     .execute();

@@ -10,7 +10,7 @@ import { evaluateAssignments, lockRosterFacts, toFindings } from './roster-facts
 import { writeChanges } from './write-changes';
 
 /** Stores assignments that `evaluateAssignments` has passed in this transaction. Returns their ids. */
-export async function insertJudgedDrafts(
+export async function insertValidatedDrafts(
   context: CallerContext,
   assignments: Assignment[],
 ): Promise<string[]> {
@@ -41,7 +41,7 @@ export async function createDrafts(
     draftCount: accepted.length,
     draftIds: dryRun
       ? []
-      : await insertJudgedDrafts(
+      : await insertValidatedDrafts(
           context,
           accepted.map(({ assignment }) => assignment),
         ),

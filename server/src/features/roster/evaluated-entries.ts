@@ -17,7 +17,7 @@ function evaluateStoredEntry(
   return findObjections(slot, omitBooking(getPerson(entry.userId), slot), company);
 }
 
-export async function listJudgedEntries(
+export async function listEvaluatedEntries(
   context: CallerContext,
   filter: EntryFilter,
 ): Promise<BoardEntry[]> {

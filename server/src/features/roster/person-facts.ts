@@ -17,7 +17,7 @@ interface PeopleQuery {
   company: Company;
   /** By default everybody in the company. */
   userIds?: string[];
-  /** The facts are complete for evaluation any shift within these periods. */
+  /** The facts are complete for evaluating any shift within these periods. */
   periods: Period[];
 }
 

@@ -43,7 +43,7 @@ export async function findCandidates(
   );
 }
 
-/** Judges everybody only if the shortlist cannot fill the page with people who raise no objection. */
+/** Evaluates everybody only if the shortlist cannot fill the page with people who violate no rule. */
 async function pageCandidates(context: CallerContext, shift: ShiftToFill, page: PageRequest) {
   if (page.limit) {
     const userIds = await listLikeliestUserIds(context, shift, SHORTLIST_FACTOR * page.limit);

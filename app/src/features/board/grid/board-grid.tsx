@@ -47,6 +47,8 @@ export function BoardGrid({ rows, dates, days, onPressDay, onEndReached }: Board
             />
             <FlatList
               {...verticalProps}
+              // The board's one tab stop. Arrow keys move within it.
+              tabIndex={0}
               data={rows}
               keyExtractor={({ id }) => id}
               renderItem={({ item, index }) => (
