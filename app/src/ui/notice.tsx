@@ -42,7 +42,9 @@ export function Notice({ tone, message, icon = iconByTone[tone], action }: Notic
         style={styles.message}
       >
         <Icon glyph={icon} color={tone} />
-        <Text variant="small">{message}</Text>
+        <Text variant="small" style={styles.text}>
+          {message}
+        </Text>
       </Row>
       {action && (
         <Touchable onPress={() => void action.onPress()} style={styles.action}>
@@ -58,6 +60,8 @@ export function Notice({ tone, message, icon = iconByTone[tone], action }: Notic
 const styles = StyleSheet.create({
   notice: { borderRadius: RADIUS },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 190, padding: spacing.md },
+  // Browsers would otherwise not break a word that is wider than the space beside the icon.
+  text: { minWidth: 0 },
   action: {
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',

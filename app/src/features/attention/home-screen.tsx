@@ -69,7 +69,7 @@ export function HomeScreen() {
             <PagedSection
               title="Vacant in the next 48 hours"
               query={vacancies}
-              emptyText="Every post is filled."
+              emptyText="No vacancies."
               renderItem={(vacancy) => <VacancyRow vacancy={vacancy} />}
             />
             <PagedSection

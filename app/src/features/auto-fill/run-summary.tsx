@@ -32,9 +32,10 @@ export function RunSummary({
   const query = useApiQuery(autoFillEndpoints.listAutoFillRuns, {});
   const { vacancyCount, filledCount, wishCount, metWishCount } = summary;
   const people = [...summary.people].sort(
-    (first, second) => getTotalHours(second) - getTotalHours(first),
+    (first, second) =>
+      second.addedHours - first.addedHours || getTotalHours(second) - getTotalHours(first),
   );
-  const mostHours = people[0] ? getTotalHours(people[0]) : 0;
+  const mostHours = Math.max(0, ...people.map(getTotalHours));
 
   const header = (
     <>

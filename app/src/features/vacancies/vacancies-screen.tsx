@@ -22,7 +22,7 @@ export function VacanciesScreen() {
         query={query}
         items={query.data}
         renderItem={(vacancy) => <VacancyRow vacancy={vacancy} />}
-        emptyState={<EmptyState icon={ShieldCheck} title="Every post is filled" />}
+        emptyState={<EmptyState icon={ShieldCheck} title="No vacancies" />}
       />
     </Screen>
   );
