@@ -4,7 +4,6 @@ import { type InstantRange, MILLISECONDS_PER_DAY } from '@scheduling/domain/time
 import { countRows } from '../../db/expressions';
 import { selectPage } from '../../db/paging';
 import type { CallerContext, Input } from '../../operation';
-
 import { selectManagedShifts } from '../shifts/read-managed-shifts';
 import { computeCover, pageVacancies, sortUncoveredPosts } from '../vacancies/compute-cover';
 
