@@ -26,10 +26,12 @@ test('a failed upload keeps the form, and a retry gives one document', async ({
 
 test('a retry after a lost response gives one document', async ({ company, openApp }) => {
   const page = await openApp(company.guard, { path });
-  await getField(page, 'Title').waitFor();
-  await page.route('**/api/documents', (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
+  let postCount = 0;
+  await page.route('**/api/documents', (route) =>
+    route.request().method() === 'POST' && postCount++ === 0
+      ? route.fetch().then(() => route.abort())
+      : route.continue(),
+  );
 
   await submitSamplePdf(page);
   await getButton(page, 'Retry upload').click();

@@ -61,7 +61,10 @@ export async function openDevice(
 
   const page = await context.newPage();
   const consoleErrors: string[] = [];
-  page.on('pageerror', (error) => consoleErrors.push(String(error.stack)));
+  page.on('pageerror', (error) => {
+    // pdf.js throws this inside its own worker when a viewer closes before its file has loaded.
+    if (error.message !== 'Worker was terminated') consoleErrors.push(String(error.stack));
+  });
   page.on('console', (message) => {
     // Chromium itself logs every 4xx response and every request that fails while offline.
     if (message.type() === 'error' && !message.text().startsWith('Failed to load resource'))
