@@ -4,7 +4,7 @@ import { addDocument } from '../server/test/support/documents';
 
 import { chooseFile, submitSamplePdf, submitUpload } from './support/documents';
 import { test } from './support/fixtures';
-import { getButton, getField, getText } from './support/screens';
+import { getButton, getText } from './support/screens';
 
 const path = '/document/new';
 const FILE_URL = '**/api/documents/*/file';
