@@ -125,7 +125,7 @@ test('edits and an undo made before the server responds apply in order', async (
   const page = await openBoard(company, openApp);
   let releaseRequests;
   const release = new Promise((resolve) => (releaseRequests = resolve));
-  await page.route('**/roster/changes', (route) => release.then(() => route.continue()));
+  await page.context().route('**/roster/changes', (route) => release.then(() => route.continue()));
   await getTile(page, 'Draft').click();
 
   const moveRight = ['Control+x', 'ArrowRight', 'Control+v'];

@@ -9,12 +9,14 @@ import { getButton, getText } from './support/screens';
 /** Answers with a shift that has no site, which the Dashboard caches and then fails to render. */
 async function crashDashboard(page: Page, company) {
   const shift = await company.addShift(buildPeriod('2027-05-10', '18:00', '02:00'));
-  await page.route('**/api/shifts/upcoming', (route) =>
-    route.fulfill({ json: [{ ...shift, site: null }] }),
-  );
+  await page
+    .context()
+    .route('**/api/shifts/upcoming', (route) =>
+      route.fulfill({ json: [{ ...shift, site: null }] }),
+    );
   await page.reload();
   await expect(getText(page, 'This screen stopped working')).toBeVisible();
-  await page.unrouteAll();
+  await page.context().unrouteAll();
 }
 
 async function openCrashedApp(openApp, company): Promise<Page> {

@@ -15,7 +15,7 @@ test('a failed upload keeps the form, and a retry gives one document', async ({
   openApp,
 }) => {
   const page = await openApp(company.guard, { path });
-  await page.route(FILE_URL, (route) => route.abort(), { times: 1 });
+  await page.context().route(FILE_URL, (route) => route.abort(), { times: 1 });
 
   await submitSamplePdf(page);
   await getButton(page, 'Retry upload').click();
@@ -27,11 +27,13 @@ test('a failed upload keeps the form, and a retry gives one document', async ({
 test('a retry after a lost response gives one document', async ({ company, openApp }) => {
   const page = await openApp(company.guard, { path });
   let postCount = 0;
-  await page.route('**/api/documents', (route) =>
-    route.request().method() === 'POST' && postCount++ === 0
-      ? route.fetch().then(() => route.abort())
-      : route.continue(),
-  );
+  await page
+    .context()
+    .route('**/api/documents', (route) =>
+      route.request().method() === 'POST' && postCount++ === 0
+        ? route.fetch().then(() => route.abort())
+        : route.continue(),
+    );
 
   await submitSamplePdf(page);
   await getButton(page, 'Retry upload').click();
@@ -43,7 +45,7 @@ test('a retry after a lost response gives one document', async ({ company, openA
 test('a cancelled upload creates no document', async ({ company, openApp }) => {
   const page = await openApp(company.guard, { path });
   // The request stays pending.
-  await page.route(FILE_URL, () => undefined);
+  await page.context().route(FILE_URL, () => undefined);
 
   await submitSamplePdf(page);
   await expect(page.getByRole('progressbar', { name: 'Uploading' })).toBeVisible();

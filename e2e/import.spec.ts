@@ -151,7 +151,7 @@ test('temporary passwords survive a lost response and a reload', async ({
   const page = await openApp(company.manager, { path });
   const email = createEmail();
   const staffList = toCsv('Name,Email', `Lena Vogt,${email}`);
-  await page.route(/runId=/, async (route) => {
+  await page.context().route(/runId=/, async (route) => {
     await route.fetch({ postData: staffList });
     await route.abort();
   });
