@@ -97,7 +97,7 @@ test("a new employee's temporary password is shown and works", async ({
 
   await expect(getButton(page, 'Copied')).toBeVisible();
   const password = await page.evaluate(() => navigator.clipboard.readText());
-  expect(await server.anonymous.call('logIn', { email, password })).toMatchObject({
+  expect(await server.anonymous.call('signIn', { email, password })).toMatchObject({
     step: 'enrol',
   });
 });

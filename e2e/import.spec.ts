@@ -162,7 +162,7 @@ test('temporary passwords survive a lost response and a reload', async ({
   await page.reload();
 
   const password = await getText(page, PASSWORD_PATTERN).textContent();
-  expect(await server.anonymous.call('logIn', { email, password })).toMatchObject({
+  expect(await server.anonymous.call('signIn', { email, password })).toMatchObject({
     step: 'enrol',
   });
 });

@@ -30,7 +30,7 @@ test('the password is changed with the current one and a code', async ({ server,
   await getButton(page, 'Change password').click();
 
   await expect(getText(page, /^Password changed/)).toBeVisible();
-  expect((await account.logIn('day patrol 77')).status).toBe(200);
+  expect((await account.signIn('day patrol 77')).status).toBe(200);
 });
 
 test('a deletion request shows its date', async ({ company, openApp }) => {

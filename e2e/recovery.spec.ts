@@ -33,14 +33,14 @@ test("a manager resets a second factor, which the person's history shows", async
   server,
   openApp,
 }) => {
-  const { id, manager, logIn } = await createSignedInAccount(server);
+  const { id, manager, signIn } = await createSignedInAccount(server);
   const page = await openApp(manager, { path: `/manage/employee/${id}` });
 
   await getButton(page, 'Reset second factor').click();
   await getButton(page.getByRole('dialog'), 'Reset second factor').click();
 
   await expect(getText(page, /^Maria Keller · .*09:02$/)).toBeVisible();
-  expect((await logIn(PASSWORD)).body.step).toBe('enrol');
+  expect((await signIn(PASSWORD)).body.step).toBe('enrol');
 });
 
 test("a guard ends another device's session", async ({ server, company, openApp }) => {

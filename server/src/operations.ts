@@ -11,8 +11,8 @@ import { changePassword, sendPasswordChangeCode } from './features/auth/change-p
 import { enrolMfa, resendSignInCode } from './features/auth/enrol';
 import { recoverPassword, requestPasswordRecovery } from './features/auth/forgot-password';
 import { endOwnSession, listOwnSessions } from './features/auth/own-sessions';
-import { logOut, refreshSession } from './features/auth/sessions';
-import { logIn, setFirstPassword, verifyMfa } from './features/auth/sign-in';
+import { refreshSession, signOut } from './features/auth/sessions';
+import { setFirstPassword, signIn, verifyMfa } from './features/auth/sign-in';
 import {
   acceptAutoFill,
   discardAutoFill,
@@ -139,7 +139,7 @@ export const operations: Operations = {
   getConfig,
   listTimeZones,
 
-  logIn,
+  signIn,
   enrolMfa,
   resendSignInCode,
   verifyMfa,
@@ -151,7 +151,7 @@ export const operations: Operations = {
   listOwnSessions,
   endOwnSession,
   refreshSession,
-  logOut,
+  signOut,
 
   getCompany,
   updateCompany,

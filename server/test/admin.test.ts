@@ -40,7 +40,7 @@ it('prints a temporary password that the manager can sign in with', async () => 
   const { stdout } = await runCreateCompany(email, 'Europe/Berlin');
 
   const [, password] = /^Temporary password: (\S+)$/m.exec(stdout);
-  expect(await server.anonymous.call('logIn', { email, password })).toMatchObject({
+  expect(await server.anonymous.call('signIn', { email, password })).toMatchObject({
     step: 'enrol',
     methods: ['totp'],
   });
@@ -61,21 +61,21 @@ it('lists its commands under --help', async () => {
 
 it('recovers a locked account that has lost its password and second factor', async () => {
   server.clock.set(new Date().toISOString());
-  const { email, logIn } = await createSignedInAccount(server);
-  await Promise.all(Array.from({ length: 5 }, () => logIn('wrong')));
+  const { email, signIn } = await createSignedInAccount(server);
+  await Promise.all(Array.from({ length: 5 }, () => signIn('wrong')));
 
   await runAdmin('unlock', `--email=${email.toUpperCase()}`);
   await runAdmin('reset-second-factor', `--email=${email}`);
   const { stdout } = await runAdmin('reset-password', `--email=${email}`);
 
   const [, password] = /^Temporary password: (\S+)$/m.exec(stdout);
-  expect((await logIn(password)).body.step).toBe('enrol');
+  expect((await signIn(password)).body.step).toBe('enrol');
 });
 
 it('erases an account', async () => {
-  const { email, logIn } = await createSignedInAccount(server);
+  const { email, signIn } = await createSignedInAccount(server);
 
   await runAdmin('erase', `--email=${email}`);
 
-  expect((await logIn(PASSWORD)).body.code).toBe('wrong_credentials');
+  expect((await signIn(PASSWORD)).body.code).toBe('wrong_credentials');
 });

@@ -82,7 +82,7 @@ export function createSessionController(ports: Ports, queryClient: QueryClient) 
 
   /** Ends this device's previous session on the server, and its pushes with it. */
   async function revokePrevious(): Promise<void> {
-    await sendRequest(server, authEndpoints.logOut, {}, useSessionStore.getState().token);
+    await sendRequest(server, authEndpoints.signOut, {}, useSessionStore.getState().token);
     if (useSessionStore.getState().account) return;
     useSessionStore.setState({ token: null, isRevocationPending: false, wasEndedByServer: false });
     await tokenStore.clear();

@@ -41,7 +41,7 @@ const enrolment = union(
 export type Enrolment = Infer<typeof enrolment>;
 
 export const authEndpoints = defineEndpoints({
-  logIn: {
+  signIn: {
     method: 'POST',
     path: '/auth/login',
     access: 'public',
@@ -135,7 +135,7 @@ export const authEndpoints = defineEndpoints({
     summary: "Get a token for the session named by the bearer or the browser's session cookie.",
     output: session,
   },
-  logOut: {
+  signOut: {
     method: 'POST',
     path: '/auth/logout',
     access: 'public',

@@ -9,7 +9,7 @@ import {
 } from '../support/accounts';
 
 export default {
-  async logIn(_company, server) {
+  async signIn(_company, server) {
     const { email, temporaryPassword } = await createNewAccount(server);
     return { email, password: temporaryPassword };
   },
@@ -47,5 +47,5 @@ export default {
   listOwnSessions: () => ({}),
   endOwnSession: async ({ guard }) => ({ id: (await guard.call('listOwnSessions'))[0].id }),
   refreshSession: () => ({}),
-  logOut: () => ({}),
+  signOut: () => ({}),
 };

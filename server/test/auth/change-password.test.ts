@@ -22,8 +22,8 @@ it('replaces the password', async () => {
 
   await changePassword(account);
 
-  expect((await account.logIn(PASSWORD)).status).toBe(401);
-  expect((await account.logIn(NEW_PASSWORD)).status).toBe(200);
+  expect((await account.signIn(PASSWORD)).status).toBe(401);
+  expect((await account.signIn(NEW_PASSWORD)).status).toBe(200);
 });
 
 it('ends only the other sessions', async () => {

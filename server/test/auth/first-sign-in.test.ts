@@ -29,7 +29,7 @@ describe('the first sign-in', () => {
   it('ignores case and surrounding spaces in the email', async () => {
     const { email, temporaryPassword: password } = await createNewAccount(server);
 
-    expect((await call('logIn', { email: ` ${email.toUpperCase()} `, password })).step).toBe(
+    expect((await call('signIn', { email: ` ${email.toUpperCase()} `, password })).step).toBe(
       'enrol',
     );
   });
@@ -38,23 +38,23 @@ describe('the first sign-in', () => {
     [-1, 200],
     [0, 401],
   ])('answers the temporary password at 7 days + %i ms with %i', async (offset, expectedStatus) => {
-    const { logIn, temporaryPassword } = await createNewAccount(server);
+    const { signIn, temporaryPassword } = await createNewAccount(server);
     server.clock.advance(7 * MILLISECONDS_PER_DAY + offset);
 
-    expect((await logIn(temporaryPassword)).status).toBe(expectedStatus);
+    expect((await signIn(temporaryPassword)).status).toBe(expectedStatus);
   });
 
   it('resumes at enrolment when no code was verified', async () => {
-    const { logIn, getTicket, temporaryPassword } = await createNewAccount(server);
+    const { signIn, getTicket, temporaryPassword } = await createNewAccount(server);
     await call('enrolMfa', { ticket: await getTicket(temporaryPassword), method: 'totp' });
 
-    expect((await logIn(temporaryPassword)).body.step).toBe('enrol');
+    expect((await signIn(temporaryPassword)).body.step).toBe('enrol');
   });
 
   it('resumes with a code and then the password after enrolment', async () => {
-    const { logIn, getCode, temporaryPassword } = await createEnrolledAccount(server);
+    const { signIn, getCode, temporaryPassword } = await createEnrolledAccount(server);
 
-    const { step, ticket } = (await logIn(temporaryPassword)).body;
+    const { step, ticket } = (await signIn(temporaryPassword)).body;
 
     expect(step).toBe('verify');
     expect((await call('verifyMfa', { ticket, code: getCode(1) })).step).toBe('password');
@@ -70,11 +70,11 @@ describe('the first sign-in', () => {
   });
 
   it('says "Account disabled" only after the right password', async () => {
-    const { id, manager, logIn, temporaryPassword } = await createNewAccount(server);
+    const { id, manager, signIn, temporaryPassword } = await createNewAccount(server);
     await manager.call('updateUser', { id, active: false });
 
-    expect((await logIn('wrong')).body.message).toBe('Wrong credentials');
-    expect((await logIn(temporaryPassword)).body.message).toBe('Account disabled');
+    expect((await signIn('wrong')).body.message).toBe('Wrong credentials');
+    expect((await signIn(temporaryPassword)).body.message).toBe('Account disabled');
   });
 });
 

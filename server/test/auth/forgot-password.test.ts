@@ -24,8 +24,8 @@ it('replaces the password', async () => {
 
   await call('recoverPassword', input);
 
-  expect((await account.logIn(PASSWORD)).status).toBe(401);
-  expect((await account.logIn(input.newPassword)).body.step).toBe('verify');
+  expect((await account.signIn(PASSWORD)).status).toBe(401);
+  expect((await account.signIn(input.newPassword)).body.step).toBe('verify');
 });
 
 it('ends every session', async () => {

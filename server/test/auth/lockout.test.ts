@@ -17,7 +17,7 @@ const { request, call } = server.anonymous;
 
 function sendWrongPasswords(email: string, count: number, client = server.anonymous) {
   return Promise.all(
-    Array.from({ length: count }, () => client.request('logIn', { email, password: 'wrong' })),
+    Array.from({ length: count }, () => client.request('signIn', { email, password: 'wrong' })),
   );
 }
 
@@ -53,17 +53,17 @@ it.each(['known', 'unknown'])(
 );
 
 it('is locked at +14:59 and open at +15:00, despite attempts meanwhile', async () => {
-  const { email, logIn } = await createSignedInAccount(server);
+  const { email, signIn } = await createSignedInAccount(server);
   await sendWrongPasswords(email, 5);
 
   server.clock.advance(LOCK_MS - 1000);
   await sendWrongPasswords(email, 5);
-  expect((await logIn(PASSWORD)).body.message).toBe(
+  expect((await signIn(PASSWORD)).body.message).toBe(
     'Too many failed attempts. Try again in 1 minute.',
   );
 
   server.clock.advance(1000);
-  expect((await logIn(PASSWORD)).status).toBe(200);
+  expect((await signIn(PASSWORD)).status).toBe(200);
 });
 
 it('adds wrong codes to wrong passwords', async () => {
@@ -71,43 +71,43 @@ it('adds wrong codes to wrong passwords', async () => {
   await sendWrongPasswords(account.email, 3);
   await sendWrongCodes(account, 2);
 
-  expect((await account.logIn(PASSWORD)).body.message).toContain('15 minutes');
+  expect((await account.signIn(PASSWORD)).body.message).toContain('15 minutes');
 });
 
 it('resets the count when the lock ends', async () => {
-  const { email, logIn } = await createSignedInAccount(server);
+  const { email, signIn } = await createSignedInAccount(server);
   await sendWrongPasswords(email, 5);
   server.clock.advance(LOCK_MS);
   await sendWrongPasswords(email, 4);
 
-  expect((await logIn(PASSWORD)).status).toBe(200);
+  expect((await signIn(PASSWORD)).status).toBe(200);
 });
 
 it('resets the count on a complete sign-in', async () => {
-  const { email, logIn, getTicket, getCode } = await createSignedInAccount(server);
+  const { email, signIn, getTicket, getCode } = await createSignedInAccount(server);
   await sendWrongPasswords(email, 4);
   await call('verifyMfa', { ticket: await getTicket(), code: getCode() });
   await sendWrongPasswords(email, 4);
 
-  expect((await logIn(PASSWORD)).status).toBe(200);
+  expect((await signIn(PASSWORD)).status).toBe(200);
 });
 
 it('stays locked after 100 wrong codes until a manager unlocks', async () => {
   const account = await createSignedInAccount(server);
-  const { id, manager, logIn } = account;
+  const { id, manager, signIn } = account;
   for (let lockCount = 0; lockCount < 20; lockCount++) {
     await sendWrongCodes(account, 5);
     server.clock.advance(LOCK_MS);
   }
-  expect((await logIn(PASSWORD)).body.code).toBe('sign_in_blocked');
+  expect((await signIn(PASSWORD)).body.code).toBe('sign_in_blocked');
   expect((await manager.call('getUser', { id })).isLocked).toBe(true);
 
   await manager.call('unlockUser', { id });
 
-  expect((await logIn(PASSWORD)).status).toBe(200);
+  expect((await signIn(PASSWORD)).status).toBe(200);
 });
 
-it('evaluates 150 simultaneous logins from one address', async () => {
+it('evaluates 150 simultaneous sign-ins from one address', async () => {
   const responses = await Promise.all(
     Array.from({ length: 150 }, () => sendWrongPasswords(createEmail(), 1)),
   );
@@ -117,17 +117,17 @@ it('evaluates 150 simultaneous logins from one address', async () => {
   );
 });
 
-it('answers a health check ahead of a burst of logins', async () => {
+it('answers a health check ahead of a burst of sign-ins', async () => {
   let answeredCount = 0;
-  const logins = Array.from({ length: 100 }, () =>
+  const signIns = Array.from({ length: 100 }, () =>
     sendWrongPasswords(createEmail(), 1).then(() => answeredCount++),
   );
-  await logins[20];
+  await signIns[20];
 
   await call('getHealth');
 
   expect(answeredCount).toBeLessThan(80);
-  await Promise.all(logins);
+  await Promise.all(signIns);
 });
 
 it.each([

@@ -15,9 +15,9 @@ async function createResetAccount() {
 }
 
 it('keeps the password and asks for a new enrolment', async () => {
-  const { logIn } = await createResetAccount();
+  const { signIn } = await createResetAccount();
 
-  expect((await logIn(PASSWORD)).body.step).toBe('enrol');
+  expect((await signIn(PASSWORD)).body.step).toBe('enrol');
 });
 
 it('ends every session', async () => {

@@ -44,20 +44,20 @@ it.each([
   expect((await requestWithCookie(operationName, account)).status).toBe(expectedStatus);
 });
 
-it('ends on logout by cookie', async () => {
+it('ends on sign-out by cookie', async () => {
   const account = await createSignedInAccount(server);
 
-  const { headers } = await requestWithCookie('logOut', account);
+  const { headers } = await requestWithCookie('signOut', account);
 
   expect(headers.get('set-cookie')).toContain('Max-Age=0');
   expect((await account.request('getProfile')).status).toBe(401);
 });
 
-it('ends on logout by bearer, which can be repeated', async () => {
+it('ends on sign-out by bearer, which can be repeated', async () => {
   const { guard } = await createTestCompany(server);
 
-  await guard.call('logOut');
-  await guard.call('logOut');
+  await guard.call('signOut');
+  await guard.call('signOut');
 
   expect((await guard.request('refreshSession')).status).toBe(401);
 });

@@ -25,7 +25,7 @@ async function completeFirstSignIn(
   email: string,
   password: string,
 ) {
-  const { ticket } = await call('logIn', { email, password });
+  const { ticket } = await call('signIn', { email, password });
   const { secret } = await call('enrolMfa', { ticket, method: 'totp' });
   const totp = new TOTP({ secret });
   const passwordStep = await call('verifyMfa', { ticket, code: totp.generate() });
@@ -73,7 +73,7 @@ it.for([
     const APP_SECRET = await readFile(`${scratchDirectory}/app-secret`, 'utf8');
     const { anonymous, connectAs } = await startServer({ DATABASE_URL: target.url, APP_SECRET });
 
-    const { ticket } = await anonymous.call('logIn', { email, password: PASSWORD });
+    const { ticket } = await anonymous.call('signIn', { email, password: PASSWORD });
     const code = guard.totp.generate({ timestamp: Date.now() + TOTP_STEP_MS });
     const restoredGuard = connectAs(await anonymous.call('verifyMfa', { ticket, code }));
     expect(await restoredGuard.call('downloadDocumentFile', { id })).toEqual(

@@ -42,7 +42,10 @@ it.for(['disconnect', 'stall', 'refuse'])(
       email,
       fullName: 'Lena Vogt',
     });
-    const { ticket } = await server.anonymous.call('logIn', { email, password: temporaryPassword });
+    const { ticket } = await server.anonymous.call('signIn', {
+      email,
+      password: temporaryPassword,
+    });
     const requestCode = () => server.anonymous.request('enrolMfa', { ticket, method: 'email' });
 
     mailServer[fault]();

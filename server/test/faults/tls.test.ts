@@ -22,11 +22,11 @@ async function expectSecureResponses(origin: string, ca: Buffer) {
   const dispatcher = new Agent({ connect: { ca } });
   onTestFinished(() => dispatcher.destroy());
   const page = await fetch(`${origin}/month`, { dispatcher });
-  const logout = await fetch(`${origin}/api/auth/logout`, { dispatcher, method: 'POST' });
+  const signOut = await fetch(`${origin}/api/auth/logout`, { dispatcher, method: 'POST' });
 
   expect(await page.text()).toBe('<title>Web app</title>');
-  expect(logout.headers.get('set-cookie')).toContain('; Secure');
-  for (const { headers } of [page, logout]) {
+  expect(signOut.headers.get('set-cookie')).toContain('; Secure');
+  for (const { headers } of [page, signOut]) {
     expect(Object.fromEntries(headers)).toMatchObject({
       'strict-transport-security': expect.stringContaining('max-age=31536000'),
       'content-security-policy': expect.stringContaining("default-src 'self'"),

@@ -33,7 +33,7 @@ it('shares one lock-out counter', async ({ startServer }) => {
   const input = { email: createEmail(), password: 'wrong' };
 
   const responses = await sendAlternately(servers, 20, ({ anonymous }) =>
-    anonymous.request('logIn', input),
+    anonymous.request('signIn', input),
   );
 
   expect(responses.map(({ status }) => status).sort()).toEqual([

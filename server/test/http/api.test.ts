@@ -47,7 +47,7 @@ it('reports only the first problem of a large body', async () => {
     Array.from({ length: 50_000 }, (_, index) => [`field${index}`, 0]),
   );
 
-  const { body } = await server.anonymous.request('logIn', {
+  const { body } = await server.anonymous.request('signIn', {
     email: 'amira@example.test',
     password: 'wrong',
     ...unknownFields,

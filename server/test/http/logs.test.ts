@@ -23,10 +23,10 @@ it('logs requests by route, without secrets or personal data', async () => {
 });
 
 it("logs a dependency's error without the address in its message", async () => {
-  const { email, logIn } = await createSignedInAccount(server, 'email');
+  const { email, signIn } = await createSignedInAccount(server, 'email');
   vi.spyOn(server.codeSender, 'send').mockRejectedValue(new Error(`Unknown recipient ${email}`));
 
-  await logIn(PASSWORD);
+  await signIn(PASSWORD);
 
   expect(listLoggedValues(['Unknown recipient', email])).toEqual(['Unknown recipient']);
 });

@@ -45,7 +45,7 @@ it('issues a temporary password that starts the first sign-in', async () => {
   const { slips } = await manager.call('importPeople', { fileContent: buildFile() });
 
   const credentials = { email: slips[0].email, password: slips[0].temporaryPassword };
-  expect(await server.anonymous.call('logIn', credentials)).toMatchObject({ step: 'enrol' });
+  expect(await server.anonymous.call('signIn', credentials)).toMatchObject({ step: 'enrol' });
 });
 
 it('creates one account when the same file is saved twice at once', async () => {

@@ -84,7 +84,7 @@ it.each([
 );
 
 it.each([
-  ['sign-out', ({ guard }) => guard.call('logOut')],
+  ['sign-out', ({ guard }) => guard.call('signOut')],
   ['a password reset', ({ manager, guard }) => manager.call('resetPassword', { id: guard.id })],
   [
     'disabling',

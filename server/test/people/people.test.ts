@@ -79,7 +79,7 @@ it('replaces sessions with a temporary password on reset', async () => {
   const { temporaryPassword: password } = await manager.call('resetPassword', { id: guard.id });
 
   expect((await guard.request('getProfile')).status).toBe(401);
-  expect((await server.anonymous.request('logIn', { email: guard.email, password })).status).toBe(
+  expect((await server.anonymous.request('signIn', { email: guard.email, password })).status).toBe(
     200,
   );
 });
@@ -93,9 +93,9 @@ it('refuses to demote the last manager', async () => {
 });
 
 it('makes a promoted guard with mailed codes enrol an authenticator', async () => {
-  const { id, manager, logIn } = await createSignedInAccount(server, 'email');
+  const { id, manager, signIn } = await createSignedInAccount(server, 'email');
 
   await manager.call('updateUser', { id, role: 'manager' });
 
-  expect((await logIn(PASSWORD)).body).toMatchObject({ step: 'enrol', methods: ['totp'] });
+  expect((await signIn(PASSWORD)).body).toMatchObject({ step: 'enrol', methods: ['totp'] });
 });

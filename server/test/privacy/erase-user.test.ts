@@ -59,7 +59,7 @@ it("leaves the person's details in no table", async () => {
     [person.id],
   );
   await person.call('requestDeletion');
-  await server.anonymous.request('logIn', { email: person.email, password: 'wrong' });
+  await server.anonymous.request('signIn', { email: person.email, password: 'wrong' });
   const pattern = 'zoltan|varga|40 5550';
   expect(await listMatchingTables(pattern)).toEqual(expect.arrayContaining(['users', 'history']));
 

@@ -21,10 +21,10 @@ export async function createNewAccount(server: TestServer, fields = {}) {
     fullName: 'Lena Vogt',
     ...fields,
   });
-  const logIn = (password: string) => server.anonymous.request('logIn', { email, password });
+  const signIn = (password: string) => server.anonymous.request('signIn', { email, password });
   const getTicket = async (password = PASSWORD) =>
-    (await server.anonymous.call('logIn', { email, password })).ticket;
-  return { id: user.id, email, manager, temporaryPassword, logIn, getTicket };
+    (await server.anonymous.call('signIn', { email, password })).ticket;
+  return { id: user.id, email, manager, temporaryPassword, signIn, getTicket };
 }
 
 /** A new account that has enrolled `method` and has yet to set its password. */

@@ -10,9 +10,9 @@ import type { SignInFlow } from './use-sign-in-flow';
 
 export function CredentialsStep({ flow }: { flow: SignInFlow }) {
   const form = useShapeForm({
-    shape: authEndpoints.logIn.input,
+    shape: authEndpoints.signIn.input,
     defaultValues: { email: flow.email, password: '' },
-    onSubmit: flow.logIn,
+    onSubmit: flow.signIn,
   });
 
   return (

@@ -55,10 +55,10 @@ export function useSignInFlow() {
     requestNotificationPermission();
   }
 
-  async function logIn(credentials: EndpointInput<typeof authEndpoints.logIn>) {
+  async function signIn(credentials: EndpointInput<typeof authEndpoints.signIn>) {
     setEmail(credentials.email);
     setNotice(null);
-    const nextStep = await callEndpoint(authEndpoints.logIn, credentials);
+    const nextStep = await callEndpoint(authEndpoints.signIn, credentials);
     // On a shared phone, the last user's session may have expired or been left while offline.
     await session.revokePrevious().catch(rethrowForSignIn);
     await goToStep(nextStep);
@@ -68,7 +68,7 @@ export function useSignInFlow() {
     pendingStep,
     email,
     notice,
-    logIn,
+    signIn,
     callEndpoint,
     goToStep,
     restart,

@@ -75,7 +75,7 @@ export function refreshSession(context: PublicContext): Promise<Session> {
 }
 
 /** Succeeds for an expired or already ended session too, so that a client can always retry it. */
-export async function logOut({ services, now, client }: PublicContext): Promise<void> {
+export async function signOut({ services, now, client }: PublicContext): Promise<void> {
   const caller = readCaller(services.keyring, client.readSessionToken());
   if (caller) {
     await services.database.runAsSystem(now, (db) =>

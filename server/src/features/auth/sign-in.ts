@@ -11,10 +11,10 @@ import { listEnrollableMethods, redeemCode } from './second-factor';
 import { startSession } from './sessions';
 import { issueTicket, runTicketStep } from './tickets';
 
-export async function logIn(
+export async function signIn(
   context: PublicContext,
-  { email, password }: Input<'logIn'>,
-): Promise<Output<'logIn'>> {
+  { email, password }: Input<'signIn'>,
+): Promise<Output<'signIn'>> {
   const { services, now } = context;
   const { account, issuedCode } = await runAttempt(context, email, async (db) => {
     const account = await findAccount(db, 'email', email);

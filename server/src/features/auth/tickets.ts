@@ -43,7 +43,7 @@ export function runTicketStep<Result>(
   }
   return runAttempt(context, claims.email, async (db) => {
     const account = await findAccount(db, 'id', claims.sub);
-    // A login that races disabling can read the raised version together with the old `active`.
+    // A sign-in that races disabling can read the raised version together with the old `active`.
     if (!account?.active || account.version !== claims.secretsVersion) {
       throw new ApiError('ticket_invalid');
     }
