@@ -73,6 +73,39 @@ test('the map preview shows the tile that holds the site', async ({ company, ope
   await expect(map.locator('img[src$="/16/34585/21184.png"]')).toBeAttached();
 });
 
+test('a map that fails to load does not move the buttons under it', async ({
+  company,
+  openApp,
+}) => {
+  await company.addShift();
+  const page = await openApp(company.guard);
+  const tileRoutes = [];
+  await page
+    .context()
+    .route('https://tile.openstreetmap.org/**', (route) => tileRoutes.push(route));
+  await getText(page, 'Harbour Gate').click();
+  await expect.poll(() => tileRoutes.length).toBeGreaterThan(0);
+  const boxWhileLoading = await getButton(page, "Can't work").boundingBox();
+
+  await tileRoutes[0].abort();
+
+  await expect(getText(page, 'The map could not be loaded')).toBeVisible();
+  expect(await getButton(page, "Can't work").boundingBox()).toEqual(boxWhileLoading);
+});
+
+test("a guard reads the site's instructions that a manager typed", async ({ company, openApp }) => {
+  const { id, siteId } = await company.addShift();
+  const managerPage = await openApp(company.manager, { path: `/manage/site/${siteId}/edit` });
+
+  await fillFields(managerPage, { 'Standing instructions (optional)': 'Report to the gatehouse' });
+  await getButton(managerPage, 'Save').click();
+  await expect(getText(managerPage, 'Site saved')).toBeVisible();
+
+  const guardPage = await openApp(company.guard, { path: `/shift/${id}` });
+  await expect(getText(guardPage, 'Standing instructions')).toBeVisible();
+  await expect(getText(guardPage, 'Report to the gatehouse')).toBeVisible();
+});
+
 test('a site is created inside the shift form from a map link', async ({ company, openApp }) => {
   const page = await openApp(company.manager, { path: '/manage/shift/new', viewport: PHONE });
   await selectOption(page, 'Site', 'New site');

@@ -54,7 +54,7 @@ export function ListRow({
     </>
   );
 
-  const rowStyle = [styles.row, hasActions && styles.withoutEndPadding];
+  const rowStyle = [styles.row, hasActions && styles.narrowEndPadding];
   if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
     <Touchable
@@ -92,6 +92,6 @@ const styles = StyleSheet.create({
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
   rowBesideActions: { flexGrow: 1, flexShrink: 1, flexBasis: 176 },
-  withoutEndPadding: { paddingRight: 0 },
+  narrowEndPadding: { paddingRight: spacing.sm },
   actions: { paddingRight: spacing.md, paddingVertical: spacing.sm },
 });

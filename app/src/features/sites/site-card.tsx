@@ -23,9 +23,7 @@ export function SiteCard({ site }: { site: Site }) {
       <SiteAddress site={site} />
       <MapPreview site={site} />
       <DirectionsButton site={site} />
-      {site.instructions ? (
-        <Fact label="DocumentStatus instructions" value={site.instructions} />
-      ) : null}
+      {site.instructions ? <Fact label="Standing instructions" value={site.instructions} /> : null}
       {site.requiredQualifications.length > 0 && (
         <Fact label="Requires" value={site.requiredQualifications.join(', ')} />
       )}

@@ -87,7 +87,7 @@ export function SiteFields({ form }: { form: ShapeForm<Infer<typeof siteForm>> }
       <TextField
         form={form}
         name="instructions"
-        label="DocumentStatus instructions (optional)"
+        label="Standing instructions (optional)"
         hint="Guards see them on each of their shifts here."
         multiline
       />
