@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
+import { invalidateCoverCache } from './features/vacancies/cover-cache';
 import { createHttpServer } from './http/http-server';
 import { startWorker } from './jobs/worker';
 import type { Services } from './operation';
@@ -12,6 +13,7 @@ import { loadServerSecret } from './server-secrets';
 export async function createServer(services: Services): Promise<FastifyInstance> {
   // Fails on a wrong APP_SECRET, which would otherwise show only as every code being invalid.
   await loadServerSecret(services, 'app-secret-check', 'ok');
+  await services.database.runAsSystem(services.clock.now(), invalidateCoverCache);
 
   const server = await createHttpServer(services);
   const worker = startWorker(services);

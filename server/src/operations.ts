@@ -94,8 +94,9 @@ import {
 } from './features/qualifications/edit-qualifications';
 import { listQualificationNames } from './features/qualifications/qualification-names';
 import { listQualifications } from './features/qualifications/read-qualifications';
+import { exportHoursCsv, exportHoursXlsx } from './features/reports/export-hours';
 import { listHolidayRegions } from './features/reports/holidays';
-import { exportHoursCsv, exportHoursXlsx, listHours } from './features/reports/hours';
+import { getHoursTotal, listHours } from './features/reports/hours';
 import { exportLicensingProof, listLicensingProof } from './features/reports/licensing-proof';
 import { changeRoster } from './features/roster/apply-changes';
 import { discardDrafts, getDraft, publishDrafts } from './features/roster/drafts';
@@ -126,12 +127,8 @@ import {
 } from './features/time-off/edit-time-off';
 import { getTimeOff, listTimeOff } from './features/time-off/read-time-off';
 import { listShiftCandidates, listVacancyCandidates } from './features/vacancies/candidates';
-import {
-  createVacancy,
-  deleteVacancy,
-  getVacancy,
-  listVacancies,
-} from './features/vacancies/vacancies';
+import { listVacancies } from './features/vacancies/list-vacancies';
+import { createVacancy, deleteVacancy, getVacancy } from './features/vacancies/vacancies';
 import type { Operations } from './operation';
 
 export const operations: Operations = {
@@ -295,6 +292,7 @@ export const operations: Operations = {
   deleteWish,
 
   listHours,
+  getHoursTotal,
   exportHoursCsv,
   exportHoursXlsx,
   listLicensingProof,

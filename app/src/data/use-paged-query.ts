@@ -17,7 +17,11 @@ function joinPages<Element>({ pages }: { pages: Page<Element[]>[] }): Element[] 
 }
 
 /** Reads a paged endpoint as one growing list. */
-export function usePagedQuery<E extends PagedEndpoint>(endpoint: E, input: EndpointInput<E>) {
+export function usePagedQuery<E extends PagedEndpoint>(
+  endpoint: E,
+  input: EndpointInput<E>,
+  { enabled = true } = {},
+) {
   const { api } = useServices();
   return useInfiniteQuery({
     queryKey: [...getQueryKey(endpoint, input), 'pages'],
@@ -26,6 +30,7 @@ export function usePagedQuery<E extends PagedEndpoint>(endpoint: E, input: Endpo
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: joinPages<Item<E>>,
+    enabled,
     subscribed: use(IsScreenShownContext),
   });
 }

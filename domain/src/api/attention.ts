@@ -31,6 +31,7 @@ export const attentionEndpoints = defineEndpoints({
     input: object(pagingFields),
     output: list(vacancy),
     isPaged: true,
+    fillsCache: true,
   },
   listUrgentUnconfirmedShifts: {
     method: 'GET',

@@ -75,5 +75,6 @@ export const boardEndpoints = defineEndpoints({
     summary: "Count a period's drafts, and each day's needed and filled posts.",
     input: withDateRange(object(scopeFields), limits.boardDays),
     output: object({ draftCount: integer(), days: list(dayCover) }),
+    fillsCache: true,
   },
 });

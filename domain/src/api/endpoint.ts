@@ -21,6 +21,8 @@ export interface Endpoint {
   isDownload?: true;
   /** It may write tens of thousands of shifts, so the app waits longer for it. */
   isBulk?: true;
+  /** A GET that stores what it computes, so its transaction cannot be read-only. */
+  fillsCache?: true;
   /** The app keeps the last response on the device, and shows it while offline. */
   isCachedOffline?: true;
 }

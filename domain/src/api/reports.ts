@@ -1,17 +1,37 @@
 import { defineEndpoints } from './endpoint';
+import { pagingFields } from './paging';
 import { calendarDate, email, hours, integer, text, timeZone, uuid } from './primitives';
 import { dateRangeFields, periodFields, withDateRange } from './ranges';
-import { type Infer, list, nullable, object, oneOf, optionalFields, refine } from './shape';
+import {
+  type Infer,
+  list,
+  nullable,
+  object,
+  oneOf,
+  optional,
+  optionalFields,
+  refine,
+} from './shape';
 import { validate } from './validate';
 
 const month = refine(text(), (value) =>
   validate(calendarDate, `${value}-01`).isValid ? undefined : 'Use a month such as 2027-05',
 );
 
-/** Either `month`, or both dates. `by` is `person` by default. */
-const hoursQuery = withDateRange(
-  object(optionalFields({ month, ...dateRangeFields, by: oneOf('person', 'site') })),
-);
+/** Either `month`, or both dates. */
+const hoursPeriodFields = optionalFields({ month, ...dateRangeFields });
+
+/** `by` is `person` by default. */
+const hoursQueryFields = { ...hoursPeriodFields, by: optional(oneOf('person', 'site')) };
+const hoursQuery = withDateRange(object(hoursQueryFields));
+
+const totalFields = {
+  shiftCount: integer(),
+  hours,
+  nightHours: hours,
+  sundayHours: hours,
+  holidayHours: hours,
+};
 
 const guardId = text({ allowEmpty: true });
 
@@ -21,11 +41,7 @@ const hoursRow = object({
   guardId,
   /** Tells apart people who share a name and have no guard ID. Null for a site. */
   email: nullable(email),
-  shiftCount: integer(),
-  hours,
-  nightHours: hours,
-  sundayHours: hours,
-  holidayHours: hours,
+  ...totalFields,
 });
 export type HoursRow = Infer<typeof hoursRow>;
 
@@ -55,9 +71,19 @@ export const reportEndpoints = defineEndpoints({
     method: 'GET',
     path: '/reports/hours',
     access: 'manager',
-    summary: "Total the scheduled hours of a month or a range of days, in the company's time zone.",
-    input: hoursQuery,
+    summary:
+      "List each person's or site's scheduled hours of a period, in the company's time zone.",
+    input: withDateRange(object({ ...hoursQueryFields, ...pagingFields })),
     output: list(hoursRow),
+    isPaged: true,
+  },
+  getHoursTotal: {
+    method: 'GET',
+    path: '/reports/hours/total',
+    access: 'manager',
+    summary: "Total the company's scheduled hours of a period.",
+    input: withDateRange(object(hoursPeriodFields)),
+    output: object(totalFields),
   },
   exportHoursCsv: {
     method: 'GET',

@@ -37,6 +37,7 @@ export const vacancyEndpoints = defineEndpoints({
     ),
     output: list(vacancy),
     isPaged: true,
+    fillsCache: true,
   },
   getVacancy: {
     method: 'GET',

@@ -1,7 +1,7 @@
-import { buildDailyPeriods, type DailyTimes, getStartDate } from '../shifts/daily-period';
+import { buildDailyPeriods, type DailyTimes } from '../shifts/daily-period';
 import { getDurationHours, type Period, roundToQuarterHour } from '../shifts/period';
-import { addDays, MILLISECONDS_PER_HOUR } from '../time/calendar';
-import { getWeekday, listDates, toDayNumber } from '../time/day-number';
+import { MILLISECONDS_PER_HOUR } from '../time/calendar';
+import { fromDayNumber, getDayNumber, getWeekday } from '../time/day-number';
 
 export interface PremiumRules {
   zone: string;
@@ -48,9 +48,10 @@ export function splitShiftHours(
   shift: Period,
   { zone, night, holidays }: PremiumRules,
 ): HourTotals {
-  const startDate = getStartDate(shift, zone);
-  const dates = listDates({ fromDate: addDays(startDate, -1), untilDate: addDays(startDate, 2) });
-  const sundays = dates.filter((date) => getWeekday(toDayNumber(date)) === SUNDAY);
+  const startDay = getDayNumber(Date.parse(shift.startAt), zone);
+  const days = [startDay - 1, startDay, startDay + 1, startDay + 2];
+  const dates = days.map(fromDayNumber);
+  const sundays = days.filter((day) => getWeekday(day) === SUNDAY).map(fromDayNumber);
   return {
     shiftCount: 1,
     hours: getDurationHours(shift),
@@ -63,6 +64,16 @@ export function splitShiftHours(
       sundays.flatMap((date) => buildDailyPeriods(date, WHOLE_DAY, zone)),
     ),
     holidayHours: getHoursWithin(shift, holidays),
+  };
+}
+
+export function multiplyTotals(totals: HourTotals, factor: number): HourTotals {
+  return {
+    shiftCount: totals.shiftCount * factor,
+    hours: totals.hours * factor,
+    nightHours: totals.nightHours * factor,
+    sundayHours: totals.sundayHours * factor,
+    holidayHours: totals.holidayHours * factor,
   };
 }
 

@@ -15,6 +15,21 @@ export function anyOf<Value>(values: readonly Value[]): Expression<Value> {
   return sql<Value>`any(${values})`;
 }
 
+/**
+ * Matches a company's rows, or those of them whose `column` is among `ids`. No index serves `is not
+ * distinct from`. That keeps the planner off the company's index, which it prefers while its
+ * statistics still show a newly planned period as empty.
+ */
+export function matchesCompanyRows(
+  companyId: string,
+  column: string,
+  ids: readonly string[] | undefined,
+): Expression<SqlBool> {
+  return ids
+    ? sql<SqlBool>`company_id is not distinct from ${companyId} and ${sql.ref(column)} = ${anyOf(ids)}`
+    : sql<SqlBool>`company_id = ${companyId}`;
+}
+
 /** Matches `search` as literal text anywhere in `columns`, ignoring case and accents. */
 export function containsText(columns: string[], search: string): Expression<SqlBool> {
   const columnText = sql`concat_ws(' ', ${sql.join(columns.map((column) => sql.ref(column)))})`;

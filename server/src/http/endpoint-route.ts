@@ -24,7 +24,8 @@ export function registerEndpoint(
 ): void {
   const { clock, database, keyring } = services;
   const { method, access, maxUploadBytes } = endpoint;
-  const runAsCaller = method === 'GET' ? database.readAsCaller : database.runAsCaller;
+  const isReadOnly = method === 'GET' && !endpoint.fillsCache;
+  const runAsCaller = isReadOnly ? database.readAsCaller : database.runAsCaller;
 
   function runPublic(request: FastifyRequest, reply: FastifyReply) {
     const client = createClientAccess(services, request, reply);

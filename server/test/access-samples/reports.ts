@@ -5,6 +5,7 @@ const buildProofQuery = ({ site }) => ({ siteId: site.id, ...MAY_DATES });
 
 export default {
   listHours: buildHoursQuery,
+  getHoursTotal: buildHoursQuery,
   exportHoursCsv: buildHoursQuery,
   exportHoursXlsx: buildHoursQuery,
   listLicensingProof: buildProofQuery,

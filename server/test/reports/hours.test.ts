@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 
+import { NEXT_CURSOR_HEADER } from '@scheduling/domain/api/paging';
 import { summarizeMonth } from '@scheduling/domain/shifts/schedule';
 
 import { BERLIN, buildPeriod } from '../../../domain/test/support/periods';
@@ -41,6 +42,36 @@ it('includes both days of a range', async () => {
   const rows = await manager.call('listHours', { fromDate: '2027-05-12', untilDate: '2027-05-13' });
 
   expect(rows).toMatchObject([{ shiftCount: 2 }]);
+});
+
+it('pages the people who have shifts, by name', async () => {
+  const { manager, addShift, addUser } = await createTestCompany(server);
+  await addUser({ fullName: 'Bea Idle' });
+  await addShift({ userId: (await addUser()).id });
+  await addShift();
+
+  const firstPage = await manager.request('listHours', { ...MAY, limit: 1 });
+  const cursor = firstPage.headers.get(NEXT_CURSOR_HEADER);
+
+  expect(firstPage.body).toMatchObject([{ name: 'Amira Haddad' }]);
+  expect(await manager.call('listHours', { ...MAY, cursor })).toMatchObject([
+    { name: 'Jonas Brandt' },
+  ]);
+});
+
+it("totals everybody's hours", async () => {
+  const { manager, addShift, addUser } = await createTestCompany(server);
+  await addShift();
+  await addShift({ userId: (await addUser()).id });
+  await addShift(buildPeriod('2027-05-12', '08:00', '12:07'));
+
+  expect(await manager.call('getHoursTotal', MAY)).toEqual({
+    shiftCount: 3,
+    hours: 20,
+    nightHours: 8,
+    sundayHours: 4,
+    holidayHours: 0,
+  });
 });
 
 it('groups by site', async () => {

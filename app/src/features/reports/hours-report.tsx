@@ -2,6 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 
 import { useApiQuery } from '@/data/use-api-query';
+import { usePagedQuery } from '@/data/use-paged-query';
 import { Card } from '@/ui/card';
 import { DownloadButton } from '@/ui/download-button';
 import { EmptyState } from '@/ui/empty-state';
@@ -11,7 +12,7 @@ import { QueryList } from '@/ui/screen/query-list';
 import { Text } from '@/ui/text';
 import { limits } from '@scheduling/domain/api/limits';
 import { reportEndpoints } from '@scheduling/domain/api/reports';
-import { addTotals, type HourTotals, ZERO_TOTALS } from '@scheduling/domain/reports/premium-hours';
+import type { HourTotals } from '@scheduling/domain/reports/premium-hours';
 import { formatHours } from '@scheduling/domain/shifts/period';
 import { formatCount } from '@scheduling/domain/text/format-count';
 import type { DateRange } from '@scheduling/domain/time/day-number';
@@ -30,22 +31,19 @@ function describeTotals({ shiftCount, nightHours, sundayHours, holidayHours }: H
 }
 
 export function HoursReport({ dates, by, controls }: HoursReportProps) {
-  const query = useApiQuery(
+  const query = usePagedQuery(
     reportEndpoints.listHours,
     { ...dates, by },
     { enabled: dates !== undefined },
   );
-  const rows = dates ? query.data : [];
   return (
     <QueryList
       query={query}
-      items={rows}
+      items={dates ? query.data : []}
       header={
         <>
           {controls}
-          {dates && rows && rows.length > 0 && (
-            <TotalCard totals={rows.reduce(addTotals, ZERO_TOTALS)} input={{ ...dates, by }} />
-          )}
+          {dates && query.data?.length !== 0 && <TotalCard dates={dates} by={by} />}
         </>
       }
       renderItem={(row) => (
@@ -67,15 +65,11 @@ export function HoursReport({ dates, by, controls }: HoursReportProps) {
   );
 }
 
-function TotalCard({
-  totals,
-  input,
-}: {
-  totals: HourTotals;
-  input: DateRange & Pick<HoursReportProps, 'by'>;
-}) {
+function TotalCard({ dates, by }: Pick<HoursReportProps, 'by'> & { dates: DateRange }) {
+  const totals = useApiQuery(reportEndpoints.getHoursTotal, dates).data;
   const lacksRegion = useCompany().data?.holidayRegion === null;
-  const fileName = `scheduled-hours-by-${input.by}-${input.fromDate}`;
+  const input = { ...dates, by };
+  const fileName = `scheduled-hours-by-${by}-${dates.fromDate}`;
   return (
     <Card>
       <Row justify="space-between" wrap>
@@ -83,7 +77,7 @@ function TotalCard({
           <Text variant="overline" color="muted">
             Scheduled hours
           </Text>
-          <Text variant="display">{formatHours(totals.hours)}</Text>
+          <Text variant="display">{totals ? formatHours(totals.hours) : '…'}</Text>
         </Column>
         <Row wrap>
           <DownloadButton
@@ -100,7 +94,7 @@ function TotalCard({
           />
         </Row>
       </Row>
-      <Text>{describeTotals(totals)}</Text>
+      <Text>{totals ? describeTotals(totals) : '…'}</Text>
       <Text variant="small" color="muted">
         Planned time, not clocked time. Drafts and cancelled shifts do not count.
         {lacksRegion && ' Choose your region under Settings to count public holidays.'}

@@ -61,10 +61,12 @@ async function findGaps(
     .execute();
   if (shifts.length === 0) return [];
 
-  const { company, getPerson, getSite } = await loadRosterFacts(context, shifts);
+  const { company, getPerson, getSite } = await loadRosterFacts(context, shifts, {
+    omitsBookings: true,
+  });
   const problems = shifts.flatMap((shift) => {
     const slot = toSlot(shift, getSite(shift.siteId), company.timeZone);
-    const blockers = findBlockers(slot, { ...getPerson(shift.userId), bookings: [] });
+    const blockers = findBlockers(slot, getPerson(shift.userId));
     return blockers.map(({ message }) => ({
       shiftId: shift.id,
       userId: shift.userId,

@@ -24,19 +24,21 @@ export async function listPossiblyAffectedUsers(
     sql`company_id = ${companyId} ${userId ? sql`and ${sql.ref(userColumn)} = ${userId}` : sql``}`;
 
   const { rows } = await sql<{ userId: string }>`
-    with held as (
+    with names as (
+      select distinct unnest(required_qualifications) as name from sites where company_id = ${companyId}
+    ), held as (
       select user_id, name, max(coalesce(least(valid_until, withdrawn_on), 'infinity')) as until_date
       from qualifications where ${isInScope('userId')} and granted_on < ${earliestStart}::date
       group by user_id, name
     ), causes (user_id, from_date, until_date, lapsing_names) as (
       select id, '-infinity'::date, 'infinity'::date, null::text[]
-      from users where ${isInScope('id')} and not active
+      from users where ${isInScope('id')} and active is false
       union all
       select user_id, from_date, until_date, null from time_off
       where ${isInScope('userId')} and state = 'approved' and until_date >= ${earliestStart}::date - 2
       union all
       select users.id, min(coalesce(until_date, '-infinity')), 'infinity', array_agg(names.name)
-      from users join qualification_names names using (company_id)
+      from users cross join names
       left join held on held.user_id = users.id and held.name = names.name
       where ${isInScope('users.id')} and coalesce(until_date, '-infinity') - 2 < (
         select max(start_at) from shifts where ${isInScope('userId')} and start_at < ${horizon})
@@ -49,7 +51,8 @@ export async function listPossiblyAffectedUsers(
     )
     select distinct user_id from affected_periods, lateral (
       select distinct site_id from shifts
-      where user_id = affected_periods.user_id and start_at > min_start and start_at < max_start) as booked
+      where user_id = affected_periods.user_id and start_at > min_start and start_at < max_start
+        and end_at > ${now} and state <> 'cancelled') as booked
     join sites on sites.id = site_id
     where lapsing_names is null or lapsing_names && required_qualifications`.execute(db);
   return rows.map((row) => row.userId);

@@ -1,11 +1,11 @@
 import { instant } from '@scheduling/domain/api/primitives';
 import { type InstantRange, MILLISECONDS_PER_DAY } from '@scheduling/domain/time/calendar';
 
-import { countRows } from '../../db/expressions';
+import { countRows, matchesEnum } from '../../db/expressions';
 import { selectPage } from '../../db/paging';
 import type { CallerContext, Input } from '../../operation';
 import { selectManagedShifts } from '../shifts/read-managed-shifts';
-import { computeCover, pageVacancies, sortUncoveredPosts } from '../vacancies/compute-cover';
+import { listVacancies } from '../vacancies/list-vacancies';
 
 /** The starts of whatever is running now or begins within 48 hours. */
 function getUrgentRange(now: Date): InstantRange {
@@ -14,15 +14,9 @@ function getUrgentRange(now: Date): InstantRange {
   return { from: addDaysToNow(-1), to: addDaysToNow(2) };
 }
 
-export async function listUrgentVacancies(
-  context: CallerContext,
-  page: Input<'listUrgentVacancies'>,
-) {
-  const posts = sortUncoveredPosts(await computeCover(context, getUrgentRange(context.now)));
-  return pageVacancies(
-    posts.filter(({ post }) => post.end > context.now.getTime()),
-    page,
-  );
+export function listUrgentVacancies(context: CallerContext, page: Input<'listUrgentVacancies'>) {
+  const { now } = context;
+  return listVacancies(context, { ...getUrgentRange(now), endsAfter: now.toISOString(), ...page });
 }
 
 export function listUrgentUnconfirmedShifts(
@@ -34,7 +28,7 @@ export function listUrgentUnconfirmedShifts(
     .where('startAt', '>=', from)
     .where('startAt', '<', to)
     .where('endAt', '>', context.now.toISOString())
-    .where('state', '=', 'assigned');
+    .where(matchesEnum('state', 'assigned'));
   return selectPage(query, { table: 'shifts', sortKey: 'startAt', sortShape: instant }, page);
 }
 

@@ -1,6 +1,7 @@
-import type { BoardRow } from '@scheduling/domain/api/board';
+import type { BoardRow, BoardVacancy } from '@scheduling/domain/api/board';
 import { text } from '@scheduling/domain/api/primitives';
 import { groupBy } from '@scheduling/domain/collections/group-by';
+import { getStartDate } from '@scheduling/domain/shifts/daily-period';
 
 import { anyOf, containsText } from '../../db/expressions';
 import { selectPage } from '../../db/paging';
@@ -8,9 +9,7 @@ import type { CallerContext, Input, Output } from '../../operation';
 import { listEvaluatedEntries } from '../roster/evaluated-entries';
 import { getEnclosingRange, selectEntries } from '../roster/roster-entries';
 import { getSite, listSites } from '../sites/read-sites';
-import { computeCover } from '../vacancies/compute-cover';
-
-import { toBoardVacancies } from './board-summary';
+import { computeCover, type SiteCover, toVacancies } from '../vacancies/compute-cover';
 
 type BoardQuery = Input<'listBoardRows'>;
 
@@ -77,6 +76,15 @@ async function listPersonRows(context: CallerContext, query: BoardQuery) {
     timeOff: timeOffByUser.get(id) ?? [],
   }));
   return { items, nextCursor };
+}
+
+function toBoardVacancies(cover: SiteCover): BoardVacancy[] {
+  return toVacancies([cover]).map(({ site, isOneOff, ...vacancy }) => ({
+    ...vacancy,
+    siteName: site.name,
+    date: getStartDate(vacancy, vacancy.zone),
+    state: 'vacant',
+  }));
 }
 
 async function listSiteRows(

@@ -1,98 +1,91 @@
 import { sql } from 'kysely';
 
-import type { BoardVacancy, DayCover } from '@scheduling/domain/api/board';
+import type { BoardVacancy } from '@scheduling/domain/api/board';
 import type { RosterScope } from '@scheduling/domain/api/roster';
 import { groupBy } from '@scheduling/domain/collections/group-by';
 import { getStartDate } from '@scheduling/domain/shifts/daily-period';
-import type { CalendarDate } from '@scheduling/domain/time/calendar';
-import {
-  type DayNumber,
-  getDayNumber,
-  listDates,
-  toDayNumber,
-} from '@scheduling/domain/time/day-number';
-import { getPostId } from '@scheduling/domain/vacancies/vacancy-id';
+import { listDates } from '@scheduling/domain/time/day-number';
 
 import type { CallerContext, Input, Output } from '../../operation';
-import { getCompany } from '../company/company';
-import { getEnclosingRange, selectEntries } from '../roster/roster-entries';
-import {
-  computeCover,
-  type SiteCover,
-  type SitePost,
-  sortUncoveredPosts,
-  toVacancy,
-} from '../vacancies/compute-cover';
+import { getEnclosingRange } from '../roster/roster-entries';
+import { selectSiteZone } from '../sites/read-sites';
+import { refreshCoverCache } from '../vacancies/cover-cache';
 
 const LISTED_VACANCIES_PER_DAY = 2;
-
-function toBoardVacancy(sitePost: SitePost): BoardVacancy {
-  const { site, isOneOff, ...vacancy } = toVacancy(sitePost);
-  return {
-    ...vacancy,
-    siteName: site.name,
-    date: getStartDate(vacancy, vacancy.zone),
-    state: 'vacant',
-  };
-}
-
-export function toBoardVacancies(cover: SiteCover): BoardVacancy[] {
-  return sortUncoveredPosts([cover]).map(toBoardVacancy);
-}
+const ZERO_COUNTS = { neededCount: 0, filledCount: 0, vacancyCount: 0 };
 
 /** Counts what `listEntries` would list, without reading each draft. */
 async function countDrafts(context: CallerContext, scope: RosterScope): Promise<number> {
-  let query = selectEntries(context, getEnclosingRange(scope))
+  const { from, to } = getEnclosingRange(scope);
+  const groups = await context.db
+    .selectFrom('drafts')
     .innerJoin('sites', 'sites.id', 'siteId')
-    .select(['startAt', 'endAt', 'timeZone', sql<number>`count(*)::integer`.as('count')])
-    .where((eb) => eb.ref('isDraft'))
-    .groupBy(['startAt', 'endAt', 'timeZone']);
-  if (scope.siteId) query = query.where('siteId', '=', scope.siteId);
+    .select(['startAt', 'endAt', selectSiteZone(context)])
+    .select(sql<number>`count(*)::integer`.as('count'))
+    .where((eb) => eb.and({ 'drafts.companyId': context.caller.companyId, siteId: scope.siteId }))
+    .where('startAt', '>=', from)
+    .where('startAt', '<', to)
+    .groupBy(['startAt', 'endAt', 'zone'])
+    .execute();
 
-  const [company, groups] = await Promise.all([getCompany(context), query.execute()]);
   return groups.reduce((total, group) => {
-    const date = getStartDate(group, group.timeZone ?? company.timeZone);
+    const date = getStartDate(group, group.zone);
     return scope.fromDate <= date && date <= scope.untilDate ? total + group.count : total;
   }, 0);
 }
 
-function summarizeDay(date: CalendarDate, neededCount = 0, vacancies: SitePost[] = []): DayCover {
-  const unfilledCount = new Set(vacancies.map(({ post }) => getPostId(post.id))).size;
-  return {
-    date,
-    neededCount,
-    filledCount: Math.max(0, neededCount - unfilledCount),
-    vacancyCount: vacancies.length,
-    firstVacancies: vacancies.slice(0, LISTED_VACANCIES_PER_DAY).map(toBoardVacancy),
-  };
+async function sumCountsByDate({ db, caller }: CallerContext, scope: RosterScope) {
+  const rows = await db
+    .selectFrom('cachedCoverDays')
+    .where((eb) => eb.and({ companyId: caller.companyId, siteId: scope.siteId }))
+    .where((eb) => eb.between('date', scope.fromDate, scope.untilDate))
+    .select([
+      'date',
+      sql<number>`sum(needed_count)::integer`.as('neededCount'),
+      sql<number>`sum(filled_count)::integer`.as('filledCount'),
+      sql<number>`sum(vacancy_count)::integer`.as('vacancyCount'),
+    ])
+    .groupBy('date')
+    .execute();
+  return new Map(rows.map((row) => [row.date, row]));
 }
 
-function countPostsByDay(covers: SiteCover[]): Map<DayNumber, number> {
-  const counts = new Map<DayNumber, number>();
-  for (const { posts, zone } of covers) {
-    for (const { start } of posts) {
-      const day = getDayNumber(start, zone);
-      counts.set(day, (counts.get(day) ?? 0) + 1);
-    }
-  }
-  return counts;
+function listFirstVacancies(context: CallerContext, scope: RosterScope): Promise<BoardVacancy[]> {
+  const { db, caller } = context;
+  const firstOfDay = db
+    .selectFrom('cachedVacancies')
+    .selectAll()
+    .where((eb) => eb.and({ companyId: caller.companyId, siteId: scope.siteId }))
+    .where('date', '=', sql.ref<string>('day'))
+    .orderBy('startAt')
+    .orderBy('id')
+    .limit(sql.lit(LISTED_VACANCIES_PER_DAY));
+  return db
+    .selectFrom(sql`unnest(${listDates(scope)}::date[])`.as('day'))
+    .crossJoinLateral(firstOfDay.as('vacancy'))
+    .innerJoin('sites', 'sites.id', 'siteId')
+    .select(['vacancy.id', 'siteId', 'startAt', 'endAt', 'date', 'name as siteName'])
+    .select([selectSiteZone(context), sql.lit('vacant' as const).as('state')])
+    .orderBy('startAt')
+    .orderBy('vacancy.id')
+    .execute();
 }
 
 export async function getBoardSummary(
   context: CallerContext,
   scope: Input<'getBoardSummary'>,
 ): Promise<Output<'getBoardSummary'>> {
-  const [covers, draftCount] = await Promise.all([
-    computeCover(context, getEnclosingRange(scope), scope.siteId ? [scope.siteId] : undefined),
+  await refreshCoverCache(context, scope);
+  const [countsByDate, firstVacancies, draftCount] = await Promise.all([
+    sumCountsByDate(context, scope),
+    listFirstVacancies(context, scope),
     countDrafts(context, scope),
   ]);
-  const neededCountByDay = countPostsByDay(covers);
-  const vacanciesByDay = groupBy(sortUncoveredPosts(covers), ({ cover, post }) =>
-    getDayNumber(post.start, cover.zone),
-  );
-  const days = listDates(scope).map((date) => {
-    const day = toDayNumber(date);
-    return summarizeDay(date, neededCountByDay.get(day), vacanciesByDay.get(day));
-  });
+  const firstVacanciesByDate = groupBy(firstVacancies, ({ date }) => date);
+  const days = listDates(scope).map((date) => ({
+    ...(countsByDate.get(date) ?? ZERO_COUNTS),
+    date,
+    firstVacancies: firstVacanciesByDate.get(date) ?? [],
+  }));
   return { draftCount, days };
 }

@@ -1,28 +1,27 @@
 import { sql } from 'kysely';
 
 import { ApiError } from '@scheduling/domain/api/errors';
+import { text } from '@scheduling/domain/api/primitives';
 import type { HoursRow } from '@scheduling/domain/api/reports';
 import {
   addTotals,
   type HourTotals,
-  type PremiumRules,
+  multiplyTotals,
   splitShiftHours,
   ZERO_TOTALS,
 } from '@scheduling/domain/reports/premium-hours';
 import { type DateRange, getMonthDates } from '@scheduling/domain/time/day-number';
 
-import type { CallerContext, Download, Input } from '../../operation';
-import { type SpreadsheetFormat, writeSpreadsheet } from '../../spreadsheets/write-spreadsheet';
+import { matchesCompanyRows } from '../../db/expressions';
+import { selectPage } from '../../db/paging';
+import type { CallerContext, Input, Output } from '../../operation';
 import { getCompany } from '../company/company';
-import { toEpochMilliseconds } from '../roster/roster-entries';
+import { aggregateOwnerIds, groupByOwner } from '../roster/entry-times';
 
 import { selectCountedShifts } from './counted-shifts';
 import { listPublicHolidays } from './holidays';
 
-type HoursQuery = Input<'listHours'>;
-type ShiftTimes = [start: number, end: number];
-
-function resolveDates({ month, fromDate, untilDate }: HoursQuery): DateRange {
+export function resolveDates({ month, fromDate, untilDate }: Input<'getHoursTotal'>): DateRange {
   if (month && !fromDate && !untilDate) return getMonthDates(month);
   if (!month && fromDate && untilDate) return { fromDate, untilDate };
   throw new ApiError('invalid_input', {
@@ -30,95 +29,80 @@ function resolveDates({ month, fromDate, untilDate }: HoursQuery): DateRange {
   });
 }
 
-/** Thousands of shifts share a few dozen distinct times, so each is split once. */
-function createHourSplitter(rules: PremiumRules): (times: ShiftTimes) => HourTotals {
-  const totalsByTimes = new Map<string, HourTotals>();
-  return ([start, end]) => {
-    const key = `${start} ${end}`;
-    const totals =
-      totalsByTimes.get(key) ??
-      splitShiftHours(
-        { startAt: new Date(start).toISOString(), endAt: new Date(end).toISOString() },
-        rules,
-      );
-    totalsByTimes.set(key, totals);
-    return totals;
+async function loadPremiumRules(context: CallerContext, dates: DateRange) {
+  const company = await getCompany(context);
+  return {
+    zone: company.timeZone,
+    night: { startTime: company.nightStartTime, endTime: company.nightEndTime },
+    holidays: await listPublicHolidays(company, dates),
   };
 }
 
-export async function listHours(context: CallerContext, query: HoursQuery): Promise<HoursRow[]> {
-  const { db } = context;
-  const dates = resolveDates(query);
-  const company = await getCompany(context);
-  const night = { startTime: company.nightStartTime, endTime: company.nightEndTime };
-  const splitHours = createHourSplitter({
-    zone: company.timeZone,
-    night,
-    holidays: await listPublicHolidays(company, dates),
-  });
+/** The company's people or sites, with the same columns for both. */
+function selectOwners({ db, caller }: CallerContext, by: 'person' | 'site') {
+  const owners =
+    by === 'site'
+      ? sql`(select id, company_id, name, '' as guard_id, null as email from sites)`
+      : sql`(select id, company_id, full_name as name, guard_id, email from users)`;
+  return db
+    .selectFrom(
+      owners.$castTo<Omit<HoursRow, keyof HourTotals> & { companyId: string }>().as('owner'),
+    )
+    .select(['id', 'name', 'guardId', 'email'])
+    .where('companyId', '=', caller.companyId);
+}
 
-  const groups = selectCountedShifts(context, dates, company.timeZone)
-    .select(({ ref }) => ref(query.by === 'site' ? 'siteId' : 'userId').as('ownerId'))
-    .select(
-      sql<
-        ShiftTimes[]
-      >`json_agg(json_build_array(${toEpochMilliseconds('startAt')}, ${toEpochMilliseconds('endAt')}))`.as(
-        'times',
+export async function listHours(
+  context: CallerContext,
+  { by = 'person', limit, cursor, ...period }: Input<'listHours'>,
+): Promise<Output<'listHours'>> {
+  const dates = resolveDates(period);
+  const rules = await loadPremiumRules(context, dates);
+  const ownerColumn = by === 'site' ? 'siteId' : 'userId';
+  const shifts = selectCountedShifts(context.db, dates, rules.zone);
+
+  // LIMIT keeps this an index probe per owner; EXISTS may hash every shift of the period.
+  const hasShift = shifts
+    .select(sql.lit(true).as('found'))
+    .where(ownerColumn, '=', sql.ref<string>('owner.id'))
+    .limit(sql.lit(1));
+  const { items: owners, nextCursor } = await selectPage(
+    selectOwners(context, by).where(hasShift.$asScalar()),
+    { table: 'owner', sortKey: 'name', sortShape: text() },
+    { limit, cursor },
+  );
+
+  const groups = await shifts
+    .select(['startAt', 'endAt', aggregateOwnerIds(ownerColumn)])
+    .where(
+      matchesCompanyRows(
+        context.caller.companyId,
+        ownerColumn,
+        owners.map(({ id }) => id),
       ),
     )
-    .groupBy('ownerId')
-    .as('groups');
-  const rows =
-    query.by === 'site'
-      ? await db
-          .selectFrom(groups)
-          .innerJoin('sites', 'id', 'ownerId')
-          .select(['id', 'name', 'times'])
-          .orderBy('name')
-          .execute()
-      : await db
-          .selectFrom(groups)
-          .innerJoin('users', 'id', 'ownerId')
-          .select(['id', 'fullName as name', 'guardId', 'email', 'times'])
-          .orderBy('name')
-          .execute();
-  return rows.map(({ times, ...owner }) => ({
-    guardId: '',
-    email: null,
+    .groupBy(['startAt', 'endAt'])
+    .execute();
+  const totalsByOwner = groupByOwner(groups, (group) => splitShiftHours(group, rules));
+  const items = owners.map((owner) => ({
     ...owner,
-    ...times.map(splitHours).reduce(addTotals, ZERO_TOTALS),
+    ...(totalsByOwner.get(owner.id) ?? []).reduce(addTotals, ZERO_TOTALS),
   }));
+  return { items, nextCursor };
 }
 
-async function exportHours(
+export async function getHoursTotal(
   context: CallerContext,
-  query: HoursQuery,
-  format: SpreadsheetFormat,
-): Promise<Download> {
-  const { fromDate, untilDate } = resolveDates(query);
-  const isBySite = query.by === 'site';
-  const header = [
-    ...(isBySite ? ['Site'] : ['Name', 'Guard ID', 'Email']),
-    'Shifts',
-    'Scheduled hours',
-    'Night hours',
-    'Sunday hours',
-    'Public holiday hours',
-  ];
-  const rows = (await listHours(context, query)).map(
-    ({ name, guardId, email, shiftCount, hours, nightHours, sundayHours, holidayHours }) => [
-      ...(isBySite ? [name] : [name, guardId, email ?? '']),
-      shiftCount,
-      hours,
-      nightHours,
-      sundayHours,
-      holidayHours,
-    ],
-  );
-  return writeSpreadsheet(format, `scheduled-hours-${fromDate}-to-${untilDate}`, [header, ...rows]);
+  period: Input<'getHoursTotal'>,
+): Promise<HourTotals> {
+  const dates = resolveDates(period);
+  const rules = await loadPremiumRules(context, dates);
+  const groups = await selectCountedShifts(context.db, dates, rules.zone)
+    .select(['startAt', 'endAt', sql<number>`count(*)::integer`.as('count')])
+    .where('companyId', '=', context.caller.companyId)
+    .groupBy(['startAt', 'endAt'])
+    .execute();
+  return groups
+    .map((group) => multiplyTotals(splitShiftHours(group, rules), group.count))
+    .reduce(addTotals, ZERO_TOTALS);
 }
-
-export const exportHoursCsv = (context: CallerContext, query: HoursQuery) =>
-  exportHours(context, query, 'csv');
-export const exportHoursXlsx = (context: CallerContext, query: HoursQuery) =>
-  exportHours(context, query, 'xlsx');

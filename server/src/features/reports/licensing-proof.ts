@@ -19,7 +19,7 @@ export async function listLicensingProof(
     getSite(context, { id: siteId }),
     getSiteZone(context, siteId),
   ]);
-  const siteShifts = selectCountedShifts(context, dates, zone).where('siteId', '=', siteId);
+  const siteShifts = selectCountedShifts(context.db, dates, zone).where('siteId', '=', siteId);
   const [shifts, qualifications, getRequirements] = await Promise.all([
     siteShifts
       .innerJoin('users', 'users.id', 'userId')

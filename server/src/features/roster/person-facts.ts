@@ -1,5 +1,3 @@
-import { sql } from 'kysely';
-
 import type { Company } from '@scheduling/domain/api/company';
 import { groupBy } from '@scheduling/domain/collections/group-by';
 import { type Booking, toDaySpan, toHeldQualification } from '@scheduling/domain/roster/facts';
@@ -7,11 +5,11 @@ import type { Period } from '@scheduling/domain/shifts/period';
 import { getDayRange, type InstantRange } from '@scheduling/domain/time/calendar';
 import { fromDayNumber, getDayNumber } from '@scheduling/domain/time/day-number';
 
-import { anyOf } from '../../db/expressions';
+import { anyOf, matchesCompanyRows } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
 
 import { loadEntryTimes } from './entry-times';
-import { selectEntries, selectUserEntries } from './roster-entries';
+import { selectEntriesInRange } from './roster-entries';
 
 interface PeopleQuery {
   company: Company;
@@ -19,6 +17,8 @@ interface PeopleQuery {
   userIds?: string[];
   /** The facts are complete for evaluating any shift within these periods. */
   periods: Period[];
+  /** For the rules that do not depend on a person's other shifts. */
+  omitsBookings?: boolean;
 }
 
 /** The rules look at the rest of the week, or the longest allowed run of days, to either side. */
@@ -41,12 +41,11 @@ function getRelevantRange(
 /** Loads what the rule engine needs to know about people, in one round trip. */
 export async function loadPeople(
   context: CallerContext,
-  { company, userIds, periods }: PeopleQuery,
+  { company, userIds, periods, omitsBookings }: PeopleQuery,
 ) {
   const { db } = context;
   const range = getRelevantRange(periods, company);
-  const isIncluded = (column: string) =>
-    sql<boolean>`company_id = ${company.id} ${userIds ? sql`and ${sql.ref(column)} = ${anyOf(userIds)}` : sql``}`;
+  const isIncluded = (column: string) => matchesCompanyRows(company.id, column, userIds);
 
   const [users, qualifications, timeOff, bookingsByUser] = await Promise.all([
     db
@@ -69,16 +68,18 @@ export async function loadPeople(
       .where('state', '=', 'approved')
       .where('untilDate', '>=', range.from)
       .execute(),
-    loadEntryTimes(
-      userIds ? selectUserEntries(context, range, userIds) : selectEntries(context, range),
-      'userId',
-      ({ start, end, isDraft }): Booking => ({
-        start,
-        end,
-        isDraft,
-        day: getDayNumber(start, company.timeZone),
-      }),
-    ),
+    omitsBookings
+      ? undefined
+      : loadEntryTimes(
+          selectEntriesInRange(context, range).where(isIncluded('userId')),
+          'userId',
+          ({ start, end, isDraft }): Booking => ({
+            start,
+            end,
+            isDraft,
+            day: getDayNumber(start, company.timeZone),
+          }),
+        ),
   ]);
 
   const qualificationsByUser = groupBy(qualifications, ({ userId }) => userId);
@@ -89,7 +90,7 @@ export async function loadPeople(
     Object.assign(user, {
       qualifications: qualificationsByUser.get(user.id)?.map(toHeldQualification) ?? [],
       approvedTimeOff: timeOffByUser.get(user.id)?.map(toDaySpan) ?? [],
-      bookings: bookingsByUser.get(user.id) ?? [],
+      bookings: bookingsByUser?.get(user.id) ?? [],
     }),
   );
 }

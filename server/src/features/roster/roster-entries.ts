@@ -1,5 +1,3 @@
-import { sql } from 'kysely';
-
 import { ApiError } from '@scheduling/domain/api/errors';
 import { limits } from '@scheduling/domain/api/limits';
 import type { RosterScope } from '@scheduling/domain/api/roster';
@@ -7,37 +5,29 @@ import { getStartDate } from '@scheduling/domain/shifts/daily-period';
 import { addDays, type InstantRange } from '@scheduling/domain/time/calendar';
 import type { DateRange } from '@scheduling/domain/time/day-number';
 
-import { anyOf } from '../../db/expressions';
+import { anyOf, matchesCompanyRows } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
-import { getCompany } from '../company/company';
+import { selectSiteZone } from '../sites/read-sites';
 
 /** The instants that cover the dates in every time zone. */
 export function getEnclosingRange({ fromDate, untilDate }: DateRange): InstantRange {
   return { from: `${fromDate}T00:00+14:00`, to: `${addDays(untilDate, 1)}T00:00-12:00` };
 }
 
-export function toEpochMilliseconds(column: string) {
-  return sql<number>`round(date_part('epoch', ${sql.ref(column)}) * 1000)`;
-}
-
-function selectEntriesInRange({ db }: CallerContext, { from, to }: InstantRange) {
+/** Shifts that are not cancelled, and drafts. The caller adds the condition on the company. */
+export function selectEntriesInRange({ db }: CallerContext, { from, to }: InstantRange) {
   return db.selectFrom('rosterEntries').where('startAt', '>=', from).where('startAt', '<', to);
 }
 
-/** Shifts that are not cancelled, and drafts. */
 export function selectEntries(context: CallerContext, range: InstantRange) {
   const { companyId } = context.caller;
   return selectEntriesInRange(context, range).where('rosterEntries.companyId', '=', companyId);
 }
 
-/**
- * No index serves `is not distinct from`. That keeps the planner off the company's index, which it
- * prefers while its statistics still show a newly planned period as empty.
- */
 export function selectUserEntries(context: CallerContext, range: InstantRange, userIds: string[]) {
-  return selectEntriesInRange(context, range)
-    .where('rosterEntries.companyId', 'is not distinct from', context.caller.companyId)
-    .where('userId', '=', anyOf(userIds));
+  return selectEntriesInRange(context, range).where(
+    matchesCompanyRows(context.caller.companyId, 'userId', userIds),
+  );
 }
 
 export interface EntryFilter extends RosterScope {
@@ -61,7 +51,7 @@ export async function listEntries(context: CallerContext, filter: EntryFilter) {
       'version',
       'state',
       'name as siteName',
-      'timeZone',
+      selectSiteZone(context),
     ])
     .orderBy('startAt')
     .orderBy('rosterEntries.id');
@@ -70,12 +60,8 @@ export async function listEntries(context: CallerContext, filter: EntryFilter) {
   if (userIds) query = query.where('userId', '=', anyOf(userIds));
   if (isDraft) query = query.where((eb) => eb.ref('isDraft'));
 
-  const [company, rows] = await Promise.all([getCompany(context), query.execute()]);
-  return rows
-    .map(({ timeZone, ...entry }) => {
-      const zone = timeZone ?? company.timeZone;
-      return { ...entry, zone, date: getStartDate(entry, zone) };
-    })
+  return (await query.execute())
+    .map((entry) => ({ ...entry, date: getStartDate(entry, entry.zone) }))
     .filter(({ date }) => fromDate <= date && date <= untilDate);
 }
 

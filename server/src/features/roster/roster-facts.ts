@@ -37,7 +37,11 @@ export async function lockRosterFacts(
 }
 
 /** Loads the people and the sites that `assignments` name. */
-export async function loadRosterFacts(context: CallerContext, assignments: Assignment[]) {
+export async function loadRosterFacts(
+  context: CallerContext,
+  assignments: Assignment[],
+  { omitsBookings = false } = {},
+) {
   const userIds = [...new Set(assignments.map(({ userId }) => userId))];
   const siteIds = [...new Set(assignments.map(({ siteId }) => siteId))];
   const [company, sites] = await Promise.all([
@@ -45,7 +49,7 @@ export async function loadRosterFacts(context: CallerContext, assignments: Assig
     selectSites(context).where('id', '=', anyOf(siteIds)).execute(),
   ]);
   const getPerson = createLookup(
-    await loadPeople(context, { company, userIds, periods: assignments }),
+    await loadPeople(context, { company, userIds, periods: assignments, omitsBookings }),
     'userId',
   );
   const getSite = createLookup(sites, 'siteId');

@@ -36,7 +36,7 @@ function getWeekRange({ startAt }: Period, zone: string): InstantRange {
 
 /**
  * The first `count` active employees, ordered as `rankCandidates` orders those without objections.
- * Whoever works within the minimum rest of the shift is sure to get one, and comes last.
+ * Whoever works within the minimum rest of the shift is sure to get one, and is left out.
  */
 export async function listLikeliestUserIds(
   context: CallerContext,
@@ -56,7 +56,7 @@ export async function listLikeliestUserIds(
     .leftJoin(weekTotals.as('weekTotals'), 'weekTotals.userId', 'users.id')
     .select('id')
     .where((eb) => eb.and({ companyId: company.id, role: 'employee', active: true }))
-    .orderBy(sql`is_busy is true`)
+    .where(sql<boolean>`is_busy is not true`)
     .orderBy((eb) => eb('id', 'in', selectFormerStaff(context, shift)), 'desc')
     .orderBy('duration', (order) => order.asc().nullsFirst())
     .orderBy('fullName')

@@ -13,8 +13,8 @@ import { getManagedShift } from '../shifts/read-managed-shifts';
 import { listLikeliestUserIds, selectFormerStaff, type ShiftToFill } from './candidate-shortlist';
 import { getVacancy } from './vacancies';
 
-/** The shortlist holds this many people for each row of the page. */
-const SHORTLIST_FACTOR = 4;
+/** Each shortlist holds this many people for each row of the page. */
+const SHORTLIST_FACTORS = [2, 16];
 
 /**
  * Ranks the active employees, or those among `userIds`, for a shift. Leaves out whoever has it or
@@ -43,14 +43,14 @@ export async function findCandidates(
   );
 }
 
-/** Evaluates everybody only if the shortlist cannot fill the page with people who violate no rule. */
+/** Evaluates everybody only if no shortlist fills the page with people who violate no rule. */
 async function pageCandidates(context: CallerContext, shift: ShiftToFill, page: PageRequest) {
-  if (page.limit) {
-    const userIds = await listLikeliestUserIds(context, shift, SHORTLIST_FACTOR * page.limit);
-    const shortlist = await findCandidates(context, shift, userIds);
-    const isEverybodyListed = userIds.length < SHORTLIST_FACTOR * page.limit;
-    if (isEverybodyListed) return pageArray(shortlist, page);
+  for (const factor of SHORTLIST_FACTORS) {
+    if (!page.limit) break;
+    const userIds = await listLikeliestUserIds(context, shift, factor * page.limit);
+    if (userIds.length < factor * page.limit) break;
 
+    const shortlist = await findCandidates(context, shift, userIds);
     const shortlistPage = pageArray(
       shortlist.filter(({ reasons }) => reasons.length === 0),
       page,

@@ -8,8 +8,6 @@ import {
   getDeterminingWindow,
 } from '@scheduling/domain/vacancies/uncovered-posts';
 
-import { pageArray } from '../../db/page-array';
-import type { PageRequest } from '../../db/paging';
 import type { CallerContext } from '../../operation';
 
 import { loadCoverFacts } from './cover-facts';
@@ -21,7 +19,7 @@ export interface SiteCover {
   uncoveredPosts: (Post & { isOneOff: boolean })[];
 }
 
-/** Vacancies are never stored. They are what is left of each site's needs after its shifts and drafts. */
+/** Vacancies are what is left of each site's needs after its shifts and drafts. */
 export async function computeCover(
   context: CallerContext,
   range: InstantRange,
@@ -41,8 +39,7 @@ export async function computeCover(
   );
   const startsWithinRange = createStartFilter(window);
 
-  return facts.sites.map((site) => {
-    const zone = site.timeZone ?? facts.company.timeZone;
+  return facts.sites.map(({ zone, ...site }) => {
     const posts = listPosts(facts.needsBySite.get(site.id) ?? [], zone).filter(
       createStartFilter(loadedWindow),
     );
@@ -72,33 +69,18 @@ export function omitZone({ zone, ...vacancy }: ZonedVacancy): Vacancy {
   return vacancy;
 }
 
-/** By start, then by site name. */
-export function sortUncoveredPosts(covers: SiteCover[]) {
+/** Ordered by start, then by site name. */
+export function toVacancies(covers: SiteCover[]): ZonedVacancy[] {
   return covers
     .flatMap((cover) => cover.uncoveredPosts.map((post) => ({ cover, post })))
-    .sort((first, second) => first.post.start - second.post.start);
-}
-
-export type SitePost = ReturnType<typeof sortUncoveredPosts>[number];
-
-export function toVacancy({ cover: { site, zone }, post }: SitePost): ZonedVacancy {
-  return {
-    id: post.id,
-    siteId: site.id,
-    startAt: new Date(post.start).toISOString(),
-    endAt: new Date(post.end).toISOString(),
-    isOneOff: post.isOneOff,
-    site,
-    zone,
-  };
-}
-
-export function toVacancies(covers: SiteCover[]): ZonedVacancy[] {
-  return sortUncoveredPosts(covers).map(toVacancy);
-}
-
-/** Converts only the posts on the page, because formatting their times is the slow part. */
-export function pageVacancies(posts: SitePost[], page: PageRequest) {
-  const { items, nextCursor } = pageArray(posts, page);
-  return { items: items.map(toVacancy).map(omitZone), nextCursor };
+    .sort((first, second) => first.post.start - second.post.start)
+    .map(({ cover: { site, zone }, post }) => ({
+      id: post.id,
+      siteId: site.id,
+      startAt: new Date(post.start).toISOString(),
+      endAt: new Date(post.end).toISOString(),
+      isOneOff: post.isOneOff,
+      site,
+      zone,
+    }));
 }

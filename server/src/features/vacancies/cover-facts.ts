@@ -3,12 +3,11 @@ import { sql } from 'kysely';
 import { groupBy } from '@scheduling/domain/collections/group-by';
 import type { InstantRange } from '@scheduling/domain/time/calendar';
 
-import { anyOf } from '../../db/expressions';
+import { matchesCompanyRows } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
-import { getCompany } from '../company/company';
 import { loadEntryTimes } from '../roster/entry-times';
-import { selectEntries } from '../roster/roster-entries';
-import { selectSites } from '../sites/read-sites';
+import { selectEntriesInRange } from '../roster/roster-entries';
+import { selectSiteZone } from '../sites/read-sites';
 
 /** The shifts and drafts that count as cover: those of people who are not disabled. */
 function selectStaffing(context: CallerContext, range: InstantRange) {
@@ -16,7 +15,7 @@ function selectStaffing(context: CallerContext, range: InstantRange) {
     .selectFrom('users')
     .select('id')
     .where((eb) => eb.and({ companyId: context.caller.companyId, active: false }));
-  return selectEntries(context, range).where('userId', 'not in', disabledUserIds);
+  return selectEntriesInRange(context, range).where('userId', 'not in', disabledUserIds);
 }
 
 function selectOneOffNeeds(context: CallerContext, range: InstantRange) {
@@ -41,12 +40,17 @@ export async function loadCoverFacts(
   siteIds?: string[],
 ) {
   const { db, caller } = context;
-  const isIncluded = (column: string) =>
-    sql<boolean>`company_id = ${caller.companyId} ${siteIds ? sql`and ${sql.ref(column)} = ${anyOf(siteIds)}` : sql``}`;
+  const isIncluded = (column: string) => matchesCompanyRows(caller.companyId, column, siteIds);
 
-  const [company, sites, needs, oneOffNeeds, staffingBySite] = await Promise.all([
-    getCompany(context),
-    selectSites(context).where(isIncluded('id')).orderBy('name').orderBy('id').execute(),
+  const [sites, needs, oneOffNeeds, staffingBySite] = await Promise.all([
+    db
+      .selectFrom('sites')
+      .selectAll()
+      .select(selectSiteZone(context))
+      .where(isIncluded('id'))
+      .orderBy('name')
+      .orderBy('id')
+      .execute(),
     db.selectFrom('coverNeeds').selectAll().where(isIncluded('siteId')).orderBy('id').execute(),
     selectOneOffNeeds(context, range).where(isIncluded('siteId')).orderBy('id').execute(),
     loadEntryTimes(
@@ -61,7 +65,6 @@ export async function loadCoverFacts(
     end: Date.parse(endAt),
   }));
   return {
-    company,
     sites,
     needsBySite: groupBy(needs, ({ siteId }) => siteId),
     oneOffPostsBySite: groupBy(oneOffPosts, ({ siteId }) => siteId),

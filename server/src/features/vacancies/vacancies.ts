@@ -9,21 +9,7 @@ import type { CallerContext, Input } from '../../operation';
 import { getEnclosingRange, selectEntries } from '../roster/roster-entries';
 import { getSite, getSiteZone } from '../sites/read-sites';
 
-import {
-  computeCover,
-  omitZone,
-  pageVacancies,
-  sortUncoveredPosts,
-  toVacancies,
-} from './compute-cover';
-
-export async function listVacancies(
-  context: CallerContext,
-  { from, to, siteId, ...page }: Input<'listVacancies'>,
-) {
-  const covers = await computeCover(context, { from, to }, siteId ? [siteId] : undefined);
-  return pageVacancies(sortUncoveredPosts(covers), page);
-}
+import { computeCover, omitZone, toVacancies } from './compute-cover';
 
 /** The site's vacancies with exactly these times. They are interchangeable. */
 export async function listEqualVacancies(
