@@ -21,9 +21,11 @@ const FEW_PEOPLE = 5;
 function describeHindrance(demand: Demand, person: AutoFillPerson, limits: WorkLimits): string {
   const [objection] = findObjections(demand.slot, person, limits);
   if (objection) return hindrances[objection.code] ?? 'not available';
-  return exceedsTerms(demand, person)
-    ? 'held back by their working terms'
-    : 'free but not placed by the search';
+  if (exceedsTerms(demand, person)) return 'held back by their working terms';
+  // The search gives a person at most one shift a day.
+  if (person.bookings.some(({ day }) => day === demand.slot.day))
+    return 'on another shift that day';
+  return 'free but not placed by the search';
 }
 
 function describeShare(count: number, total: number): string {

@@ -1,6 +1,6 @@
 import type { Booking, DaySpan } from '../roster/facts';
 import { MILLISECONDS_PER_HOUR } from '../time/calendar';
-import { getWeekday, getWeekNumber } from '../time/day-number';
+import { type DayNumber, getWeekday, getWeekNumber } from '../time/day-number';
 
 import type { AutoFillPerson, Demand, ShiftKind, WorkingTerms } from './problem';
 
@@ -11,6 +11,10 @@ export const TERM_BY_KIND = {
   late: 'maxLateShifts',
   night: 'maxNightShifts',
 } as const satisfies Record<ShiftKind, keyof WorkingTerms>;
+
+export function includesDay({ firstDay, lastDay }: DaySpan, day: DayNumber): boolean {
+  return firstDay <= day && day <= lastDay;
+}
 
 export function sumDurations(bookings: readonly Booking[]): number {
   return bookings.reduce((total, { start, end }) => total + end - start, 0);
@@ -28,7 +32,7 @@ export function findExceededTerms(
   month: DaySpan,
 ): (keyof WorkingTerms)[] {
   const bookings = [...person.bookings, { ...slot, kind }];
-  const inMonth = bookings.filter(({ day }) => month.firstDay <= day && day <= month.lastDay);
+  const inMonth = bookings.filter(({ day }) => includesDay(month, day));
   const workingDays = new Set(bookings.map(({ day }) => day));
   let runLength = 1;
   for (let day = slot.day - 1; workingDays.has(day); day--) runLength++;

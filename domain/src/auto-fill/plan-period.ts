@@ -9,6 +9,7 @@ import { fromDayNumber, getMonthDates } from '../time/day-number';
 
 import { explainVacancy } from './explain-vacancy';
 import { fillVacancies } from './fill-vacancies';
+import { includesDay } from './maximum-terms';
 import type { AutoFillPerson, Demand } from './problem';
 import { isWishMet } from './wishes';
 
@@ -71,8 +72,8 @@ export function planPeriod(
   return { assignments, summary: summarizePlan(problem, people, openDemands) };
 }
 
-function sumHours({ bookings }: AutoFillPerson, { firstDay, lastDay }: DaySpan): number {
-  const inPeriod = bookings.filter(({ day }) => firstDay <= day && day <= lastDay);
+function sumHours({ bookings }: AutoFillPerson, period: DaySpan): number {
+  const inPeriod = bookings.filter(({ day }) => includesDay(period, day));
   return inPeriod.reduce(
     (total, { start, end }) => total + roundToQuarterHour((end - start) / MILLISECONDS_PER_HOUR),
     0,

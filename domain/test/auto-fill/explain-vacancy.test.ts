@@ -26,6 +26,7 @@ const free = {
 const unqualified = { ...free, qualifications: [] };
 const resting = { ...free, bookings: [buildSlot('06:00', '14:00')] };
 const working = { ...free, bookings: [buildSlot('14:00', '22:00')] };
+const bookedThatDay = { ...free, bookings: [buildSlot('00:00', '06:00')] };
 const absent = { ...free, approvedTimeOff: [demand.slot] };
 const capped = { ...free, terms: { maxNightShifts: 0 } };
 
@@ -38,6 +39,7 @@ it.each([
   ],
   ['6 people hold First aid, and all are resting', Array(6).fill(resting)],
   ['Only 1 person holds First aid, and they are held back by their working terms', [capped]],
+  ['Only 1 person holds First aid, and they are on another shift that day', [bookedThatDay]],
   ['Only 1 person holds First aid, and they are free but not placed by the search', [free]],
 ])('gives the reason "%s"', (expectedReason, people) => {
   expect(explainVacancy(demand, people, LIMITS)).toBe(expectedReason);

@@ -2,11 +2,11 @@ import { checkAccount, checkQualifications, checkTimeOff } from '../../roster/bl
 import type { Slot, WorkLimits } from '../../roster/facts';
 import { MILLISECONDS_PER_HOUR } from '../../time/calendar';
 import { getWeekday, getWeekNumber } from '../../time/day-number';
-import { countWeekends, SATURDAY } from '../maximum-terms';
+import { countWeekends, includesDay, SATURDAY } from '../maximum-terms';
 import type { AutoFillPerson, AutoFillProblem } from '../problem';
 import type { PersonRules, Shift } from '../search/model';
 
-import { includesDay, listDays } from './fair-shares';
+import { listDays } from './fair-shares';
 
 export function getRestEnd(end: number, { minRestHours }: WorkLimits): number {
   return end + Math.round(minRestHours * MILLISECONDS_PER_HOUR);

@@ -1,6 +1,6 @@
 import type { DaySpan } from '../../roster/facts';
 import { type DayNumber, getWeekday } from '../../time/day-number';
-import { SATURDAY } from '../maximum-terms';
+import { includesDay, SATURDAY } from '../maximum-terms';
 import type { AutoFillPerson, AutoFillProblem } from '../problem';
 
 /** A month's work for one person, bookings included. */
@@ -11,10 +11,6 @@ export interface FairShare {
 }
 
 const DAYS_PER_WEEKEND = 2;
-
-export function includesDay({ firstDay, lastDay }: DaySpan, day: DayNumber): boolean {
-  return firstDay <= day && day <= lastDay;
-}
 
 export function listDays({ firstDay, lastDay }: DaySpan): DayNumber[] {
   return Array.from({ length: lastDay - firstDay + 1 }, (_, index) => firstDay + index);

@@ -1,11 +1,11 @@
 import { MILLISECONDS_PER_HOUR } from '../../time/calendar';
 import { getWeekNumber } from '../../time/day-number';
-import { countWeekends, sumDurations, TERM_BY_KIND } from '../maximum-terms';
+import { countWeekends, includesDay, sumDurations, TERM_BY_KIND } from '../maximum-terms';
 import { type AutoFillPerson, type AutoFillProblem, SHIFT_KINDS } from '../problem';
 import { createQuota, type PersonRules } from '../search/model';
 
 import { COSTS } from './costs';
-import { type FairShare, includesDay, listDays } from './fair-shares';
+import { type FairShare, listDays } from './fair-shares';
 
 type Period = Pick<AutoFillProblem, 'month' | 'limits'>;
 
