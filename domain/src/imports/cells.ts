@@ -1,10 +1,19 @@
 /** Date and time cells arrive as ISO text. Only a workbook has numbers. */
 export type Cell = string | number;
 
+/** Indexes from 0. Each edge is included. */
+export interface CellRange {
+  top: number;
+  bottom: number;
+  left: number;
+  right: number;
+}
+
 export interface Sheet {
   name: string;
   /** Empty rows are included, so that an index gives the row number. */
   rows: Cell[][];
+  mergedRanges?: CellRange[];
 }
 
 // Zero-width spaces and direction marks come along when a phone number is pasted.
@@ -38,4 +47,10 @@ export function quoteText(text: string): string {
 export function getColumnLetter(columnIndex: number): string {
   const prefix = columnIndex < 26 ? '' : getColumnLetter(Math.floor(columnIndex / 26) - 1);
   return prefix + String.fromCharCode('A'.charCodeAt(0) + (columnIndex % 26));
+}
+
+/** "A" is 0 and "AA" is 26. */
+export function getColumnIndex(letters: string): number {
+  const prefixCount = letters.length > 1 ? getColumnIndex(letters.slice(0, -1)) + 1 : 0;
+  return 26 * prefixCount + letters.charCodeAt(letters.length - 1) - 'A'.charCodeAt(0);
 }

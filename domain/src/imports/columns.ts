@@ -32,7 +32,7 @@ const personColumns = {
 const phone = {
   heading: 'Phone',
   aliases:
-    'phone number, mobile, mobile number, mobile phone, cell, cell phone, telephone, telephone number, tel, contact number, site phone, telefon, handy',
+    'phone number, mobile, mobile number, mobile phone, cell, cell phone, telephone, telephone number, tel, contact number, site phone, telefon, telefonnummer, handy, mobil',
   example: '+44 7700 900123',
 };
 
@@ -62,7 +62,7 @@ const columnsByKind = {
     validUntil: {
       heading: 'Valid until',
       aliases:
-        'valid to, valid till, expires, expires on, expiry, expiry date, expiration, expiration date, date of expiry, licence expiry, license expiry, gültig bis',
+        'valid to, valid till, expires, expires on, expiry, expiry date, expiration, expiration date, date of expiry, exp date, licence expiry, licence expiry date, license expiry, license expiration, license expiration date, sia expiry, sia expiry date, badge expiry, gültig bis, ablaufdatum',
       example: '2029-03-13',
     },
     withdrawnOn: {
@@ -135,6 +135,8 @@ export type Field<Kind extends ImportKind = ImportKind> = Kind extends ImportKin
   ? keyof (typeof columnsByKind)[Kind]
   : never;
 
+export const PERSON_FIELDS: Field[] = ['email', 'guardId', 'fullName', 'lastName'];
+
 /** What a column is read as when it is no field. */
 export const IGNORED_COLUMN = 'ignore';
 export const DAY_COLUMN = 'day';
@@ -144,9 +146,4 @@ export function listColumnDefinitions<Kind extends ImportKind>(kind: Kind) {
     field: field as Field<Kind>,
     ...definition,
   }));
-}
-
-/** The key in `ImportAnswers` that sets what the column with `letter` is read as. */
-export function getColumnAnswerId(letter: string): string {
-  return `column:${letter}`;
 }

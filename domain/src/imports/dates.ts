@@ -25,7 +25,7 @@ const MONTH_NAMES = [
 const WEEKDAY_NAMES = [
   'monday montag',
   'tuesday dienstag',
-  'wednesday mittwoch',
+  'wednesday weds mittwoch',
   'thursday donnerstag',
   'friday freitag',
   'saturday samstag',

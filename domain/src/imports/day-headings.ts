@@ -7,18 +7,27 @@ import {
 import { getWeekday, toDayNumber } from '../time/day-number';
 
 import { type Cell, toText } from './cells';
-import { parseDates, parseWeekday, splitDateWords } from './dates';
+import { parseDates, parseMonthName, parseWeekday, splitDateWords } from './dates';
 
 /** Completes a date that has no year. It is a leap year, so that 29 February exists. */
 const PLACEHOLDER_YEAR = '2000';
 const MAX_GAP_DAYS = 7;
+
+/** Drops a remark after the day, as in "3 (BH)" and "Mon 3 Bank holiday". "3 shifts" is no day. */
+function splitHeadingWords(heading: string): string[] {
+  const words = splitDateWords(heading.replace(/\([^()\d]*\)|\*/g, ' '));
+  const isName = (word: string) => parseWeekday(word) ?? parseMonthName(word);
+  const remarkIndex = words.findIndex((word) => !isName(word) && !/\d/.test(word));
+  const dayWords = words.slice(0, remarkIndex);
+  return remarkIndex > 0 && dayWords.some(isName) ? dayWords : words;
+}
 
 /**
  * The endings of the ISO dates that a grid's heading can mean: "-25" for "Mon 25", and both
  * "-04-03" and "-03-04" for "03/04".
  */
 function listDateSuffixes(heading: string): string[] {
-  const dateText = splitDateWords(heading)
+  const dateText = splitHeadingWords(heading)
     .filter((word) => !parseWeekday(word) && !/^[MTWFS]$/.test(word))
     .join(' ');
   if (/^(?:0?[1-9]|[12]\d|3[01])$/.test(dateText)) return [`-${dateText.padStart(2, '0')}`];

@@ -1,8 +1,7 @@
-import { personalFields } from '../api/people';
-import type { Shape } from '../api/shape';
+import { userFields } from '../api/people';
 import type { CalendarDate } from '../time/calendar';
 
-import { quoteText, toText } from './cells';
+import { type Cell, quoteText, toText } from './cells';
 import type { Field } from './columns';
 import { type DateOrder, parseDates, resolveDateOrder } from './dates';
 import type { RowReader } from './row-reader';
@@ -12,13 +11,20 @@ import type { Table } from './table';
 /** Spreadsheets keep 15 significant digits of a number. */
 const SMALLEST_ROUNDED_NUMBER = 1e15;
 const EXPONENT_PATTERN = /^\d(?:[.,]\d+)?e\+\d+$/i;
+/** ="0042" and '0042 keep a spreadsheet from reading digits as a number. */
+const TEXT_MARKER_PATTERN = /^="(.*)"$|^'/;
+
+type DigitField = 'guardId' | 'phone';
+
+export function listDistinctCells(table: Table, fields: Field[]): Cell[] {
+  const columnIndexes = fields.flatMap((field) => table.columnIndexByField.get(field) ?? []);
+  return [
+    ...new Set(table.rows.flatMap(({ cells }) => columnIndexes.map((index) => cells[index] ?? ''))),
+  ];
+}
 
 export function resolveTableDateOrder(table: Table, dateFields: Field[]): DateOrder | undefined {
-  const columnIndexes = dateFields.flatMap((field) => table.columnIndexByField.get(field) ?? []);
-  const dateCells = new Set(
-    table.rows.flatMap(({ cells }) => columnIndexes.map((index) => cells[index])),
-  );
-  return resolveDateOrder([...dateCells].map(toText), table.questionnaire);
+  return resolveDateOrder(listDistinctCells(table, dateFields).map(toText), table.questionnaire);
 }
 
 export function readDate(
@@ -40,11 +46,12 @@ export function readDate(
 }
 
 /** Reads digits that are text, such as an ID, and refuses them once a spreadsheet has rounded them. */
-export function readDigits(reader: RowReader, field: Field, shape: Shape<string>) {
+export function readDigits(reader: RowReader, field: DigitField): string | undefined {
   const cell = reader.getCell(field);
   const isRounded =
     typeof cell === 'number' ? cell >= SMALLEST_ROUNDED_NUMBER : EXPONENT_PATTERN.test(cell.trim());
-  if (!isRounded) return reader.readValue(field, shape);
+  const text = reader.getText(field).replace(TEXT_MARKER_PATTERN, '$1');
+  if (!isRounded) return reader.readValue(field, userFields[field], text);
   reader.reportProblem(
     field,
     'The spreadsheet stored this as a number, so its last digit or more is already lost. Format the column as Text, then type it again',
@@ -52,11 +59,15 @@ export function readDigits(reader: RowReader, field: Field, shape: Shape<string>
   return undefined;
 }
 
-export function readPhone(reader: RowReader): string | undefined {
-  const phone = readDigits(reader, 'phone', personalFields.phone);
-  if (phone && typeof reader.getCell('phone') === 'number')
-    reader.reportWarning('phone', 'Stored as a number, so a leading 0 or + may be missing');
-  return phone;
+/** `readDigits` for a value that is saved, where a lost prefix matters. */
+export function readStoredDigits(reader: RowReader, field: DigitField): string | undefined {
+  const digits = readDigits(reader, field);
+  if (digits && typeof reader.getCell(field) === 'number')
+    reader.reportWarning(
+      field,
+      `Stored as a number, so a leading ${field === 'phone' ? '0 or +' : '0'} may be missing`,
+    );
+  return digits;
 }
 
 /** Whether `value` is what a spreadsheet leaves of `stored` when it takes it for a number. */

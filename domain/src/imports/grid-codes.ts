@@ -1,12 +1,12 @@
 import { limits } from '../api/limits';
-import type { DailyTimes } from '../shifts/daily-period';
 
 import { isPlaceholder, quoteText } from './cells';
 import { IGNORE_ANSWER, type Questionnaire, TIME_OFF_ANSWER } from './questions';
 import { assertWithinLimit } from './table';
-import { mayUseTwelveHourClock, parseTimeRanges } from './times';
+import { parseTimeRanges, type TimeRange } from './times';
+import { resolveTimeRange } from './twelve-hour-clock';
 
-export type Duty = DailyTimes | typeof TIME_OFF_ANSWER;
+export type Duty = TimeRange | typeof TIME_OFF_ANSWER;
 
 // Not "X" or "O": some firms mark a free day with them, and others a working one.
 const FREE_DAY_PATTERN = /^(?:off|day off|rest|rest day|free|frei|[./])$/i;
@@ -17,12 +17,12 @@ export function parseCodeAnswer(answer: string): Duty[] | undefined {
 }
 
 /** Returns a function that gives the duties in a grid's cell. An unanswered code has none. */
-export function createDutyReader({ askQuestion }: Questionnaire) {
+export function createDutyReader(questionnaire: Questionnaire) {
   const dutiesByCode = new Map<string, Duty[]>();
 
   function askCode(code: string): Duty[] {
     assertWithinLimit(dutiesByCode.size + 1, limits.importCodes, 'different codes');
-    const answer = askQuestion(
+    const answer = questionnaire.askQuestion(
       { id: `code:${code}`, type: 'code', text: `What does ${quoteText(code)} mean?`, options: [] },
       (candidate) => parseCodeAnswer(candidate) !== undefined,
     );
@@ -34,7 +34,8 @@ export function createDutyReader({ askQuestion }: Questionnaire) {
   return (text: string): Duty[] => {
     if (isPlaceholder(text) || FREE_DAY_PATTERN.test(text)) return [];
     const code = text.toUpperCase();
-    const ranges = mayUseTwelveHourClock(text) ? undefined : parseTimeRanges(text);
-    return ranges ?? dutiesByCode.get(code) ?? askCode(code);
+    const ranges = parseTimeRanges(text);
+    if (!ranges) return dutiesByCode.get(code) ?? askCode(code);
+    return ranges.map((range) => ({ ...range, ...resolveTimeRange(range, questionnaire) }));
   };
 }

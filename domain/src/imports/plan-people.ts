@@ -3,8 +3,9 @@ import { limits } from '../api/limits';
 import { type User, userFields } from '../api/people';
 import type { CalendarDate } from '../time/calendar';
 
+import { PERSON_FIELDS } from './columns';
 import { createPersonLookup, getFullName, getPersonKey, type Lookup } from './directory';
-import { pickChanges, readDigits, readPhone } from './field-readers';
+import { pickChanges, readStoredDigits } from './field-readers';
 import {
   createQualificationPlanner,
   type QualificationWrites,
@@ -14,7 +15,7 @@ import { buildPreview, type ImportSource } from './preview';
 import { UNANSWERED_PROBLEM } from './questions';
 import { readRows, type RowReader } from './row-reader';
 import { differsFromStored, markAsNew } from './rows';
-import { assertWithinLimit, PERSON_FIELDS, type Table } from './table';
+import { assertWithinLimit, type Table } from './table';
 
 const DETAIL_FIELDS = ['fullName', 'guardId', 'phone', 'address', 'emergencyContact'] as const;
 
@@ -44,8 +45,8 @@ export interface PeopleWrites extends QualificationWrites {
 function readDetails(reader: RowReader): Details {
   return {
     fullName: reader.readValue('fullName', userFields.fullName, getFullName(reader)),
-    guardId: readDigits(reader, 'guardId', userFields.guardId),
-    phone: readPhone(reader),
+    guardId: readStoredDigits(reader, 'guardId'),
+    phone: readStoredDigits(reader, 'phone'),
     address: reader.readMultilineValue('address', userFields.address),
     emergencyContact: reader.readMultilineValue('emergencyContact', userFields.emergencyContact),
   };
@@ -68,6 +69,13 @@ function findEmail(reader: RowReader, details: Details, findPerson: Lookup<Store
     );
   else return match.email;
   return undefined;
+}
+
+/** "Haddad, Amira" is another spelling of a stored Amira Haddad, and not a new name. */
+function toStoredName(name: string | undefined, person: StoredPerson | undefined) {
+  const isReordered =
+    person && name?.includes(',') && getPersonKey(name) === getPersonKey(person.fullName);
+  return isReordered ? person.fullName : name;
 }
 
 /** A person has a row for each qualification. Adds to `gathered` and returns what is new to it. */
@@ -136,8 +144,11 @@ function readPeople(table: Table, stored: StoredPeople, writes: PeopleWrites) {
       ? reader.readValue('email', userFields.email)
       : findEmail(reader, details, findPerson);
     reader.row.values = { email, ...details };
-    // A name that only served to find the person, perhaps as "Haddad, Amira", renames nobody.
-    if (email) planPerson(reader, email, hasEmail ? details : { ...details, fullName: undefined });
+    // Without an email, the name only serves to find the person, and renames nobody.
+    const fullName = hasEmail
+      ? toStoredName(details.fullName, personByEmail.get(email ?? ''))
+      : undefined;
+    if (email) planPerson(reader, email, { ...details, fullName });
     planQualification(reader, email);
   });
 }

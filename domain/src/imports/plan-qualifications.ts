@@ -1,31 +1,36 @@
-import { type Qualification, qualificationName } from '../api/qualifications';
+import { qualificationName } from '../api/qualifications';
 import { validate } from '../api/validate';
-import { findValidityProblem, getNameKey } from '../qualifications/validity';
+import { findValidityProblem } from '../qualifications/validity';
 import type { CalendarDate } from '../time/calendar';
 import { formatDate } from '../time/format';
 
 import type { Field } from './columns';
 import { pickChanges, readDate, resolveTableDateOrder } from './field-readers';
+import {
+  createQualificationIndex,
+  type KnownQualification,
+  type NewQualification,
+  type QualificationDates,
+} from './qualification-index';
+import { createNameReader } from './qualification-names';
 import type { RowReader } from './row-reader';
 import { recordChange } from './rows';
 import { hasAnyColumn, type Table } from './table';
 
-type Dates = Pick<Qualification, 'grantedOn' | 'validUntil' | 'withdrawnOn'>;
+/** The dates in a row. An undefined one is not given, and leaves the stored one as it is. */
+type RowDates = Partial<QualificationDates>;
 
-/** Its holder is named by email, because a new person has no id yet. */
-type NewQualification = Dates & { email: string; name: string };
 export type StoredQualification = NewQualification & { id: string };
 
 export interface QualificationWrites {
   newQualifications: NewQualification[];
-  changedQualifications: (Partial<Dates> & { id: string })[];
+  changedQualifications: (RowDates & { id: string })[];
 }
-
-/** `rowNumber` is the row of the file that last named it. */
-type KnownQualification = NewQualification & { id?: string; rowNumber?: number };
 
 const DATE_FIELDS: Field[] = ['grantedOn', 'validUntil', 'withdrawnOn'];
 const NO_EXPIRY_PATTERN = /^(?:never|none|no expiry|unlimited|permanent|unbefristet)$/i;
+/** In a row with dates, a comma is part of the name, as in "Fire, level 2". */
+const DATED_NAME_SEPARATORS = ['\n', ';'];
 
 /** A list of expiry dates often names its qualification only in the title. */
 function askQualificationName(table: Table): string | undefined {
@@ -41,27 +46,8 @@ function askQualificationName(table: Table): string | undefined {
   );
 }
 
-/** Finds a qualification by whichever of its two dates a row gives. */
-function createQualificationIndex() {
-  const qualificationByKey = new Map<string, KnownQualification>();
-  const getKey = (email: string, name: string, { grantedOn, validUntil }: Partial<Dates>) =>
-    [email, getNameKey(name), grantedOn, validUntil].join('\n');
-
-  return {
-    addQualification(qualification: KnownQualification) {
-      const { email, name, grantedOn, validUntil } = qualification;
-      for (const dates of [{}, { grantedOn }, { validUntil }, { grantedOn, validUntil }])
-        qualificationByKey.set(getKey(email, name, dates), qualification);
-    },
-    findQualification(email: string, name: string, dates: Partial<Dates>) {
-      const { grantedOn } = dates;
-      const exactMatch = qualificationByKey.get(getKey(email, name, dates));
-      return (
-        exactMatch ??
-        (grantedOn ? qualificationByKey.get(getKey(email, name, { grantedOn })) : undefined)
-      );
-    },
-  };
+function toLastRow({ row }: RowReader, { withdrawnOn }: RowDates): KnownQualification['lastRow'] {
+  return { rowNumber: row.row, isWithdrawn: Boolean(withdrawnOn) };
 }
 
 /**
@@ -75,59 +61,78 @@ export function createQualificationPlanner(
 ) {
   const dateOrder = resolveTableDateOrder(table, DATE_FIELDS);
   const answeredName = askQualificationName(table);
+  const readNames = createNameReader(qualifications.map(({ name }) => name));
   const { addQualification, findQualification } = createQualificationIndex();
   for (const qualification of qualifications) addQualification({ ...qualification });
 
-  function readDates(reader: RowReader) {
+  function readDates(reader: RowReader): RowDates {
     const neverExpires = NO_EXPIRY_PATTERN.test(reader.getText('validUntil'));
     return {
       grantedOn: readDate(reader, 'grantedOn', dateOrder),
-      validUntil: neverExpires ? undefined : readDate(reader, 'validUntil', dateOrder),
+      validUntil: neverExpires ? null : readDate(reader, 'validUntil', dateOrder),
       withdrawnOn: readDate(reader, 'withdrawnOn', dateOrder),
     };
   }
 
-  function planNew(reader: RowReader, email: string, name: string, dates: Partial<Dates>) {
+  function readRowNames(reader: RowReader): string[] {
+    if (!DATE_FIELDS.some((field) => reader.getText(field)))
+      return readNames(reader, 'qualification');
+    const names = answeredName
+      ? [answeredName]
+      : readNames(reader, 'qualification', DATED_NAME_SEPARATORS);
+    if (names.length === 0)
+      reader.reportProblem('qualification', 'Name the qualification that the dates are for');
+    if (names.length > 1)
+      reader.reportProblem('qualification', 'Give each qualification with dates a row of its own');
+    return names;
+  }
+
+  function planNew(reader: RowReader, email: string, name: string, dates: RowDates) {
     const { validUntil = null, withdrawnOn = null } = dates;
     const grantedOn = dates.grantedOn ?? (validUntil && validUntil < today ? validUntil : today);
     if (!reader.getText('grantedOn'))
       reader.reportWarning('grantedOn', `Not given, so it counts from ${formatDate(grantedOn)}`);
+    if (dates.validUntil === undefined)
+      reader.reportWarning('validUntil', 'Not given, so it never expires');
     const qualification = { email, name, grantedOn, validUntil, withdrawnOn };
     writes.newQualifications.push(qualification);
-    addQualification({ ...qualification, rowNumber: reader.row.row });
+    addQualification({ ...qualification, lastRow: toLastRow(reader, dates) });
     if (reader.row.action !== 'new')
       recordChange(reader.row, reader.locateField('qualification').column, null, name);
   }
 
-  function planCorrection(reader: RowReader, known: KnownQualification, dates: Partial<Dates>) {
+  function planCorrection(reader: RowReader, known: KnownQualification, dates: RowDates) {
     const changes = pickChanges(reader, known, dates);
     if (Object.keys(changes).length > 0) {
-      if (known.rowNumber)
+      if (known.lastRow)
         reader.reportProblem(
           'validUntil',
-          `Row ${known.rowNumber} gives other dates for this qualification`,
+          `Row ${known.lastRow.rowNumber} gives other dates for this qualification`,
         );
       else if (known.id) writes.changedQualifications.push({ id: known.id, ...changes });
     }
-    Object.assign(known, changes, { rowNumber: reader.row.row });
+    Object.assign(known, changes, { lastRow: toLastRow(reader, dates) });
   }
 
   return (reader: RowReader, email: string | undefined): void => {
     const dates = readDates(reader);
-    const hasDates = DATE_FIELDS.some((field) => reader.getText(field));
-    const name =
-      reader.readValue('qualification', qualificationName) ?? (hasDates ? answeredName : undefined);
-    Object.assign(reader.row.values, { qualification: name }, dates);
-
+    const names = readRowNames(reader).flatMap(
+      (name) => reader.readValue('qualification', qualificationName, name) ?? [],
+    );
     const { grantedOn, validUntil } = dates;
+    Object.assign(reader.row.values, dates, {
+      qualification: names.join(', ') || undefined,
+      validUntil: validUntil ?? undefined,
+    });
+
     const validityProblem = grantedOn && findValidityProblem({ grantedOn, validUntil });
     if (validityProblem) reader.reportProblem('validUntil', validityProblem);
-    if (hasDates && !name)
-      reader.reportProblem('qualification', 'Name the qualification that the dates are for');
-    if (!name || !email || reader.row.action === 'problem') return;
+    if (!email || reader.row.action === 'problem') return;
 
-    const known = findQualification(email, name, dates);
-    if (known) planCorrection(reader, known, dates);
-    else planNew(reader, email, name, dates);
+    for (const name of names) {
+      const known = findQualification({ email, name, ...dates });
+      if (known) planCorrection(reader, known, dates);
+      else planNew(reader, email, name, dates);
+    }
   };
 }

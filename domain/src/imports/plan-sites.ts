@@ -1,12 +1,12 @@
 import { type Site, siteFields } from '../api/sites';
 import { groupBy } from '../collections/group-by';
-import { getNameKey } from '../qualifications/validity';
 import { type Coordinates, parseCoordinates } from '../sites/coordinates';
 
 import { toMultilineText, toText } from './cells';
 import { createSiteLookup, getSiteKey, getSiteLabel } from './directory';
-import { pickChanges, readPhone } from './field-readers';
+import { pickChanges, readStoredDigits } from './field-readers';
 import { buildPreview, type ImportSource } from './preview';
+import { createNameReader, type NameReader } from './qualification-names';
 import { UNANSWERED_PROBLEM } from './questions';
 import { readRows, type RowReader } from './row-reader';
 import { markAsNew } from './rows';
@@ -49,45 +49,27 @@ function readCoordinates(reader: RowReader): Partial<Coordinates> {
   return coordinates ?? {};
 }
 
-/** Splits at each separator in turn, but never within a name that the company already uses. */
-function splitNames(
-  text: string,
-  nameByKey: Map<string, string>,
-  separators = ['\n', ';', ','],
-): string[] {
-  const [separator, ...laterSeparators] = separators;
-  const key = getNameKey(text);
-  if (!separator && key && !nameByKey.has(key)) nameByKey.set(key, toText(text));
-  const knownName = nameByKey.get(key);
-  if (knownName) return [knownName];
-  return separator
-    ? text.split(separator).flatMap((part) => splitNames(part, nameByKey, laterSeparators))
-    : [];
+function getAddress({ getCell, getText }: RowReader): string {
+  const street = getText('address') && toMultilineText(getCell('address'));
+  const town = `${getText('postcode')} ${getText('city')}`.trim();
+  return !street || street.endsWith(town) ? street : `${street}, ${town}`;
 }
 
-function readSiteValues(reader: RowReader, nameByKey: Map<string, string>): Partial<SiteValues> {
-  const { getCell, getText, readValue } = reader;
-  const town = `${getText('postcode')} ${getText('city')}`.trim();
-  const street = getText('address') && toMultilineText(getCell('address'));
-  const names = getText('requiredQualifications') && [
-    ...new Set(splitNames(toMultilineText(getCell('requiredQualifications')), nameByKey)),
-  ];
+function readSiteValues(reader: RowReader, readNames: NameReader): Partial<SiteValues> {
+  const { readValue } = reader;
+  const names = readNames(reader, 'requiredQualifications');
   return {
     name: readValue('name', siteFields.name),
-    address: readValue(
-      'address',
-      siteFields.address,
-      street && [street, town].filter(Boolean).join(', '),
-    ),
+    address: readValue('address', siteFields.address, getAddress(reader)),
     ...readCoordinates(reader),
     timeZone: readValue('timeZone', siteFields.timeZone),
     requiredQualifications: readValue(
       'requiredQualifications',
       siteFields.requiredQualifications,
-      names,
+      names.length > 0 ? names : '',
     ),
     instructions: reader.readMultilineValue('instructions', siteFields.instructions),
-    phone: readPhone(reader),
+    phone: readStoredDigits(reader, 'phone'),
   };
 }
 
@@ -103,13 +85,13 @@ function completeNewSite(reader: RowReader, values: Partial<SiteValues>): SiteVa
 
 function readSites(table: Table, stored: StoredSites, writes: SiteWrites) {
   const findSite = createSiteLookup(stored.sites, table.questionnaire);
-  const nameByKey = new Map(stored.qualificationNames.map((name) => [getNameKey(name), name]));
+  const readNames = createNameReader(stored.qualificationNames);
   const nameIndex = table.columnIndexByField.get('name') ?? -1;
   const rowsByName = groupBy(table.rows, ({ cells }) => getSiteKey(toText(cells[nameIndex])));
   const rowNumberBySite = new Map<string, number>();
 
   return readRows(table, (reader) => {
-    const values = readSiteValues(reader, nameByKey);
+    const values = readSiteValues(reader, readNames);
     reader.row.values = values;
     const { name, address = '' } = values;
     if (!name) {

@@ -21,6 +21,8 @@ interface TableReader {
 }
 
 function findTableProblems(table: Table, requiredFields: Field[][]): string[] {
+  if (!table.hasHeadings)
+    return ['The columns have no headings. Add a row of headings above them, as in the template.'];
   const missingFields = requiredFields.filter((fields) => !hasAnyColumn(table, fields));
   if (missingFields.length + table.rows.length === 0)
     return ['There are no rows under the headings.'];

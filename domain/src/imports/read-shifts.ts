@@ -1,9 +1,9 @@
-import { DAY_COLUMN } from './columns';
+import { DAY_COLUMN, PERSON_FIELDS } from './columns';
 import { buildPreview, type ImportSource } from './preview';
 import { readShiftGrid } from './shift-grid';
 import { readShiftList } from './shift-list';
 import { createShiftResolver, type ImportedRoster, type ShiftDirectory } from './shift-resolver';
-import { PERSON_FIELDS, type Table } from './table';
+import type { Table } from './table';
 
 const isGrid = (table: Table) => table.columnIndexByField.has(DAY_COLUMN);
 

@@ -1,5 +1,5 @@
 import type { CellLocation, ImportRow } from '../api/import-report';
-import { type Role, userFields } from '../api/people';
+import type { Role } from '../api/people';
 import type { Site } from '../api/sites';
 import type { Assignment } from '../shifts/assignment';
 import { getDurationHours } from '../shifts/period';
@@ -7,14 +7,21 @@ import type { TypedPeriod } from '../shifts/typed-period';
 import type { CalendarDate } from '../time/calendar';
 
 import { quoteText } from './cells';
-import { createPersonLookup, createSiteLookup, getFullName, type NamedPerson } from './directory';
+import type { Field } from './columns';
+import {
+  createPersonLookup,
+  createSiteLookup,
+  getFullName,
+  getPersonKey,
+  type NamedPerson,
+} from './directory';
 import { readDigits } from './field-readers';
 import { createPeriodResolver } from './period-resolver';
 import { type Questionnaire, UNANSWERED_PROBLEM } from './questions';
 import type { RowReader } from './row-reader';
 import { addProblem } from './rows';
 
-type DirectorySite = Pick<Site, 'id' | 'name' | 'address' | 'timeZone'>;
+export type DirectorySite = Pick<Site, 'id' | 'name' | 'address' | 'timeZone'>;
 
 export interface ShiftDirectory {
   people: (NamedPerson & { role: Role })[];
@@ -39,6 +46,14 @@ export interface ImportedRoster {
 
 export type ShiftResolver = ReturnType<typeof createShiftResolver>;
 
+/** Only the most exact identifier counts, so that an unknown email never falls to a namesake. */
+function readIdentifier(reader: RowReader, name: string): { field: Field; text: string } {
+  if (reader.getText('email')) return { field: 'email', text: reader.getText('email') };
+  if (reader.getText('guardId'))
+    return { field: 'guardId', text: readDigits(reader, 'guardId') ?? '' };
+  return { field: 'fullName', text: name };
+}
+
 /** Turns names into people and sites and typed times into instants, and adds the results to `roster`. */
 export function createShiftResolver(
   directory: ShiftDirectory,
@@ -48,12 +63,17 @@ export function createShiftResolver(
   const findPerson = createPersonLookup(directory.people, questionnaire);
   const findSite = createSiteLookup(directory.sites, questionnaire);
   const resolvePeriod = createPeriodResolver(questionnaire);
+  const nameKeys = new Set(directory.people.map(({ fullName }) => getPersonKey(fullName)));
 
-  /** Only the most exact identifier counts, so that an unknown email never falls to a namesake. */
+  function namesAnotherPerson(name: string, person: NamedPerson): boolean {
+    if (name === person.fullName) return false;
+    const key = getPersonKey(name);
+    return nameKeys.has(key) && key !== getPersonKey(person.fullName);
+  }
+
   function readPerson(reader: RowReader): Pick<ImportRow['values'], 'userId' | 'fullName'> {
-    const field = (['email', 'guardId'] as const).find(reader.getText) ?? 'fullName';
-    if (field === 'guardId' && !readDigits(reader, field, userFields.guardId)) return {};
-    const text = field === 'fullName' ? getFullName(reader) : reader.getText(field);
+    const name = getFullName(reader);
+    const { field, text } = readIdentifier(reader, name);
     const { match, isAmbiguous } = findPerson(text);
 
     if (!text) reader.reportProblem(field, 'Required');
@@ -64,6 +84,8 @@ export function createShiftResolver(
         field,
         `Nobody matches ${quoteText(text)}. Check the spelling, or import people first`,
       );
+    else if (namesAnotherPerson(name, match))
+      reader.reportProblem(field, `This belongs to ${match.fullName}, but the row names ${name}`);
     else if (match.role !== 'employee') reader.reportProblem(field, 'Managers have no shifts');
     return { userId: match?.id, fullName: match?.fullName };
   }
@@ -104,5 +126,5 @@ export function createShiftResolver(
     if (userId && origin.row.action !== 'problem') roster.daysOff.push({ ...origin, userId, date });
   }
 
-  return { directory, readPerson, readSite, addShift, addDayOff };
+  return { directory, findPerson, findSite, readPerson, readSite, addShift, addDayOff };
 }

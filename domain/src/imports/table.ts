@@ -3,14 +3,11 @@ import type { ImportColumn, ImportKind } from '../api/import-report';
 import { limits } from '../api/limits';
 
 import { type Cell, getColumnLetter, type Sheet, toText } from './cells';
-import {
-  DAY_COLUMN,
-  type Field,
-  getColumnAnswerId,
-  IGNORED_COLUMN,
-  listColumnDefinitions,
-} from './columns';
-import { findHeader } from './headings';
+import { getColumnAnswerId } from './column-answers';
+import { DAY_COLUMN, type Field, IGNORED_COLUMN, listColumnDefinitions } from './columns';
+import { selectGridFields } from './grid-layout';
+import { findHeader, type Header, MIN_KNOWN_HEADINGS } from './headings';
+import { fillMergedCells } from './merged-cells';
 import type { Questionnaire } from './questions';
 
 export interface TableRow {
@@ -22,6 +19,7 @@ export interface Table {
   kind: ImportKind;
   /** The sheet's name and the text above the headings. */
   title: string;
+  hasHeadings: boolean;
   columns: ImportColumn[];
   columnIndexByField: Map<string, number>;
   /** The rows under the headings that hold something. */
@@ -29,13 +27,8 @@ export interface Table {
   questionnaire: Questionnaire;
 }
 
-type Header = NonNullable<ReturnType<typeof findHeader>>;
-
-export const PERSON_FIELDS: Field[] = ['email', 'guardId', 'fullName', 'lastName'];
-const GRID_FIELDS = [...PERSON_FIELDS, 'firstName', 'site', DAY_COLUMN];
-
-const MIN_KNOWN_HEADINGS = 2;
-const TOTAL_ROW_PATTERN = /^(?:(?:grand |sub)?totals?(?: hours)?|summe|gesamt):?$/i;
+const TOTAL_ROW_PATTERN =
+  /^(?:(?:grand |sub-?)?totals?|summe|gesamt|hours|headcount|on duty)(?:[\d :]|hours|shifts|staff|employees|guards|sites|on duty|per day)*$/i;
 
 export function assertWithinLimit(count: number, limit: number, unit: string): void {
   if (count > limit)
@@ -68,20 +61,10 @@ function selectSheet(kind: ImportKind, sheets: Sheet[], { askQuestion }: Questio
   return filledSheets.find(({ name }) => name === sheetName);
 }
 
-/** A grid's comments are about a person, and must not become the notes of their shifts. */
-function selectGridFields(fields: string[]): string[] {
-  const gridFields = fields.map((field) => (GRID_FIELDS.includes(field) ? field : IGNORED_COLUMN));
-  // The heading over the names is often empty, or holds the month.
-  const cornerIndex = fields.indexOf(DAY_COLUMN) - 1;
-  if (cornerIndex >= 0 && !PERSON_FIELDS.some((field) => fields.includes(field)))
-    gridFields[cornerIndex] = 'fullName';
-  return gridFields;
-}
-
 function mapColumns(kind: ImportKind, header: Header, { answers }: Questionnaire): ImportColumn[] {
   const knownFields = new Set<string>(listColumnDefinitions(kind).map(({ field }) => field));
   const matchedFields = header.fields.includes(DAY_COLUMN)
-    ? selectGridFields(header.fields)
+    ? selectGridFields(header)
     : header.fields;
 
   const chosenFields = header.headings.map((_, index) => {
@@ -122,15 +105,18 @@ export function findTable(
 
   const columns = mapColumns(kind, sheet.header, questionnaire);
   const firstDataIndex = sheet.header.rowIndex + 1;
+  const filledRows = fillMergedCells(sheet, columns, firstDataIndex);
   const rows = sheet.rows
     .map((cells, index) => ({ rowNumber: index + 1, cells }))
     .slice(firstDataIndex)
-    .filter((row) => holdsData(row, columns) && !isTotalRow(row));
+    .filter((row) => holdsData(row, columns) && !isTotalRow(row))
+    .map(({ rowNumber }) => ({ rowNumber, cells: filledRows[rowNumber - 1] ?? [] }));
   assertWithinLimit(rows.length, limits.importRows, 'rows');
 
   return {
     kind,
     title: toText([sheet.name, ...sheet.rows.slice(0, firstDataIndex).flat()].join(' ')),
+    hasHeadings: !sheet.header.isDataRow,
     columns,
     columnIndexByField: new Map(columns.map(({ field }, index) => [field, index])),
     rows,

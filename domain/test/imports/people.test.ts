@@ -23,10 +23,10 @@ const FIRST_AID = {
   withdrawnOn: null,
 };
 
-const planRows = (rows, { answers = {}, people = [LENA] } = {}) =>
+const planRows = (rows, { answers = {}, people = [LENA], qualifications = [FIRST_AID] } = {}) =>
   planPeople(buildSource(rows, answers), {
     people,
-    qualifications: [FIRST_AID],
+    qualifications,
     today: '2027-05-10',
   });
 
@@ -172,4 +172,113 @@ it.each([
   ['Lena Vogt|0099', 'B2 Lena Vogt has 0073. Add the email, to show who is meant'],
 ])('reports that name and guard ID disagree in %s', (row, expectedProblem) => {
   expect(listProblems(planRows(['Name|Guard ID', row]).preview)).toEqual([expectedProblem]);
+});
+
+it('renames nobody whose name is written with the last name first', () => {
+  expect(planRows(['Name|Email', `VOGT, Lena|${LENA.email}`]).writes.changedPeople).toEqual([]);
+});
+
+it.each(['="0099"', "'0099"])('reads the guard ID %s without its text marker', (cell) => {
+  expect(planRows(['Email|Guard ID', [LENA.email, cell]]).writes.changedPeople).toEqual([
+    { id: 'lena', guardId: '0099' },
+  ]);
+});
+
+it('warns that a guard ID in a numeric cell may have lost a leading zero', () => {
+  const { preview } = planRows(['Name|Email|Guard ID', ['Omar Aziz', 'omar@example.test', 99]]);
+
+  expect(preview.rows[0].warnings).toMatchObject([
+    { cell: 'C2', message: expect.stringContaining('leading 0') },
+  ]);
+});
+
+it.each([
+  ['Name|Email|Licence||', '||Type|Issued|Expires'],
+  ['Name|Email|Details||', '||Qualification|Issued|Expires'],
+])('reads the headings %s over %s', (upperRow, lowerRow) => {
+  const { preview } = planRows([
+    upperRow,
+    lowerRow,
+    `Lena Vogt|${LENA.email}|CCTV|2026-01-20|2029-01-19`,
+  ]);
+
+  expect(preview.rows).toMatchObject([
+    { values: { qualification: 'CCTV', grantedOn: '2026-01-20', validUntil: '2029-01-19' } },
+  ]);
+});
+
+it('does not take the first person for the headings', () => {
+  const { preview } = planRows(['Omar Aziz|omar@example.test', 'Ida Berg|ida@example.test'], {
+    answers: { 'column:A': 'fullName', 'column:B': 'email' },
+  });
+
+  expect(preview.problems).toEqual([expect.stringContaining('Add a row of headings')]);
+});
+
+it('does not take a person whose role is Guard for the headings', () => {
+  const { preview } = planRows(['Who|Login|Role', 'Omar Aziz|omar@example.test|Guard']);
+
+  expect(preview.columns.map(({ heading }) => heading)).toEqual(['Who', 'Login', 'Role']);
+});
+
+it.each(['Total: 1', 'Total staff|1', 'Total 1 employees'])(
+  'passes over the last row %s',
+  (totalRow) => {
+    expect(planRows(['Name|Phone', 'Lena Vogt|040 555', totalRow]).preview.rows).toHaveLength(1);
+  },
+);
+
+it('reads a list of qualifications without dates', () => {
+  const { writes } = planRows(['Name|Qualifications', 'Lena Vogt|First aid, CCTV; Dog handler']);
+
+  expect(writes.newQualifications.map(({ name }) => name)).toEqual(['CCTV', 'Dog handler']);
+});
+
+it('reports several qualifications that share their dates', () => {
+  const { preview } = planRows([
+    'Name|Qualifications|Expires',
+    'Lena Vogt|CCTV; Dog handler|2029-01-19',
+  ]);
+
+  expect(listProblems(preview)).toEqual(['B2 Give each qualification with dates a row of its own']);
+});
+
+it.each(['Yes', '1017 2233 4455 6677'])('reports %s as the name of a qualification', (text) => {
+  expect(listProblems(planRows(['Name|Licence', `Lena Vogt|${text}`]).preview)).toEqual([
+    expect.stringContaining(`B2 “${text}” is not the name of a qualification`),
+  ]);
+});
+
+it('reads None as no qualification', () => {
+  expect(planRows(['Name|Licence', 'Lena Vogt|None']).preview.rows[0].action).toBe('unchanged');
+});
+
+it('warns that a new qualification without an expiry date never expires', () => {
+  const { preview } = planRows([
+    'Name|Licence|Issued|Runs out',
+    'Lena Vogt|CCTV|2026-01-20|2029-01-19',
+  ]);
+
+  expect(preview.rows[0].warnings).toMatchObject([
+    { column: 'Valid until', message: 'Not given, so it never expires' },
+  ]);
+});
+
+it('removes a stored expiry date when the file says never', () => {
+  const { writes } = planRows([
+    'Name|Licence|Issued|Expires',
+    'Lena Vogt|First aid|2025-01-20|never',
+  ]);
+
+  expect(writes.changedQualifications).toEqual([{ id: 'first-aid', validUntil: null }]);
+});
+
+it('does not grant a withdrawn qualification again, however often a file lists it', () => {
+  const row = 'Lena Vogt|First aid|2025-01-20';
+
+  const { writes } = planRows(['Name|Licence|Issued', row, row], {
+    qualifications: [{ ...FIRST_AID, withdrawnOn: '2026-01-01' }],
+  });
+
+  expect(writes.newQualifications).toEqual([]);
 });

@@ -67,3 +67,13 @@ it('passes over ruled lines and rows that hold only a running number', () => {
 it('reads a site named Total', () => {
   expect(planRows('Name|Address|Lat|Lng', 'Total|Ring 2|53|7').writes.newSites).toHaveLength(1);
 });
+
+it.each(['None', 'no', 'keine'])('reads %s as no required qualification', (text) => {
+  expect(planRows('Name|Requires', `Mill|${text}`).writes.changedSites).toEqual([]);
+});
+
+it('does not repeat a city that the address ends with', () => {
+  const { writes } = planRows('Site|Address|ZIP|Town', 'Mill|Ring 2, 01067 Dresden|01067|Dresden');
+
+  expect(writes.changedSites).toEqual([{ id: 'mill', address: 'Ring 2, 01067 Dresden' }]);
+});

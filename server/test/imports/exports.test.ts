@@ -9,7 +9,10 @@ const server = await setUpServer();
 const OCTOBER = { fromDate: '2027-10-01', untilDate: '2027-10-31' };
 const KINDS = ['People', 'Sites', 'Shifts'];
 
-/** Has text that looks like formulas, two sites with one name, and a time that happens twice. */
+/**
+ * Has text that looks like formulas, a qualification that was withdrawn and recorded again, two
+ * sites with one name, and a time that happens twice.
+ */
 async function createAwkwardCompany() {
   const company = await createTestCompany(server);
   const { manager, addUser, addSite, addShift } = company;
@@ -23,6 +26,7 @@ async function createAwkwardCompany() {
     manager.call('addQualification', { id: guard.id, name, grantedOn: '2026-02-03' });
   await qualify('Fire, level 2');
   await manager.call('withdrawQualification', { id: (await qualify('Dog handler')).id });
+  await qualify('Dog handler');
   const site = await addSite({
     address: 'Pier 9',
     lng: -0.125,
@@ -59,7 +63,7 @@ describe.each(['csv', 'xlsx'])('an export as %s', (format) => {
 
     const reports = await importFiles(manager, await exportFiles(manager, format));
 
-    expect(reports.flatMap(listActions)).toEqual(Array(6).fill('unchanged'));
+    expect(reports.flatMap(listActions)).toEqual(Array(7).fill('unchanged'));
   });
 
   it('recreates the same records in another company', async () => {

@@ -7,9 +7,9 @@ import { FieldRow } from '@/ui/form/field-row';
 import type { ImportColumn } from '@scheduling/domain/api/import-report';
 import type { ImportAnswers } from '@scheduling/domain/api/imports';
 import { groupBy } from '@scheduling/domain/collections/group-by';
+import { getColumnAnswerId } from '@scheduling/domain/imports/column-answers';
 import {
   DAY_COLUMN,
-  getColumnAnswerId,
   IGNORED_COLUMN,
   listColumnDefinitions,
 } from '@scheduling/domain/imports/columns';
@@ -20,7 +20,9 @@ import { SummaryCard } from './summary-card';
 import type { PreviewedImport } from './use-import-flow';
 
 function summarizeColumns(columns: ImportColumn[], options: Option<string>[]) {
-  const shownColumns = columns.filter(({ field, heading }) => field !== IGNORED_COLUMN || heading);
+  const shownColumns = columns.filter(
+    ({ field, heading }) => heading || (field !== IGNORED_COLUMN && field !== DAY_COLUMN),
+  );
   return [...groupBy(shownColumns, ({ field }) => field)].map(([field, group]) => {
     const headings = group.map(({ letter, heading }) => heading || `Column ${letter}`);
     if (field === DAY_COLUMN)

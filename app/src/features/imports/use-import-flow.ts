@@ -6,6 +6,7 @@ import type { LocalFile } from '@/file-ports';
 import type { ImportKind, ImportReport } from '@scheduling/domain/api/import-report';
 import type { ImportAnswers } from '@scheduling/domain/api/imports';
 import { limits } from '@scheduling/domain/api/limits';
+import { findStaleColumnAnswers } from '@scheduling/domain/imports/column-answers';
 import { findFileSizeProblem } from '@scheduling/domain/text/format-file-size';
 
 import { type ImportRequest, useImportUpload } from './use-import-upload';
@@ -39,7 +40,16 @@ export function useImportFlow() {
 
   function requestPreview(request: ImportRequest) {
     setPickProblem(undefined);
-    upload.mutate(request, { onSuccess: (report) => setPreviewed({ ...request, report }) });
+    upload.mutate(request, { onSuccess: (report) => showReport(request, report) });
+  }
+
+  /** In another sheet or a corrected file, a column answer's letter may name another column. */
+  function showReport(request: ImportRequest, report: ImportReport) {
+    const earlierColumns = previewed?.report.columns ?? [];
+    const staleIds = findStaleColumnAnswers(request.answers, earlierColumns, report.columns);
+    const validAnswers = Object.entries(request.answers).filter(([id]) => !staleIds.includes(id));
+    if (staleIds.length === 0) setPreviewed({ ...request, report });
+    else requestPreview({ ...request, answers: Object.fromEntries(validAnswers) });
   }
 
   async function pickFile(kind: ImportKind) {

@@ -45,6 +45,7 @@ export async function exportPeople(
     .orderBy('email')
     .orderBy('name')
     .orderBy('grantedOn')
+    .orderBy('withdrawnOn')
     .execute();
   return writeRows(context, 'people', buildExportRows('people', records), input);
 }

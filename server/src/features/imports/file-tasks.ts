@@ -15,6 +15,7 @@ import { readCsv } from '../../spreadsheets/read-csv';
 import { readWorkbook } from '../../spreadsheets/read-workbook';
 import { type SpreadsheetFormat, writeSpreadsheet } from '../../spreadsheets/write-spreadsheet';
 
+import { addMergedRanges } from './merged-ranges';
 import { packRoster } from './roster-chunks';
 
 export interface ImportFile {
@@ -33,7 +34,7 @@ async function readSheets(bytes: Uint8Array, kind: ImportKind): Promise<Sheet[]>
     Buffer.from(bytes.subarray(0, 2)).toString('hex'),
   );
   const isBinary = bytes.includes(0) && !isUtf16;
-  return isBinary ? readWorkbook(bytes) : [readCsv(bytes, kind)];
+  return isBinary ? addMergedRanges(await readWorkbook(bytes), bytes) : [readCsv(bytes, kind)];
 }
 
 function createFileTask<Stored, Result>(

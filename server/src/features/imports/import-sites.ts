@@ -2,6 +2,7 @@ import type { SiteWrites } from '@scheduling/domain/imports/plan-sites';
 
 import { insertRows } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
+import { updateSite } from '../sites/edit-sites';
 import { selectSites } from '../sites/read-sites';
 
 import { registerQualificationNames, updatePartialRows, writeInBatches } from './batched-writes';
@@ -23,7 +24,13 @@ async function saveSites(
     context,
     [...newSites, ...changedSites].flatMap((site) => site.requiredQualifications ?? []),
   );
-  await updatePartialRows(db, 'sites', changedSites);
+  await updatePartialRows(
+    db,
+    'sites',
+    changedSites.filter(({ address }) => !address),
+  );
+  // `updateSite` tells the guards who have shifts there about the new address.
+  for (const site of changedSites.filter(({ address }) => address)) await updateSite(context, site);
   await writeInBatches(newSites, { batchSize: BATCH_SIZE, onProgress }, (batch) =>
     insertRows(
       db,

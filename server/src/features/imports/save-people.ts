@@ -10,8 +10,9 @@ import { insertRows } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
 import { issueTemporaryPassword } from '../auth/passwords';
 
-import { registerQualificationNames, updatePartialRows, writeInBatches } from './batched-writes';
+import { updatePartialRows, writeInBatches } from './batched-writes';
 import type { ProgressListener } from './run-import';
+import { insertQualifications, updateQualifications } from './save-qualifications';
 
 const ACCOUNT_BATCH_SIZE = 50;
 
@@ -57,7 +58,6 @@ export async function savePeople(
   writes: PeopleWrites,
   onProgress?: ProgressListener,
 ): Promise<PasswordSlip[]> {
-  const { db, now, caller } = context;
   const slips: PasswordSlip[] = [];
   // The slow step comes first, so that stored people's rows are locked only briefly.
   await writeInBatches(
@@ -67,23 +67,11 @@ export async function savePeople(
       slips.push(...(await insertAccounts(context, batch)));
     },
   );
-  await updatePartialRows(db, 'users', writes.changedPeople);
-  await updatePartialRows(db, 'qualifications', writes.changedQualifications);
+  await updatePartialRows(context.db, 'users', writes.changedPeople);
+  await updateQualifications(context, writes.changedQualifications);
 
   const userIdByEmail = new Map(stored.people.map(({ email, id }) => [email, id]));
   for (const { email, userId } of slips) userIdByEmail.set(email, userId);
-  const getSpelling = await registerQualificationNames(
-    context,
-    writes.newQualifications.map(({ name }) => name),
-  );
-  const qualifications = writes.newQualifications.map(({ email, name, ...dates }) => ({
-    ...dates,
-    companyId: caller.companyId,
-    userId: userIdByEmail.get(email) ?? '',
-    name: getSpelling(name),
-    recordedBy: caller.userId,
-    recordedAt: now.toISOString(),
-  }));
-  await insertRows(db, 'qualifications', qualifications);
+  await insertQualifications(context, writes.newQualifications, userIdByEmail);
   return slips;
 }
