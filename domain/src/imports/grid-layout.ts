@@ -15,6 +15,8 @@ export interface GridDay {
 }
 
 const GRID_FIELDS = [...PERSON_FIELDS, 'firstName', 'site'];
+/** "8" or "7.50" after a start may be its end or its hours. */
+const HOUR_COUNT_PATTERN = /^(?:[1-9]|1[0-2])(?:\.(?:25|50))?$/;
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'F', 'S'];
 
 /** A grid's comments are about a person, and must not become the notes of their shifts. */
@@ -59,6 +61,7 @@ export function listDayTexts(day: GridDay, cells: Cell[]): string[] {
   const texts = getCellTexts(day, cells);
   const [start = '', end = '', ...furtherTexts] = texts;
   if (!parseClockTime(end) || !parseClockTime(start)) return [...new Set(texts)];
+  if (HOUR_COUNT_PATTERN.test(end)) return [texts.filter(Boolean).join(' | ')];
   const filledTexts = furtherTexts.filter(Boolean);
   return [`${start}-${end}`, filledTexts.length > 1 ? filledTexts.join(' | ') : ''];
 }

@@ -5,8 +5,6 @@ import { findDayColumnIndexes } from './day-headings';
 import { parseTimeRange } from './times';
 import { findWeekdayColumnIndexes } from './weekday-headings';
 
-const SHIFT_TIME_FIELDS = [DAY_COLUMN, 'startTime', 'times'];
-
 /** "Badge No. (optional)" and "badge_number" have the same key. */
 function getHeadingKey(heading: string): string {
   return heading
@@ -49,6 +47,12 @@ function findGridColumnIndexes(headings: string[], adjacentRows: string[][]): nu
   return hasAdjacentDates ? [] : weekdayIndexes;
 }
 
+function isCompleteShiftHeader(fields: string[]): boolean {
+  const hasAny = (...candidates: string[]) => candidates.some((field) => fields.includes(field));
+  const isList = hasAny('site') && hasAny('startTime', 'times');
+  return hasAny(...PERSON_FIELDS) && (isList || hasAny(DAY_COLUMN));
+}
+
 /** What each cell of `rows` would be read as, if its row were the header. */
 export function matchHeadings(kind: ImportKind, rows: string[][]): string[][] {
   const fieldsByRow = rows.map(createFieldMatcher(kind));
@@ -60,10 +64,7 @@ export function matchHeadings(kind: ImportKind, rows: string[][]): string[][] {
     for (const index of findGridColumnIndexes(getRow(rowIndex), adjacentRows))
       fields[index] = DAY_COLUMN;
     // Under a complete header, the numbers and dates in a row are values, and not days.
-    const isComplete = [PERSON_FIELDS, SHIFT_TIME_FIELDS].every((group) =>
-      group.some((field) => fields.includes(field)),
-    );
-    if (isComplete) break;
+    if (isCompleteShiftHeader(fields)) break;
   }
   return fieldsByRow;
 }

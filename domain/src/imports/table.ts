@@ -27,6 +27,7 @@ export interface Table {
   questionnaire: Questionnaire;
 }
 
+const MAX_TITLE_LENGTH = 10_000;
 const TOTAL_ROW_PATTERN =
   /^(?:(?:grand |sub-?)?totals?|summe|gesamt|hours|headcount|on duty)(?:[\d :]|hours|shifts|staff|employees|guards|sites|on duty|per day)*$/i;
 
@@ -113,9 +114,10 @@ export function findTable(
     .map(({ rowNumber }) => ({ rowNumber, cells: filledRows[rowNumber - 1] ?? [] }));
   assertWithinLimit(rows.length, limits.importRows, 'rows');
 
+  const title = toText([sheet.name, ...sheet.rows.slice(0, firstDataIndex).flat()].join(' '));
   return {
     kind,
-    title: toText([sheet.name, ...sheet.rows.slice(0, firstDataIndex).flat()].join(' ')),
+    title: title.slice(0, MAX_TITLE_LENGTH),
     hasHeadings: !sheet.header.isDataRow,
     columns,
     columnIndexByField: new Map(columns.map(({ field }, index) => [field, index])),

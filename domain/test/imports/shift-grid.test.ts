@@ -105,6 +105,12 @@ it.each([
   ]);
 });
 
+it('finds its days under a title that holds known headings', () => {
+  expect(
+    listHours(previewShifts(['Staff|From:|01.03.2027', 'Name|1|2|3', '0073|N||'], ANSWERS)),
+  ).toEqual([10]);
+});
+
 describe('with several columns for each day', () => {
   it('reads a start and an end', () => {
     const rows = [
@@ -116,6 +122,12 @@ describe('with several columns for each day', () => {
     expect(describeShifts(previewShifts(rows, ANSWERS))).toEqual([
       'lena 2027-03-01 time off',
       'lena mill 2027-03-02 06:00-14:00',
+    ]);
+  });
+
+  it('asks about a start and a number that may be its hours', () => {
+    expect(listOpenQuestions(previewShifts(['Name|1||2|', '0073|06:00|8||'], ANSWERS))).toEqual([
+      'code:06:00 | 8',
     ]);
   });
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { listActions, toCsv } from '../support/imports';
 import { setUpServer } from '../support/set-up-server';
@@ -110,6 +110,20 @@ describe('a save with a runId', () => {
     const { slips } = await company.manager.call('importPeople', input);
     return { ...company, input, slips };
   }
+
+  it('is listed with its progress while it is under way', async () => {
+    const { manager } = await createTestCompany(server);
+    const runTask = server.threads.run;
+    let runsMeanwhile;
+    vi.spyOn(server.threads, 'run').mockImplementationOnce(async (name, input) => {
+      runsMeanwhile = await manager.call('listImportRuns');
+      return runTask(name, input);
+    });
+
+    await manager.call('importPeople', { runId: randomUUID(), fileContent: buildFile() });
+
+    expect(runsMeanwhile).toMatchObject([{ kind: 'people', progress: 0, summary: null }]);
+  });
 
   it('keeps its slips when the request is repeated', async () => {
     const { manager, input, slips } = await saveWithRun();
