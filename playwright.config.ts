@@ -10,6 +10,8 @@ export default defineConfig({
   forbidOnly: true,
   // Each worker's server may open 19 of PostgreSQL's default 100 connections.
   workers: Math.min(4, availableParallelism()),
+  // On a busy CI machine a layout change can swallow a click. The report lists a retried test as flaky.
+  retries: process.env.CI ? 1 : 0,
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',

@@ -1,7 +1,6 @@
-import { type Query, useMutation, type UseMutationOptions } from '@tanstack/react-query';
+import { useMutation, type UseMutationOptions } from '@tanstack/react-query';
 
 import type { Endpoint, EndpointInput, EndpointOutput } from '@scheduling/domain/api/endpoint';
-import { shiftEndpoints } from '@scheduling/domain/api/shifts';
 
 import { hasErrorCode } from './request-error';
 import { useServices } from './services';
@@ -11,16 +10,6 @@ export type MutationOptions<E extends Endpoint> = Pick<
   UseMutationOptions<EndpointOutput<E>, Error, EndpointInput<E>>,
   'onSuccess' | 'onError'
 >;
-
-/** Thousands of guards send these at a shift change, and they change nothing but shifts. */
-const CONFIRMATION_ENDPOINTS: Endpoint[] = [
-  shiftEndpoints.confirmShift,
-  shiftEndpoints.confirmShifts,
-];
-
-function isShiftQuery({ queryKey: [path] }: Query): boolean {
-  return typeof path === 'string' && path.startsWith(shiftEndpoints.listOwnShifts.path);
-}
 
 /**
  * Writes through an endpoint, then reloads whatever is on screen, so no feature has to list what
@@ -39,8 +28,10 @@ export function useApiMutation<E extends Endpoint>(
     onError,
     async onSettled(_output, error) {
       if (hasErrorCode(error, 'unreachable')) return;
-      const isConfirmed = !error && CONFIRMATION_ENDPOINTS.includes(endpoint);
-      await queryClient.invalidateQueries(isConfirmed ? { predicate: isShiftQuery } : {});
+      const pathPrefix = error ? '' : (endpoint.affectedPathPrefix ?? '');
+      await queryClient.invalidateQueries({
+        predicate: ({ queryKey: [path] }) => String(path).startsWith(pathPrefix),
+      });
     },
   });
 }

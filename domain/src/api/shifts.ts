@@ -100,6 +100,7 @@ export const shiftEndpoints = defineEndpoints({
       versions: optional(record(uuid, version)),
     }),
     output: confirmationResult,
+    affectedPathPrefix: '/shifts',
   },
   confirmShift: {
     method: 'POST',
@@ -108,6 +109,7 @@ export const shiftEndpoints = defineEndpoints({
     summary: "Confirm one of the caller's shifts. This works until the shift ends.",
     input: object({ version: optional(version) }),
     output: shift,
+    affectedPathPrefix: '/shifts',
   },
   listManagedShifts: {
     method: 'GET',

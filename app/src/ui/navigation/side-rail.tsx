@@ -8,7 +8,7 @@ import { RADIUS, spacing, TOUCH_TARGET, useColors } from '../theme';
 import { Touchable } from '../touchable';
 import { Wordmark } from '../wordmark';
 
-import { getTabAccessibilityLabel, MORE_TAB_NAME, type TabListProps } from './tab';
+import { getTabAccessibilityProps, MORE_TAB_NAME, type TabListProps } from './tab';
 
 export function SideRail({ tabs, activeName, onSelect }: TabListProps) {
   const colors = useColors();
@@ -34,9 +34,7 @@ export function SideRail({ tabs, activeName, onSelect }: TabListProps) {
           return (
             <Touchable
               key={tab.name}
-              role="tab"
-              aria-label={getTabAccessibilityLabel(tab)}
-              aria-selected={isSelected}
+              {...getTabAccessibilityProps(tab, isSelected)}
               rippleColor={colors.mastheadRaised}
               onPress={() => onSelect(tab.name)}
               style={[styles.tab, isSelected && { backgroundColor: colors.mastheadRaised }]}

@@ -7,7 +7,7 @@ import { Text } from '../text';
 import { DISPLAY_FONT, spacing, useColors } from '../theme';
 import { Touchable } from '../touchable';
 
-import { getTabAccessibilityLabel, MORE_TAB_NAME, type TabListProps } from './tab';
+import { getTabAccessibilityProps, MORE_TAB_NAME, type TabListProps } from './tab';
 
 export function TabBar({ tabs, activeName, onSelect }: TabListProps) {
   const colors = useColors();
@@ -31,9 +31,7 @@ export function TabBar({ tabs, activeName, onSelect }: TabListProps) {
         return (
           <Touchable
             key={tab.name}
-            role="tab"
-            aria-label={getTabAccessibilityLabel(tab)}
-            aria-selected={isSelected}
+            {...getTabAccessibilityProps(tab, isSelected)}
             onPress={() => onSelect(tab.name)}
             style={[styles.tab, { borderColor: isSelected ? colors.accent : 'transparent' }]}
           >

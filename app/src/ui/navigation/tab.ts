@@ -19,6 +19,10 @@ export interface TabListProps {
   onSelect: (name: string) => void;
 }
 
-export function getTabAccessibilityLabel({ label, count }: Tab): string {
-  return count ? `${label}, ${count} waiting` : label;
+export function getTabAccessibilityProps({ label, count }: Tab, isSelected: boolean) {
+  return {
+    role: 'tab',
+    'aria-label': count ? `${label}, ${count} waiting` : label,
+    'aria-selected': isSelected,
+  } as const;
 }

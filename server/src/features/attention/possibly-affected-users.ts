@@ -22,11 +22,13 @@ export async function listPossiblyAffectedUsers(
   const earliestStart = sql`${new Date(now.getTime() - MILLISECONDS_PER_DAY).toISOString()}::timestamptz`;
   const isInScope = (userColumn: string) =>
     sql`company_id = ${companyId} ${userId ? sql`and ${sql.ref(userColumn)} = ${userId}` : sql``}`;
+  // For one person, reading every site would cost more than checking every name.
+  const checkedNames = userId
+    ? sql`select name from qualification_names where company_id = ${companyId}`
+    : sql`select distinct unnest(required_qualifications) from sites where company_id = ${companyId}`;
 
   const { rows } = await sql<{ userId: string }>`
-    with names as (
-      select distinct unnest(required_qualifications) as name from sites where company_id = ${companyId}
-    ), held as (
+    with names (name) as (${checkedNames}), held as (
       select user_id, name, max(coalesce(least(valid_until, withdrawn_on), 'infinity')) as until_date
       from qualifications where ${isInScope('userId')} and granted_on < ${earliestStart}::date
       group by user_id, name
