@@ -1,11 +1,13 @@
-import { unzipSync } from 'fflate';
+import { type Unzipped, unzipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 
 import { ApiError } from '@scheduling/domain/api/errors';
 import { limits } from '@scheduling/domain/api/limits';
-import type { Cell, Sheet } from '@scheduling/domain/imports/cells';
+import { type Cell, getColumnIndex, type Sheet } from '@scheduling/domain/imports/cells';
 import { assertWithinLimit } from '@scheduling/domain/imports/table';
 import { formatFileSize } from '@scheduling/domain/text/format-file-size';
+
+import { listMergedRanges } from './merged-ranges';
 
 export const MAX_SHEET_ROWS = 1_048_576;
 
@@ -13,27 +15,22 @@ const FILLED_CELL_PATTERN = /<(?:\w+:)?c\s(?:[^<>]*?\s)?r=["']([A-Z]+)(\d+)["'][
 const ROW_PATTERN = /<(?:\w+:)?row\s(?:[^<>]*?\s)?r=["']([^"'<>]+)/g;
 /** A time without a date lies on the first day of 1900 or 1904, whichever the workbook counts from. */
 const LAST_EPOCH_YEAR = 1904;
+/** The library's dates for the serial value 1, the time 24:00, in the 1900 and 1904 systems. */
+const END_OF_DAY_DATES = ['1899-12-31', '1904-01-02'];
 
 /** fflate allocates an entry's declared size and never more, so the declared sizes bound memory. */
-function unpackXmlFiles(bytes: Uint8Array): Uint8Array[] {
+function unpackXmlFiles(bytes: Uint8Array): Unzipped {
   let unpackedBytes = 0;
-  const files = unzipSync(bytes, {
+  return unzipSync(bytes, {
     filter({ name, originalSize }) {
       unpackedBytes += originalSize;
       if (unpackedBytes > limits.importUnpackedBytes) {
         const limit = `${formatFileSize(limits.importUnpackedBytes)} when unpacked`;
         throw new ApiError('import_too_large', { values: { limit } });
       }
-      return name.endsWith('.xml');
+      return /\.(?:xml|rels)$/.test(name);
     },
   });
-  return Object.values(files);
-}
-
-function getColumnNumber(letters: string): number {
-  return letters
-    ? 26 * getColumnNumber(letters.slice(0, -1)) + parseInt(letters.slice(-1), 36) - 9
-    : 0;
 }
 
 /** The library fills the whole rectangle, so one stray cell far out would exhaust memory. */
@@ -46,7 +43,7 @@ function countSpannedCells(xmlFile: Uint8Array): number {
   let columnCount = 0;
   for (const [, letters = '', rowNumber] of xml.matchAll(FILLED_CELL_PATTERN)) {
     rowCount = Math.max(rowCount, Number(rowNumber));
-    columnCount = Math.max(columnCount, getColumnNumber(letters));
+    columnCount = Math.max(columnCount, getColumnIndex(letters) + 1);
   }
   return rowCount * columnCount;
 }
@@ -59,6 +56,7 @@ function formatDateCell(value: Date): string {
     .toISOString()
     .replace(/(?::00)?\.000Z$/, '')
     .split('T');
+  if (time === '00:00' && END_OF_DAY_DATES.includes(date)) return '24:00';
   if (rounded.getUTCFullYear() <= LAST_EPOCH_YEAR) return time;
   return time === '00:00' ? date : `${date} ${time}`;
 }
@@ -70,11 +68,14 @@ function toCell(value: Cell | boolean | Date | null): Cell {
 
 export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
   try {
-    const cellCount = unpackXmlFiles(bytes).reduce((sum, file) => sum + countSpannedCells(file), 0);
+    const files = unpackXmlFiles(bytes);
+    const cellCount = Object.values(files).reduce((sum, file) => sum + countSpannedCells(file), 0);
     assertWithinLimit(cellCount, limits.importCells, 'cells, counting the empty ones between them');
     const sheets = await readExcelFile(new Uint8Array(bytes).buffer);
-    return sheets.map(({ sheet, data }) => ({
+    const mergedRanges = listMergedRanges(files);
+    return sheets.map(({ sheet, data }, index) => ({
       name: sheet,
+      mergedRanges: mergedRanges[index],
       rows: data.map((row) => row.map(toCell)),
     }));
   } catch (error) {

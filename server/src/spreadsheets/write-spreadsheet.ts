@@ -1,10 +1,14 @@
 import Papa from 'papaparse';
 import writeExcelFile from 'write-excel-file/node';
 
-import type { Download } from '../operation';
-
 export type SpreadsheetFormat = 'csv' | 'xlsx';
 type Rows = (string | number)[][];
+
+export interface Spreadsheet {
+  format: SpreadsheetFormat;
+  /** The first row is the header. */
+  rows: Rows;
+}
 
 // Excel reads a CSV as UTF-8 only when it starts with this.
 const BYTE_ORDER_MARK = '\ufeff';
@@ -12,16 +16,11 @@ const BYTE_ORDER_MARK = '\ufeff';
 const FORMULA_START = /^[=+\-@\t\r]/;
 const MAX_COLUMN_WIDTH = 70;
 
-/** The first row is the header. Text stays text in either format, even when it starts with "=". */
-export async function writeSpreadsheet(
-  format: SpreadsheetFormat,
-  name: string,
-  rows: Rows,
-): Promise<Download> {
-  const fileName = `${name}.${format}`;
+/** Text stays text in either format, even when it starts with "=". */
+export async function writeSpreadsheet({ format, rows }: Spreadsheet): Promise<Uint8Array> {
   if (format === 'csv') {
     const content = `${BYTE_ORDER_MARK}${Papa.unparse(rows, { escapeFormulae: FORMULA_START })}\r\n`;
-    return { fileName, mimeType: 'text/csv; charset=utf-8', content };
+    return new TextEncoder().encode(content);
   }
 
   const cells = rows.map((row, index) =>
@@ -31,15 +30,10 @@ export async function writeSpreadsheet(
       fontWeight: index === 0 ? ('bold' as const) : undefined,
     })),
   );
-  const content = await writeExcelFile(cells, {
+  return writeExcelFile(cells, {
     columns: measureColumns(rows),
     stickyRowsCount: 1,
   }).toBuffer();
-  return {
-    fileName,
-    mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-    content,
-  };
 }
 
 function measureColumns(rows: Rows) {

@@ -1,10 +1,6 @@
 import { searchRoster } from '../features/auto-fill/search-roster';
-import {
-  planPeopleFile,
-  planSitesFile,
-  readShiftsFile,
-  writeSpreadsheetBytes,
-} from '../features/imports/file-tasks';
+import { planPeopleFile, planSitesFile, readShiftsFile } from '../features/imports/file-tasks';
+import { writeSpreadsheet } from '../spreadsheets/write-spreadsheet';
 
 /** The work that would block the event loop. Inputs and results must be plain data. */
 const tasks = {
@@ -12,7 +8,7 @@ const tasks = {
   planPeopleFile,
   planSitesFile,
   readShiftsFile,
-  writeSpreadsheetBytes,
+  writeSpreadsheet,
 };
 
 export type Tasks = typeof tasks;

@@ -65,6 +65,17 @@ describe('a workbook', () => {
     });
   });
 
+  it('has a start cell of 24:00 read as the end of its day', async () => {
+    const Plan = [
+      ['Name', 'Site', 'Date', 'Start', 'End'],
+      ['Amira Haddad', 'Harbour Gate', '2027-06-03', createTimeCell(24), createTimeCell(8)],
+    ];
+
+    const { rows } = await previewFile('importShifts', toWorkbook({ Plan }));
+
+    expect(rows[0].values.startAt).toBe('2027-06-03T22:00:00.000Z');
+  });
+
   it('has its only table read without a question', async () => {
     const report = await previewFile(
       'importSites',

@@ -6,21 +6,17 @@ import { buildExportRows, buildTemplateRows } from '@scheduling/domain/imports/e
 import { formatTimeCell } from '@scheduling/domain/imports/times';
 
 import type { CallerContext, Download, Input } from '../../operation';
+import { createSpreadsheetDownload } from '../../spreadsheets/spreadsheet-download';
 import { assertShiftCountAllowed, listEntries } from '../roster/roster-entries';
 import { selectSites } from '../sites/read-sites';
 
-async function writeRows(
+function writeRows(
   { services }: CallerContext,
   name: ImportKind | `${ImportKind}-template`,
   rows: Cell[][],
   { format = 'xlsx' }: Input<'exportPeople'>,
 ): Promise<Download> {
-  const { content, ...download } = await services.threads.run('writeSpreadsheetBytes', {
-    format,
-    name,
-    rows,
-  });
-  return { ...download, content: Buffer.from(content) };
+  return createSpreadsheetDownload(services, { format, name, rows });
 }
 
 export function downloadImportTemplate(

@@ -1,10 +1,7 @@
-import { Readable } from 'node:stream';
-import { buffer as readAllBytes } from 'node:stream/consumers';
-
 import { ApiError, type ErrorCode, type FieldProblems } from '@scheduling/domain/api/errors';
 import type { ImportKind } from '@scheduling/domain/api/import-report';
 import type { ImportAnswers } from '@scheduling/domain/api/imports';
-import type { Cell, Sheet } from '@scheduling/domain/imports/cells';
+import type { Sheet } from '@scheduling/domain/imports/cells';
 import { planPeople } from '@scheduling/domain/imports/plan-people';
 import { planSites } from '@scheduling/domain/imports/plan-sites';
 import type { ImportSource } from '@scheduling/domain/imports/preview';
@@ -13,9 +10,7 @@ import type { ShiftDirectory } from '@scheduling/domain/imports/shift-resolver';
 
 import { readCsv } from '../../spreadsheets/read-csv';
 import { readWorkbook } from '../../spreadsheets/read-workbook';
-import { type SpreadsheetFormat, writeSpreadsheet } from '../../spreadsheets/write-spreadsheet';
 
-import { addMergedRanges } from './merged-ranges';
 import { packRoster } from './roster-chunks';
 
 export interface ImportFile {
@@ -34,7 +29,7 @@ async function readSheets(bytes: Uint8Array, kind: ImportKind): Promise<Sheet[]>
     Buffer.from(bytes.subarray(0, 2)).toString('hex'),
   );
   const isBinary = bytes.includes(0) && !isUtf16;
-  return isBinary ? addMergedRanges(await readWorkbook(bytes), bytes) : [readCsv(bytes, kind)];
+  return isBinary ? readWorkbook(bytes) : [readCsv(bytes, kind)];
 }
 
 function createFileTask<Stored, Result>(
@@ -67,15 +62,4 @@ export const readShiftsFile = createFileTask('shifts', (source, directory: Shift
 export function unwrapOutcome<Result>(outcome: TaskOutcome<Result>): Result {
   if ('refusal' in outcome) throw new ApiError(outcome.refusal.code, outcome.refusal);
   return outcome.result;
-}
-
-/** A Buffer leaves the thread as a plain Uint8Array. */
-export async function writeSpreadsheetBytes(input: {
-  format: SpreadsheetFormat;
-  name: string;
-  rows: Cell[][];
-}) {
-  const download = await writeSpreadsheet(input.format, input.name, input.rows);
-  const content: Uint8Array = await readAllBytes(Readable.from(download.content));
-  return { ...download, content };
 }

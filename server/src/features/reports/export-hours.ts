@@ -1,7 +1,8 @@
 import type { HoursRow } from '@scheduling/domain/api/reports';
 
 import type { CallerContext, Download, Input } from '../../operation';
-import { type SpreadsheetFormat, writeSpreadsheet } from '../../spreadsheets/write-spreadsheet';
+import { createSpreadsheetDownload } from '../../spreadsheets/spreadsheet-download';
+import type { SpreadsheetFormat } from '../../spreadsheets/write-spreadsheet';
 
 import { listHours, resolveDates } from './hours';
 
@@ -41,7 +42,8 @@ async function exportHours(
       holidayHours,
     ],
   );
-  return writeSpreadsheet(format, `scheduled-hours-${fromDate}-to-${untilDate}`, [header, ...rows]);
+  const name = `scheduled-hours-${fromDate}-to-${untilDate}`;
+  return createSpreadsheetDownload(context.services, { name, format, rows: [header, ...rows] });
 }
 
 export const exportHoursCsv = (context: CallerContext, query: HoursQuery) =>

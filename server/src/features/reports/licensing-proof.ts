@@ -5,7 +5,7 @@ import { checkQualifications } from '@scheduling/domain/roster/blocking-rules';
 import { toHeldQualification, toSlot } from '@scheduling/domain/roster/facts';
 
 import type { CallerContext, Download, Input } from '../../operation';
-import { writeSpreadsheet } from '../../spreadsheets/write-spreadsheet';
+import { createSpreadsheetDownload } from '../../spreadsheets/spreadsheet-download';
 import { getSite, getSiteZone } from '../sites/read-sites';
 
 import { selectCountedShifts } from './counted-shifts';
@@ -82,8 +82,9 @@ export async function exportLicensingProof(
 ): Promise<Download> {
   const site = await getSite(context, { id: query.siteId });
   const rows = await listLicensingProof(context, query);
-  return writeSpreadsheet('xlsx', `licensing-${query.fromDate}-to-${query.untilDate}`, [
-    ['Site', ...PROOF_COLUMNS],
-    ...rows.map((row) => [site.name, ...toProofCells(row)]),
-  ]);
+  return createSpreadsheetDownload(context.services, {
+    name: `licensing-${query.fromDate}-to-${query.untilDate}`,
+    format: 'xlsx',
+    rows: [['Site', ...PROOF_COLUMNS], ...rows.map((row) => [site.name, ...toProofCells(row)])],
+  });
 }

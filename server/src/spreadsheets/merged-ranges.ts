@@ -1,9 +1,9 @@
 import path from 'node:path';
 
-import { unzipSync } from 'fflate';
+import type { Unzipped } from 'fflate';
 
 import { limits } from '@scheduling/domain/api/limits';
-import { type CellRange, getColumnIndex, type Sheet } from '@scheduling/domain/imports/cells';
+import { type CellRange, getColumnIndex } from '@scheduling/domain/imports/cells';
 import { assertWithinLimit } from '@scheduling/domain/imports/table';
 
 const WORKBOOK_PATH = 'xl/workbook.xml';
@@ -35,12 +35,8 @@ function countCells({ top, bottom, left, right }: CellRange): number {
   return (Math.abs(bottom - top) + 1) * (Math.abs(right - left) + 1);
 }
 
-/**
- * read-excel-file does not report merged cells. `sheets` must be what `readWorkbook` gave for
- * `bytes`, which has then passed the size limits.
- */
-export function addMergedRanges(sheets: Sheet[], bytes: Uint8Array): Sheet[] {
-  const files = unzipSync(bytes, { filter: ({ name }) => /\.(?:xml|rels)$/.test(name) });
+/** Each sheet's merged cells, in the workbook's order. read-excel-file does not report them. */
+export function listMergedRanges(files: Unzipped): (CellRange[] | undefined)[] {
   const targetById = new Map(
     listTags(files[RELATIONSHIPS_PATH], 'Relationship').map((tag) => [
       getAttribute(tag, 'Id'),
@@ -63,8 +59,5 @@ export function addMergedRanges(sheets: Sheet[], bytes: Uint8Array): Sheet[] {
     .reduce((sum, range) => sum + countCells(range), 0);
   assertWithinLimit(cellCount, limits.importCells, 'merged cells');
 
-  return sheets.map((sheet, index) => ({
-    ...sheet,
-    mergedRanges: rangesByPath.get(sheetPaths[index] ?? ''),
-  }));
+  return sheetPaths.map((sheetPath) => rangesByPath.get(sheetPath));
 }
