@@ -118,3 +118,17 @@ describe('a mailed code', () => {
     expect((await request('enrolMfa', { ticket, method: 'email' })).status).toBe(422);
   });
 });
+
+it('keeps a resent code valid when the earlier mail fails afterwards', async () => {
+  const { resendCode, verifyCode, getCode } = await startSignIn('email');
+  server.clock.advance(MILLISECONDS_PER_MINUTE);
+  vi.spyOn(server.codeSender, 'send').mockImplementationOnce(async () => {
+    server.clock.advance(MILLISECONDS_PER_MINUTE);
+    await resendCode();
+    throw new Error('Timeout');
+  });
+
+  await resendCode();
+
+  expect((await verifyCode(getCode())).status).toBe(200);
+});

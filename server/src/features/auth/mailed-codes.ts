@@ -14,6 +14,7 @@ const RESEND_INTERVAL_MS = 20_000;
 
 interface IssuedCode {
   userId: string;
+  mailedCodeHash: string;
   message: CodeMessage;
 }
 
@@ -36,17 +37,16 @@ export async function issueMailedCode(
   account: Account,
 ): Promise<IssuedCode> {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
-  await updateSecrets(db, account.id, {
-    mailedCodeHash: hashCode(keyring, account, code),
-    mailedCodeSentAt: now.toISOString(),
-  });
-  return { userId: account.id, message: { to: account.email, code, validMinutes: VALID_MINUTES } };
+  const mailedCodeHash = hashCode(keyring, account, code);
+  await updateSecrets(db, account.id, { mailedCodeHash, mailedCodeSentAt: now.toISOString() });
+  const message = { to: account.email, code, validMinutes: VALID_MINUTES };
+  return { userId: account.id, mailedCodeHash, message };
 }
 
 /** Call this outside a transaction, so that a slow mail server holds no database connection. */
 export async function sendMailedCode(
   { codeSender, database, clock }: Services,
-  { userId, message }: IssuedCode,
+  { userId, mailedCodeHash, message }: IssuedCode,
 ): Promise<void> {
   if (!codeSender) throw new ApiError('mail_unavailable');
   try {
@@ -54,7 +54,11 @@ export async function sendMailedCode(
   } catch (error) {
     // Otherwise the resend interval would refuse the retry that the error asks for.
     await database.runAsSystem(clock.now(), (db) =>
-      updateSecrets(db, userId, { mailedCodeHash: null }),
+      db
+        .updateTable('userSecrets')
+        .set({ mailedCodeHash: null })
+        .where((eb) => eb.and({ userId, mailedCodeHash }))
+        .execute(),
     );
     throw new ApiError('mail_unavailable', { cause: error });
   }
