@@ -117,3 +117,21 @@ it('keeps a document whose renewal is rejected', async () => {
   expect((await submitReview({ id: renewal.id, ...REJECTION })).status).toBe(200);
   expect((await getDocument()).replacedAt).toBeNull();
 });
+
+it.each([{ review: 'approved' }, REJECTION])(
+  'replaces an earlier renewal that was $review along with the original',
+  async (firstReview) => {
+    const { id, guard, submitReview } = await createPendingDocument();
+    const firstRenewal = await addDocument(guard, { replacesId: id });
+    server.clock.advance(1000);
+    const secondRenewal = await addDocument(guard, { replacesId: id });
+
+    await submitReview({ id: firstRenewal.id, ...firstReview });
+    await submitReview({ id: secondRenewal.id });
+
+    const documents = await guard.call('listOwnDocuments');
+    expect(documents.filter(({ replacedAt }) => !replacedAt)).toMatchObject([
+      { id: secondRenewal.id },
+    ]);
+  },
+);

@@ -14,7 +14,7 @@ import { createTestCompany } from '../support/test-company';
 const TEN_MEGABYTES = 10_485_760;
 
 const server = await setUpServer();
-const { guard, companyId } = await createTestCompany(server);
+const { guard, companyId, addShift } = await createTestCompany(server);
 const photo = await drawCardPhoto('Guard licence', []);
 const png = await sharp(photo).png().toBuffer();
 
@@ -140,6 +140,19 @@ it('keeps the file of an existing document', async () => {
 
 it("refuses a file for somebody else's document", async () => {
   const { id } = await addDocument((await createTestCompany(server)).guard);
+
+  expect((await uploadFile(id, photo)).status).toBe(404);
+});
+
+it('refuses the id of a deleted document, which a manager may still have open', async () => {
+  const { id } = await addDocument(guard);
+  await guard.call('deleteDocument', { id });
+
+  expect((await uploadFile(id, photo)).status).toBe(404);
+});
+
+it("refuses the id of a shift, whose history would take on the document's title", async () => {
+  const { id } = await addShift();
 
   expect((await uploadFile(id, photo)).status).toBe(404);
 });

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { fileTypeFromStream } from 'file-type/node';
 
+import { getFileExtension } from '@scheduling/domain/api/documents';
 import { ApiError } from '@scheduling/domain/api/errors';
 
 import { withSystemAccess } from '../../db/database';
@@ -51,9 +52,8 @@ export async function downloadDocumentFile(
     .where('id', '=', id)
     .where('companyId', '=', caller.companyId)
     .executeTakeFirstOrThrow();
-  const fileName = `${title}.${mimeType === 'application/pdf' ? 'pdf' : 'jpg'}`;
   return {
-    fileName,
+    fileName: `${title}.${getFileExtension(mimeType)}`,
     mimeType,
     content: await services.files.read(fileKey).catch(rethrowAsApiError),
   };
@@ -72,11 +72,16 @@ async function receiveFile(
 }
 
 async function assertIdIsUnused({ db, caller }: CallerContext, id: string): Promise<void> {
-  const document = await withSystemAccess(db, () =>
-    db.selectFrom('documents').select('userId').where('id', '=', id).executeTakeFirst(),
+  const [historyEntry, document] = await withSystemAccess(db, () =>
+    Promise.all([
+      db.selectFrom('history').select('id').where('recordId', '=', id).limit(1).executeTakeFirst(),
+      db.selectFrom('documents').select('userId').where('id', '=', id).executeTakeFirst(),
+    ]),
   );
-  if (document)
-    throw new ApiError(document.userId === caller.userId ? 'document_exists' : 'not_found');
+  if (document?.userId === caller.userId) throw new ApiError('document_exists');
+  // With a deleted document's id, a guard could swap the file that a manager is reviewing. With
+  // the id of another record, they could add entries to its history.
+  if (document || historyEntry) throw new ApiError('not_found');
 }
 
 function rethrowAsApiError(error: unknown): never {

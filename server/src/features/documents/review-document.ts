@@ -30,7 +30,7 @@ export async function reviewDocument(
       { userId: document.userId, title: 'Document rejected', body, data: { documentId: id } },
     ]);
   } else {
-    if (document.replacesId) await markReplaced(context, document.replacesId);
+    if (document.replacesId) await replaceEarlierVersions(context, document);
     if (qualificationName) await recordQualification(context, document, qualificationName);
   }
   return getManagedDocument(context, { id });
@@ -40,16 +40,29 @@ export async function archiveDocument(
   context: CallerContext,
   { id }: Input<'archiveDocument'>,
 ): Promise<ManagedDocument> {
-  await markReplaced(context, id);
+  await buildArchiveUpdate(context).where('id', '=', id).execute();
   return getManagedDocument(context, { id });
 }
 
-async function markReplaced({ db, now }: CallerContext, id: string): Promise<void> {
-  await db
+function buildArchiveUpdate({ db, now }: CallerContext) {
+  return db
     .updateTable('documents')
     .set({ replacedAt: now.toISOString() })
-    .where('id', '=', id)
-    .where('replacedAt', 'is', null)
+    .where('replacedAt', 'is', null);
+}
+
+/** Archives the original, and the earlier attempts at renewing it. */
+async function replaceEarlierVersions(
+  context: CallerContext,
+  { userId, replacesId, uploadedAt }: ManagedDocument,
+): Promise<void> {
+  await buildArchiveUpdate(context)
+    .where('userId', '=', userId)
+    .where((eb) =>
+      eb('id', '=', replacesId).or(
+        eb('replacesId', '=', replacesId).and('uploadedAt', '<', uploadedAt),
+      ),
+    )
     .execute();
 }
 
