@@ -1,7 +1,10 @@
+import Joi from 'joi';
+
 import { defineEndpoints } from './endpoint';
 import { pagingFields } from './paging';
 import { boolean, email, instant, opaqueString, text, timeZone, uuid } from './primitives';
 import {
+  defineShape,
   type Infer,
   list,
   nullable,
@@ -21,7 +24,18 @@ export type DutyStatus = Infer<typeof dutyStatus>;
 export const mfaMethod = oneOf('totp', 'email');
 export type MfaMethod = Infer<typeof mfaMethod>;
 
-const phone = refine(text({ maxLength: 40, allowEmpty: true }), (value) =>
+// A number copied from a phone's contacts has direction marks, and non-breaking spaces and hyphens.
+const phoneText = defineShape<string>(() =>
+  Joi.string()
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\p{Zs}/gu, ' ')
+    .replace(/\p{Pd}/gu, '-')
+    .trim()
+    .max(40)
+    .allow(''),
+);
+
+const phone = refine(phoneText, (value) =>
   /^[+(]*\d[\d ()./-]{2,}$/.test(value) ? undefined : 'Enter a phone number such as +49 40 123456',
 );
 

@@ -3,7 +3,11 @@ import type { CalendarDate } from '../time/calendar';
 
 /** The form in which two spellings of one qualification's name are equal. */
 export function getNameKey(name: string): string {
-  return name.toLowerCase().replace(/[\s_-]+/g, '');
+  // An iPhone's keyboard turns ' into ’, and a word processor - into –.
+  return name
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s\p{Pd}_'‘’]+/gu, '');
 }
 
 export function findValidityProblem({

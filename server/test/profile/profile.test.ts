@@ -36,3 +36,13 @@ it('shows the manager the duty status and when it last changed', async () => {
     dutyStatusSince: '2027-05-10T08:00:00+00:00',
   });
 });
+
+it("accepts a phone number copied from a phone's contacts", async () => {
+  const { guard } = await createTestCompany(server);
+
+  const profile = await guard.call('updateProfile', {
+    phone: '\u202A+1\u00A0(202)\u00A0555\u20110142\u202C',
+  });
+
+  expect(profile.phone).toBe('+1 (202) 555-0142');
+});

@@ -37,6 +37,17 @@ it("keeps the company's first spelling of a name", async () => {
   expect((await addQualification(company, { name: ' guard-LICENCE' })).name).toBe('Guard licence');
 });
 
+it.each([
+  ["Driver's licence", 'Driver’s licence'],
+  ['First aid - basic', 'First aid – basic'],
+  ['Sachkundeprüfung', 'Sachkundeprüfung'.normalize('NFD')],
+])('recognises "%s" in the characters of another keyboard', async (storedName, name) => {
+  const company = await createTestCompany(server);
+  await addQualification(company, { name: storedName });
+
+  expect((await addQualification(company, { name })).name).toBe(storedName);
+});
+
 it('suggests only the names in use', async () => {
   const { id, manager } = await createLicensedGuard();
 
