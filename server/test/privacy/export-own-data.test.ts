@@ -41,6 +41,16 @@ it("holds neither a password hash nor a manager's employees", async () => {
   expect(files).toEqual({});
 });
 
+it('omits the notes that a shift had under its previous guard', async () => {
+  const { manager, guard, addUser, addShift } = await createTestCompany(server);
+  const { id } = await addShift({ userId: (await addUser()).id, notes: 'Jonas leaves early' });
+  await manager.call('updateShift', { id, userId: guard.id, notes: '' });
+
+  const { records } = await downloadExport(guard);
+
+  expect(JSON.stringify(records)).not.toContain('Jonas');
+});
+
 it('fails instead of omitting a file that cannot be read', async () => {
   const { guard, companyId } = await createTestCompany(server);
   const { id } = await addDocument(guard);

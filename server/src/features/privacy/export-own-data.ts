@@ -1,5 +1,6 @@
 import { finished, PassThrough } from 'node:stream';
 
+import { sql } from 'kysely';
 import { ZipFile } from 'yazl';
 
 import { getFileExtension } from '@scheduling/domain/api/documents';
@@ -19,9 +20,16 @@ async function collectRecords(db: Db, userId: string): Promise<Record<string, un
       .where('id', '=', userId)
       .executeTakeFirstOrThrow(),
   };
-  for (const table of [...PERSONAL_TABLES, 'shifts', 'deletionRequests', 'history'] as const) {
+  for (const table of [...PERSONAL_TABLES, 'shifts', 'deletionRequests'] as const) {
     records[table] = await db.selectFrom(table).selectAll().where('userId', '=', userId).execute();
   }
+  records.history = await db
+    .selectFrom('history')
+    .selectAll()
+    .where('userId', '=', userId)
+    // The entry of a reassignment holds the previous guard's id and notes.
+    .where(sql`changes -> 'user_id' ->> 0`, 'is', null)
+    .execute();
   return records;
 }
 
