@@ -73,6 +73,20 @@ it('refuses to promote a guard with future shifts', async () => {
   );
 });
 
+it('never both promotes a guard and assigns them a shift', async () => {
+  const { manager, addUser, buildShift } = await createTestCompany(server);
+
+  for (let round = 0; round < 10; round++) {
+    const { id } = await addUser();
+    const responses = await Promise.all([
+      manager.request('createShift', buildShift({ userId: id })),
+      manager.request('updateUser', { id, role: 'manager' }),
+    ]);
+
+    expect(responses.filter(({ status }) => status === 200)).toHaveLength(1);
+  }
+});
+
 it('replaces sessions with a temporary password on reset', async () => {
   const { manager, guard } = await createTestCompany(server);
 

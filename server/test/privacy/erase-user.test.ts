@@ -3,8 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 
 import { runErase } from '../../src/admin/account-commands';
+import { runAutoFill } from '../support/auto-fill';
 import { registerDevice } from '../support/devices';
 import { addDocument, addQualification, listFileKeys, SAMPLE_PDF } from '../support/documents';
+import { addNeed } from '../support/roster';
 import { setUpServer } from '../support/set-up-server';
 import { createTestCompany } from '../support/test-company';
 
@@ -68,6 +70,18 @@ it("leaves the person's details in no table", async () => {
   expect(await listMatchingTables(pattern)).toEqual([]);
 });
 
+it('discards an auto-fill proposal that names the person', async () => {
+  const company = await createTestCompany(server);
+  const person = await company.addUser({ fullName: 'Ilka Szabo' });
+  await addNeed(company);
+  await runAutoFill(company);
+  expect(await listMatchingTables('Ilka Szabo')).toContain('auto_fill_runs');
+
+  await eraseUser(person);
+
+  expect(await listMatchingTables('Ilka Szabo')).toEqual([]);
+});
+
 it("deletes the person's files, unfinished uploads included, and nobody else's", async () => {
   const { guard, addUser, companyId } = await createTestCompany(server);
   await addDocument(guard);
@@ -100,6 +114,18 @@ it('records the erasure in the history', async () => {
 
   const [entry] = await manager.call('listHistory', { recordId: guard.id });
   expect(entry).toMatchObject({ action: 'erased', actorName: null });
+});
+
+it.each([
+  ['updateUser', { active: true }],
+  ['updateUser', { fullName: 'Amira Haddad' }],
+  ['resetPassword', {}],
+])('refuses %s %j afterwards', async (operationName, input) => {
+  const { manager, guard } = await createTestCompany(server);
+
+  await eraseUser(guard);
+
+  expect((await manager.request(operationName, { id: guard.id, ...input })).status).toBe(404);
 });
 
 it("refuses a company's last manager", async () => {

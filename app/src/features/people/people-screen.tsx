@@ -58,7 +58,6 @@ export function PeopleScreen() {
                 </Text>
               </Text>
             }
-
             trailing={<PersonStatus user={user} />}
           >
             <DutyStatusSince user={user} />

@@ -10,8 +10,9 @@ import { Row } from '@/ui/layout';
 import { LinkButton } from '@/ui/navigation/link-button';
 import { LinkRow } from '@/ui/navigation/link-row';
 import { Screen } from '@/ui/screen/screen';
-import { QueryBody } from '@/ui/screen/scroll-body';
+import { QueryBody, ScrollBody } from '@/ui/screen/scroll-body';
 import { peopleEndpoints } from '@scheduling/domain/api/people';
+import { isErased } from '@scheduling/domain/privacy/erasure';
 
 import { PersonDocuments } from '../documents/manager/person-documents';
 import { HistorySection } from '../history/history-screen';
@@ -27,6 +28,15 @@ export function PersonScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery(peopleEndpoints.getUser, { id });
 
+  if (query.data && isErased(query.data)) {
+    return (
+      <Screen title={query.data.fullName}>
+        <ScrollBody>
+          <HistorySection recordId={id} />
+        </ScrollBody>
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={query.data?.fullName ?? 'Employee'}

@@ -8,7 +8,7 @@ import { invalidateTicketsAndCodes, revokeAccess } from '../auth/accounts';
 import { resetAccountSecondFactor } from '../auth/recovery';
 
 import { insertAccount } from './insert-account';
-import { getUser } from './read-users';
+import { getEditableUser, getUser } from './read-users';
 
 export async function createUser(
   context: CallerContext,
@@ -24,42 +24,41 @@ export async function updateUser(
   { id, ...changes }: Input<'updateUser'>,
 ): Promise<ManagedUser> {
   const { db, caller } = context;
-  // Two managers who disable each other are serialised, so the second finds that they are the last.
-  await db
-    .selectFrom('companies')
-    .select('id')
-    .where('id', '=', caller.companyId)
-    .forNoKeyUpdate()
-    .execute();
+  await lockCompany(db, caller.companyId);
 
-  const user = await getUser(context, { id });
+  const user = await getEditableUser(context, { id });
   if (Object.keys(changes).length === 0) return user;
-  if (user.role === 'employee' && changes.role === 'manager') await preparePromotion(context, user);
-  if (changes.active === false) await withSystemAccess(db, () => revokeAccess(db, id));
-  if (changes.email && changes.email !== user.email) {
-    await withSystemAccess(db, () => invalidateTicketsAndCodes(db, id));
-  }
+  const isPromotion = user.role === 'employee' && changes.role === 'manager';
+  await withSystemAccess(db, async () => {
+    // Managers use an authenticator app.
+    if (isPromotion && user.mfaMethod !== 'totp') await resetAccountSecondFactor(db, id);
+    if (changes.active === false) await revokeAccess(db, id);
+    if (changes.email && changes.email !== user.email) await invalidateTicketsAndCodes(db, id);
+  });
 
   await db.updateTable('users').set(changes).where('id', '=', id).execute();
+  // After the update, whose row lock waits for a concurrent assignment to commit.
+  if (isPromotion) await assertNoFutureShifts(context, id);
   if (user.role === 'manager') await assertManagerRemains(db, caller.companyId);
   return getUser(context, { id });
 }
 
-async function preparePromotion({ db, now }: CallerContext, user: ManagedUser): Promise<void> {
-  // A manager has no guard screens, so nobody would see these shifts.
+/** A manager has no guard screens, so nobody would see these shifts. */
+async function assertNoFutureShifts({ db, now }: CallerContext, userId: string): Promise<void> {
   const futureShift = await db
     .selectFrom('shifts')
     .select('id')
-    .where('userId', '=', user.id)
+    .where('userId', '=', userId)
     .where('state', '<>', 'cancelled')
     .where('endAt', '>', now.toISOString())
     .limit(1)
     .executeTakeFirst();
   if (futureShift) throw new ApiError('user_has_shifts', { field: 'role' });
+}
 
-  // Managers use an authenticator app.
-  if (user.mfaMethod !== 'totp')
-    await withSystemAccess(db, () => resetAccountSecondFactor(db, user.id));
+/** Serialises changes to accounts, so that `assertManagerRemains` sees every earlier one. */
+export async function lockCompany(db: Db, companyId: string): Promise<void> {
+  await db.selectFrom('companies').where('id', '=', companyId).forNoKeyUpdate().execute();
 }
 
 export async function assertManagerRemains(db: Db, companyId: string): Promise<void> {

@@ -1,6 +1,8 @@
+import { ApiError } from '@scheduling/domain/api/errors';
 import type { ManagedUser } from '@scheduling/domain/api/people';
 import { text } from '@scheduling/domain/api/primitives';
 import { MAX_WRONG_CODES } from '@scheduling/domain/auth/lockout';
+import { isErased } from '@scheduling/domain/privacy/erasure';
 
 import { containsText } from '../../db/expressions';
 import { selectPage } from '../../db/paging';
@@ -39,4 +41,14 @@ export function listUsers(
 
 export function getUser(context: CallerContext, { id }: Input<'getUser'>): Promise<ManagedUser> {
   return selectManagedUsers(context).where('id', '=', id).executeTakeFirstOrThrow();
+}
+
+/** An erased person's row remains only for their worked hours, and must not get a name again. */
+export async function getEditableUser(
+  context: CallerContext,
+  input: Input<'getUser'>,
+): Promise<ManagedUser> {
+  const user = await getUser(context, input);
+  if (isErased(user)) throw new ApiError('not_found');
+  return user;
 }

@@ -4,7 +4,7 @@ import { withSystemAccess } from '../../db/database';
 import type { CallerContext, Input } from '../../operation';
 import { resetAccountPassword, resetAccountSecondFactor, unlockAccount } from '../auth/recovery';
 
-import { getUser } from './read-users';
+import { getEditableUser, getUser } from './read-users';
 
 // Each operation first reads the user as the manager, which refuses another company's.
 
@@ -12,7 +12,7 @@ export async function unlockUser(
   context: CallerContext,
   input: Input<'unlockUser'>,
 ): Promise<ManagedUser> {
-  const user = await getUser(context, input);
+  const user = await getEditableUser(context, input);
   await withSystemAccess(context.db, () => unlockAccount(context.db, user));
   return getUser(context, input);
 }
@@ -21,7 +21,7 @@ export async function resetPassword(
   context: CallerContext,
   input: Input<'resetPassword'>,
 ): Promise<IssuedPassword> {
-  const { id } = await getUser(context, input);
+  const { id } = await getEditableUser(context, input);
   const temporaryPassword = await withSystemAccess(context.db, () =>
     resetAccountPassword(context, id),
   );
@@ -32,7 +32,7 @@ export async function resetSecondFactor(
   context: CallerContext,
   input: Input<'resetSecondFactor'>,
 ): Promise<ManagedUser> {
-  const { id } = await getUser(context, input);
+  const { id } = await getEditableUser(context, input);
   await withSystemAccess(context.db, () => resetAccountSecondFactor(context.db, id));
   return getUser(context, input);
 }

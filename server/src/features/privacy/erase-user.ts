@@ -1,11 +1,13 @@
 import { sql } from 'kysely';
 
+import { getErasedEmail } from '@scheduling/domain/privacy/erasure';
+
 import type { Db } from '../../db/transaction-driver';
 import type { Transaction } from '../../operation';
 import { clearAttempts } from '../auth/attempts';
 import { getFileKey, scheduleFileDeletion } from '../documents/unattached-files';
 import { recordAccountEvent } from '../history/record-event';
-import { assertManagerRemains } from '../people/edit-users';
+import { assertManagerRemains, lockCompany } from '../people/edit-users';
 
 import { PERSONAL_TABLES } from './personal-tables';
 
@@ -20,11 +22,12 @@ export async function eraseUser(
   { db, now }: Transaction,
   { id, companyId, email }: ErasedUser,
 ): Promise<void> {
+  await lockCompany(db, companyId);
   await db
     .updateTable('users')
     .set({
       fullName: 'Erased person',
-      email: `${id}@erased.invalid`,
+      email: getErasedEmail(id),
       phone: '',
       address: '',
       emergencyContact: '',
@@ -52,6 +55,8 @@ export async function eraseUser(
     .where('userId', '=', id)
     .execute();
   await clearAttempts(db, email);
+  // A proposal that has not been accepted lists the guards by name.
+  await db.deleteFrom('autoFillRuns').where('companyId', '=', companyId).execute();
 
   const updateShifts = db.updateTable('shifts').where('userId', '=', id);
   await updateShifts.set({ notes: '' }).execute();

@@ -4,7 +4,7 @@ import { findValidityProblem } from '@scheduling/domain/qualifications/validity'
 
 import type { CallerContext, Input } from '../../operation';
 import { getCompanyToday } from '../company/company';
-import { getUser } from '../people/read-users';
+import { getEditableUser } from '../people/read-users';
 
 import { registerQualificationName } from './qualification-names';
 import { getQualification } from './read-qualifications';
@@ -15,7 +15,7 @@ export async function addQualification(
 ): Promise<Qualification> {
   const { db, now, caller } = context;
   const { id: userId, name, warnDays, ...dates } = input;
-  const { companyId } = await getUser(context, { id: userId });
+  const { companyId } = await getEditableUser(context, { id: userId });
   assertNoProblem('validUntil', findValidityProblem(dates));
 
   const storedName = await registerQualificationName(context, name, warnDays);
