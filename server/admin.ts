@@ -12,6 +12,7 @@ import {
   runUnlock,
 } from './src/admin/account-commands';
 import { createAction } from './src/admin/create-action';
+import { runRotateSecret } from './src/admin/rotate-secret';
 import { createCompany } from './src/features/company/create-company';
 import { runEntryPoint } from './src/startup-error';
 
@@ -54,5 +55,12 @@ for (const [name, description, runCommand] of accountCommands) {
     .requiredOption('--email <email>', "the account's sign-in")
     .action(createAction(systemClock, object({ email }), runCommand));
 }
+
+program
+  .command('rotate-secret')
+  .description(
+    're-encrypt the stored secrets from OLD_APP_SECRET to APP_SECRET; stop every server first',
+  )
+  .action(createAction(systemClock, object({}), runRotateSecret));
 
 await runEntryPoint(() => program.parseAsync());

@@ -55,7 +55,7 @@ it('names an invalid option', async () => {
 
 it('lists its commands under --help', async () => {
   expect((await runAdmin('--help')).stdout).toMatch(
-    /create-company.*reset-password.*reset-second-factor.*unlock.*erase/s,
+    /create-company.*reset-password.*reset-second-factor.*unlock.*erase.*rotate-secret/s,
   );
 });
 
