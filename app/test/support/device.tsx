@@ -58,7 +58,12 @@ export function createDevice(origin: string) {
     notifications: {
       getPermission: async () => 'granted',
       requestPermission: async () => 'granted',
-      getPushToken: async () => ({ token: pushToken, platform: Platform.OS }),
+      async getPushToken() {
+        const token = { token: pushToken, platform: Platform.OS };
+        // expo-notifications reports every fetched token as a change, on both platforms.
+        setTimeout(() => events.emit('token', token));
+        return token;
+      },
       onTokenChange: (listener) => subscribe('token', listener),
       onReceive: (listener) => subscribe('push', listener),
       onOpen(listener) {

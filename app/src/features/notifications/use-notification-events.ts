@@ -1,15 +1,15 @@
 import { useEffect } from 'react';
 
 import { useServices } from '@/data/services';
-import { notificationEndpoints } from '@scheduling/domain/api/notifications';
 
 import { useRolePath } from '../shell/role-path';
 
 import { openNotification } from './open-notification';
+import { PUSH_TOKEN_QUERY_KEY } from './use-push-registration';
 
 /** A push refreshes the open screen, and a tap on it opens what it is about. */
 export function useNotificationEvents(): void {
-  const { api, notifications, queryClient } = useServices();
+  const { notifications, queryClient } = useServices();
   const rolePath = useRolePath();
 
   useEffect(() => {
@@ -17,11 +17,9 @@ export function useNotificationEvents(): void {
       notifications.onReceive(() => void queryClient.invalidateQueries()),
       notifications.onOpen((data) => openNotification(data, rolePath)),
       notifications.onTokenChange((pushToken) => {
-        api
-          .call(notificationEndpoints.registerPushToken, pushToken)
-          .catch(() => queryClient.resetQueries({ queryKey: ['push-registration'] }));
+        queryClient.setQueriesData({ queryKey: PUSH_TOKEN_QUERY_KEY }, pushToken);
       }),
     ];
     return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-  }, [api, notifications, queryClient, rolePath]);
+  }, [notifications, queryClient, rolePath]);
 }
