@@ -49,7 +49,7 @@ export function ProfileScreen() {
         {(profile) => (
           <>
             {profile.role === 'employee' && <GuardIdCard guardId={profile.guardId} />}
-            {profile.role === 'employee' && (
+            {(profile.role === 'employee' || profile.qualifications.length > 0) && (
               <OwnQualifications qualifications={profile.qualifications} />
             )}
             {profile.role === 'employee' && (
