@@ -83,7 +83,7 @@ export const browserFiles: DeviceFiles = {
   recoverPickedPhoto: () => Promise.resolve(null),
   async compressPhoto(uri) {
     const image = Object.assign(new Image(), { src: uri });
-    await image.decode();
+    await image.decode().finally(() => releaseBlob(uri));
     return encodeJpeg(image, image.naturalWidth, image.naturalHeight);
   },
   upload,

@@ -1,9 +1,11 @@
+import { once } from 'node:events';
+
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { createCompany } from '../support/backend';
 import { createDevice } from '../support/device';
-import { disconnectNetwork, restoreNetwork } from '../support/network';
+import { disconnectNetwork, interceptRequests, restoreNetwork } from '../support/network';
 import { expectText, fillFields, launchApp, openTab, pressButton } from '../support/screens';
 
 const TODAY = '2027-05-10';
@@ -103,10 +105,74 @@ describe('documents', () => {
     await expectText('Expiring');
   });
 
+  test('a refused file leaves the one chosen before', async () => {
+    await pressButton('PDF');
+    await expectText('licence.pdf');
+    device.ports.files.pickFile = async () => ({ uri: 'file:///cache/empty.pdf', sizeBytes: 0 });
+
+    await pressButton('PDF');
+
+    await expectText('The file is empty.');
+    await expectText('licence.pdf');
+  });
+
+  test('the file cannot be changed while it is being sent', async () => {
+    interceptRequests('/file', ({ signal }) =>
+      once(signal, 'abort').then(() => signal.throwIfAborted()),
+    );
+    await pressButton('PDF');
+    await expectText('licence.pdf');
+    await fillFields({ Title: 'Guard licence' });
+
+    await pressButton('Upload');
+
+    await waitFor(() => expect(screen.getByRole('button', { name: 'PDF' })).toBeDisabled());
+  });
+
+  test('a discarded file is deleted from the device', async () => {
+    await pressButton('PDF');
+    await expectText('licence.pdf');
+
+    await pressButton('Back');
+    await pressButton('Discard');
+
+    await waitFor(() => expect(device.ports.files.release).toHaveBeenCalledTimes(1));
+  });
+
   test('a denied camera offers the library or a file', async () => {
     await pressButton('Camera');
 
     await expectText(/Choose a photo from your library or a PDF/);
+  });
+});
+
+describe('a document preview', () => {
+  beforeEach(async () => {
+    await company.addDocument();
+    await launchApp(device, company.guard);
+    await openTab('Documents');
+    await expectText('First aid');
+  });
+
+  test('loads its file when the network returns', async () => {
+    disconnectNetwork();
+    await pressButton(/First aid/);
+    await expectText('Could not load the file');
+
+    restoreNetwork();
+    device.events.emit('network', false);
+    device.events.emit('network', true);
+
+    await expectText('PDF page 1');
+  });
+
+  test('deletes its file from the device when it closes', async () => {
+    await pressButton(/First aid/);
+    await expectText('PDF page 1');
+
+    await pressButton('Back');
+
+    await waitFor(() => expect(device.ports.files.release).toHaveBeenCalledTimes(1));
   });
 });
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createCompany } from '../support/backend';
-import { createDevice, PDF_CONTENT } from '../support/device';
+import { createDevice } from '../support/device';
 import { expectText, fillFields, launchApp, openTab, pressButton } from '../support/screens';
 // Compiled here, so that no query times out while Babel works through the manager's bundle.
 import '@/features/shell/manager-screens';
@@ -29,10 +29,8 @@ async function submitNewShift(fields: Record<string, string>) {
   await pressButton('Assign and notify');
 }
 
-async function openPendingDocument() {
-  const id = randomUUID();
-  await company.guard.call('uploadDocumentFile', { id, fileContent: Buffer.from(PDF_CONTENT) });
-  await company.guard.call('createDocument', { id, type: 'training', title: 'First aid' });
+async function openPendingDocument(fields = {}) {
+  await company.addDocument(fields);
   await openManagerTab('Review');
   await pressButton(/First aid/);
   await expectText('PDF page 1');
@@ -81,6 +79,15 @@ test('an approval reaches the guard', async () => {
   await pressButton('Approve');
 
   await expectGuardResponse('listOwnDocuments', {}, [{ review: 'approved' }]);
+});
+
+test('a renewal names the document that its approval replaces', async () => {
+  const { id } = await company.addDocument({ title: 'Guard licence' });
+  await company.manager.call('reviewDocument', { id, review: 'approved' });
+
+  await openPendingDocument({ replacesId: id });
+
+  await expectText(/This replaces Guard licence/);
 });
 
 test('a rejection reaches the guard with its reason', async () => {

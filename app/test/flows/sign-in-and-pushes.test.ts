@@ -6,8 +6,8 @@ import { Platform } from 'react-native';
 
 import { createCompany, listPushes, listPushTokens } from '../support/backend';
 import { createDevice } from '../support/device';
-import { disconnectNetwork } from '../support/network';
-import { expectText, fillFields, launchApp, pressButton } from '../support/screens';
+import { disconnectNetwork, interceptRequests } from '../support/network';
+import { expectText, fillFields, launchApp, openTab, pressButton } from '../support/screens';
 
 let company, device;
 beforeEach(async () => {
@@ -36,6 +36,12 @@ async function completeFirstSignIn({ user, temporaryPassword }) {
 
 async function expectRegisteredToken(pushToken: string) {
   await waitFor(async () => expect(await listPushTokens(company.guard.id)).toContain(pushToken));
+}
+
+function failRegistrations() {
+  interceptRequests('/push-token', () =>
+    Response.json({ code: 'internal_error', message: 'Try again.' }, { status: 500 }),
+  );
 }
 
 describe('sign-in', () => {
@@ -103,6 +109,19 @@ describe('pushes', () => {
     await expectText('Sat 15 May 2027');
   });
 
+  test('a tap on an uncached document does not call it deleted while offline', async () => {
+    await launchApp(device, company.guard);
+    await openTab('Documents');
+    await expectText('No documents yet');
+    disconnectNetwork();
+    await launchApp(device);
+    await expectText(/^Offline/);
+
+    act(() => device.tapNotification({ documentId: randomUUID() }));
+
+    await expectText('This has not been loaded on this device yet.');
+  });
+
   test('a changed push token is registered', async () => {
     const token = `ExponentPushToken[${randomUUID()}]`;
     await launchApp(device, company.guard);
@@ -111,6 +130,27 @@ describe('pushes', () => {
     device.events.emit('token', { token, platform: Platform.OS });
 
     await expectRegisteredToken(token);
+  });
+
+  test('a changed push token that fails to register shows the hint', async () => {
+    await launchApp(device, company.guard);
+    await expectText('No shifts today');
+    await expectRegisteredToken(device.pushToken);
+    failRegistrations();
+
+    device.events.emit('token', { token: 'ExponentPushToken[changed]', platform: Platform.OS });
+
+    await expectText(/Notifications are not reaching this device/);
+  });
+
+  test('a failed registration does not fetch the push token again', async () => {
+    const getPushToken = jest.spyOn(device.ports.notifications, 'getPushToken');
+    failRegistrations();
+
+    await launchApp(device, company.guard);
+
+    await expectText(/Notifications are not reaching this device/);
+    expect(getPushToken).toHaveBeenCalledTimes(1);
   });
 
   test('with notifications blocked, the Dashboard leads to Settings', async () => {

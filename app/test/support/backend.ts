@@ -1,5 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import { buildPeriod } from '../../../domain/test/support/periods';
 import { createApiClient } from '../../../server/test/support/api-client';
+
+import { PDF_CONTENT } from './device';
 
 async function callControlServer(path: string) {
   const response = await fetch(process.env.BACKEND_CONTROL_URL + path, { method: 'POST' });
@@ -18,7 +22,14 @@ export async function createCompany() {
     return manager.call('createShift', { userId: guard.id, siteId: site.id, ...period });
   }
 
-  return { origin, manager, guard, site, addShift };
+  /** Uploads a document as the guard. */
+  async function addDocument(fields = {}) {
+    const id = randomUUID();
+    await guard.call('uploadDocumentFile', { id, fileContent: Buffer.from(PDF_CONTENT) });
+    return guard.call('createDocument', { id, type: 'training', title: 'First aid', ...fields });
+  }
+
+  return { origin, manager, guard, site, addShift, addDocument };
 }
 
 export async function listPushes(pushToken: string) {

@@ -9,8 +9,8 @@ import { Row } from '@/ui/layout';
 import { LinkButton } from '@/ui/navigation/link-button';
 import { goBack } from '@/ui/navigation/navigate';
 import { Notice } from '@/ui/notice';
+import { QueryPlaceholder } from '@/ui/screen/query-status';
 import { Screen, ScreenFooter } from '@/ui/screen/screen';
-import { WhenLoaded } from '@/ui/screen/scroll-body';
 import { type Document, documentEndpoints } from '@scheduling/domain/api/documents';
 import { findRenewal } from '@scheduling/domain/documents/renewal';
 import { needsRenewal } from '@scheduling/domain/documents/urgency';
@@ -23,25 +23,26 @@ import { useOwnDocuments } from './use-own-documents';
 export function PreviewScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useOwnDocuments();
-  const document = query.data?.find((candidate) => candidate.id === id);
+  const documents = query.data ?? [];
+  const document = documents.find((candidate) => candidate.id === id);
 
+  if (!document) {
+    // A cached list can predate a document that was uploaded on another device.
+    const isDeleted = query.isFetchedAfterMount && query.isSuccess;
+    return (
+      <Screen title="Document">
+        {isDeleted ? (
+          <EmptyState icon={SearchX} title="This document was deleted" />
+        ) : (
+          <QueryPlaceholder query={query} />
+        )}
+      </Screen>
+    );
+  }
   return (
-    <Screen title={document?.title ?? 'Document'}>
-      <WhenLoaded query={query}>
-        {(documents) =>
-          document ? (
-            <>
-              <DocumentViewer document={document} />
-              <PreviewFooter
-                document={document}
-                renewalReview={findRenewal(document, documents)?.review}
-              />
-            </>
-          ) : (
-            <EmptyState icon={SearchX} title="This document was deleted" />
-          )
-        }
-      </WhenLoaded>
+    <Screen title={document.title}>
+      <DocumentViewer document={document} />
+      <PreviewFooter document={document} renewalReview={findRenewal(document, documents)?.review} />
     </Screen>
   );
 }

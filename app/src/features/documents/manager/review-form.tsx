@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { useApiMutation } from '@/data/use-api-mutation';
+import { useApiQuery } from '@/data/use-api-query';
 import { usePagedQuery } from '@/data/use-paged-query';
 import { OnlineButton } from '@/ui/button';
 import { DateField } from '@/ui/form/date-time-fields';
@@ -9,6 +10,7 @@ import { ReasonDialog } from '@/ui/form/reason-dialog';
 import { SubmitButton } from '@/ui/form/submit-button';
 import { useShapeForm } from '@/ui/form/use-shape-form';
 import { goBack } from '@/ui/navigation/navigate';
+import { Notice } from '@/ui/notice';
 import { showToast } from '@/ui/overlay/toast';
 import { documentEndpoints, type ManagedDocument } from '@scheduling/domain/api/documents';
 
@@ -37,6 +39,7 @@ export function ReviewForm({ document }: { document: ManagedDocument }) {
 
   return (
     <>
+      {document.replacesId && <ReplacementNotice replacedId={document.replacesId} />}
       <DateField form={form} name="issuedOn" label="Issue date" isOptional />
       <DateField form={form} name="expiresOn" label="Expiry date" isOptional />
       {document.type === 'certificate' && (
@@ -59,5 +62,17 @@ export function ReviewForm({ document }: { document: ManagedDocument }) {
         />
       )}
     </>
+  );
+}
+
+/** The guard chooses what a renewal replaces, so the manager must see it before approving. */
+function ReplacementNotice({ replacedId }: { replacedId: string }) {
+  const { data: replaced } = useApiQuery(documentEndpoints.getManagedDocument, { id: replacedId });
+  const title = replaced?.title ?? 'an earlier document';
+  return (
+    <Notice
+      tone="accent"
+      message={`This replaces ${title}, which stops warning once you approve.`}
+    />
   );
 }

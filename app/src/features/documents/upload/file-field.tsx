@@ -18,7 +18,7 @@ import { formatFileSize } from '@scheduling/domain/text/format-file-size';
 import { CameraDialog } from './camera-dialog';
 import type { FileChoice } from './use-file-choice';
 
-export function FileField({ choice }: { choice: FileChoice }) {
+export function FileField({ choice, isDisabled }: { choice: FileChoice; isDisabled: boolean }) {
   const { camera, openSettings } = useServices();
   const [cameraState, setCameraState] = useState<'closed' | 'open' | 'unavailable'>('closed');
   const hint = choice.isPreparing
@@ -31,7 +31,7 @@ export function FileField({ choice }: { choice: FileChoice }) {
 
   function acceptPhoto(uri: string) {
     setCameraState('closed');
-    void choice.acceptPhoto(uri);
+    choice.acceptPhoto(uri);
   }
 
   return (
@@ -45,9 +45,15 @@ export function FileField({ choice }: { choice: FileChoice }) {
         />
       )}
       <Row wrap>
-        <Button label="Camera" icon={Camera} fill onPress={openCamera} />
-        <Button label="Library" icon={Images} fill onPress={choice.pickPhoto} />
-        <Button label="PDF" icon={FileText} fill onPress={choice.pickPdf} />
+        <Button label="Camera" icon={Camera} fill isDisabled={isDisabled} onPress={openCamera} />
+        <Button
+          label="Library"
+          icon={Images}
+          fill
+          isDisabled={isDisabled}
+          onPress={choice.pickPhoto}
+        />
+        <Button label="PDF" icon={FileText} fill isDisabled={isDisabled} onPress={choice.pickPdf} />
       </Row>
       {cameraState === 'open' && (
         <CameraDialog

@@ -40,7 +40,7 @@ function UploadForm({ previous }: { previous: Document | undefined }) {
   // Every retry uses this id, so it can never make a second document.
   const [id] = useState(useServices().createUuid);
   const choice = useFileChoice();
-  const upload = useDocumentUpload();
+  const upload = useDocumentUpload(id);
   const createDocument = useSaveAndClose(
     documentEndpoints.createDocument,
     'Document sent for review',
@@ -60,13 +60,13 @@ function UploadForm({ previous }: { previous: Document | undefined }) {
       if (choice.isPreparing)
         throw new FormError({ file: 'The file is not ready yet. Try again.' });
       if (!choice.file) throw new FormError({ file: 'Add a photo or a PDF first.' });
-      await upload.sendFile(id, choice.file);
+      await upload.mutateAsync(choice.file);
       await createDocument(input);
     },
   });
-  const canRetry = form.formState.errors.root !== undefined && upload.hasStarted;
+  const canRetry = form.formState.errors.root !== undefined && !upload.isIdle;
 
-  const progress = upload.progress !== null && (
+  const progress = upload.isPending && (
     <Row>
       <Column fill>
         <Progress label="Uploading" fraction={upload.progress} />
@@ -82,7 +82,7 @@ function UploadForm({ previous }: { previous: Document | undefined }) {
       hasOtherInput={choice.file !== undefined}
       footer={progress}
     >
-      <FileField choice={choice} />
+      <FileField choice={choice} isDisabled={form.formState.isSubmitting} />
       <ChoiceField form={form} name="type" label="Type" options={toOptions(documentTypeLabels)} />
       <TextField form={form} name="title" label="Title" />
       <DateField form={form} name="issuedOn" label="Issue date" isOptional />

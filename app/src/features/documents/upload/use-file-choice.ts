@@ -1,57 +1,58 @@
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useServices } from '@/data/services';
 import type { LocalFile } from '@/file-ports';
+import { FormError } from '@/ui/form/use-shape-form';
 import { limits } from '@scheduling/domain/api/limits';
 import { findFileSizeProblem } from '@scheduling/domain/text/format-file-size';
 
-interface FileState {
-  file?: LocalFile;
-  problem?: string;
-  isPreparing?: boolean;
-}
+import { useFileCleanup } from '../use-file-cleanup';
+
+type FileSource = () => Promise<LocalFile | null>;
 
 export type FileChoice = ReturnType<typeof useFileChoice>;
+
+function describeFileError(error: Error): string | undefined {
+  return error instanceof FormError
+    ? error.fields.file
+    : 'That file could not be read. Choose another one.';
+}
 
 /** The file of an upload: picked, compressed if it is a photo, and checked before it is sent. */
 export function useFileChoice() {
   const { files } = useServices();
-  const [state, setState] = useState<FileState>({});
+  const [file, setFile] = useState<LocalFile>();
+  useFileCleanup(file);
 
-  // A copy of somebody's licence must not stay on the device once it is sent or discarded.
-  useEffect(() => {
-    const chosenFile = state.file;
-    return () => {
-      if (chosenFile) files.release(chosenFile);
-    };
-  }, [files, state.file]);
+  const preparation = useMutation({
+    async mutationFn(readFile: FileSource) {
+      const newFile = await readFile();
+      const problem = newFile && findFileSizeProblem(newFile.sizeBytes, limits.documentBytes);
+      if (!problem) return newFile;
+      files.release(newFile);
+      throw new FormError({ file: problem });
+    },
+  });
 
-  async function prepareFile(getFile: () => Promise<LocalFile | null>) {
-    setState((current) => ({ ...current, isPreparing: true }));
-    try {
-      const file = (await getFile()) ?? state.file;
-      const problem = file && findFileSizeProblem(file.sizeBytes, limits.documentBytes);
-      if (problem) files.release(file);
-      setState(problem ? { problem } : { file });
-    } catch {
-      setState({ problem: 'That file could not be read. Choose another one.' });
-    }
+  function chooseFile(readFile: FileSource) {
+    // Only the latest call's callback runs, so a slow photo cannot overwrite a later choice.
+    preparation.mutate(readFile, { onSuccess: (newFile) => newFile && setFile(newFile) });
   }
 
-  async function acceptPhoto(uri: string | null) {
-    if (uri) await prepareFile(() => files.compressPhoto(uri));
+  function choosePhoto(readUri: () => Promise<string | null>) {
+    chooseFile(() => readUri().then((uri) => (uri ? files.compressPhoto(uri) : null)));
   }
 
-  const acceptRecoveredPhoto = useEffectEvent(acceptPhoto);
-  useEffect(() => {
-    void files.recoverPickedPhoto().then((uri) => acceptRecoveredPhoto(uri));
-  }, [files]);
+  const recoverPhoto = useEffectEvent(() => choosePhoto(() => files.recoverPickedPhoto()));
+  useEffect(() => recoverPhoto(), []);
 
   return {
-    ...state,
-    acceptPhoto,
-    pickPhoto: () =>
-      prepareFile(() => files.pickPhoto().then((uri) => (uri ? files.compressPhoto(uri) : null))),
-    pickPdf: () => prepareFile(() => files.pickFile(['application/pdf'])),
+    file,
+    isPreparing: preparation.isPending,
+    problem: preparation.error ? describeFileError(preparation.error) : undefined,
+    acceptPhoto: (uri: string) => chooseFile(() => files.compressPhoto(uri)),
+    pickPhoto: () => choosePhoto(() => files.pickPhoto()),
+    pickPdf: () => chooseFile(() => files.pickFile(['application/pdf'])),
   };
 }

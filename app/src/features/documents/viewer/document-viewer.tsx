@@ -12,16 +12,16 @@ import { PdfViewer } from './pdf-viewer';
 import { useDocumentFile } from './use-document-file';
 
 export function DocumentViewer({ document }: { document: Document }) {
-  const { file, error, retry } = useDocumentFile(document);
+  const { data: file, error, refetch } = useDocumentFile(document);
   const Viewer = document.mimeType === 'application/pdf' ? PdfViewer : ImageViewer;
 
   return (
     <Column fill gap="none">
       {file && <Viewer key={file.uri} uri={file.uri} />}
       {!file && !error && <Spinner />}
-      {error !== undefined && (
+      {error && (
         <EmptyState icon={CloudOff} title="Could not load the file" message={describeError(error)}>
-          <Button label="Retry" onPress={retry} />
+          <Button label="Retry" onPress={refetch} />
         </EmptyState>
       )}
     </Column>
