@@ -40,6 +40,12 @@ test('opens the shift on a tap from a cold start, above the Dashboard', async ({
   await pushService.deliverNextPush();
   await page.goto('about:blank');
   const [worker] = page.context().serviceWorkers();
+  // The app's window stays a client of the worker for a moment after the navigation.
+  const countWindows = () =>
+    worker.evaluate(
+      async () => (await self.clients.matchAll({ includeUncontrolled: true })).length,
+    );
+  await expect.poll(countWindows).toBe(0);
   // Chromium permits `openWindow` only during a real click, so the test opens the requested URL.
   await worker.evaluate(() => {
     self.clients.openWindow = async (url) => (self.requestedUrl = url);
