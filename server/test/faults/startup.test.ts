@@ -1,3 +1,6 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+
 import { expect } from 'vitest';
 
 import { it } from './support/fixtures';
@@ -25,4 +28,21 @@ it("stops the start when APP_SECRET is not the database's", async ({ startServer
   await expect(startServer({ APP_SECRET: `other-${settings.APP_SECRET}` })).rejects.toThrow(
     'Exit code 1: APP_SECRET is not the secret',
   );
+});
+
+it('starts with a new APP_SECRET after rotate-secret', async ({
+  startServer,
+  settings,
+  releaseDirectory,
+}) => {
+  await (await startServer()).kill('SIGTERM');
+  const APP_SECRET = `new-${settings.APP_SECRET}`;
+
+  await promisify(execFile)(process.execPath, ['admin.js', 'rotate-secret'], {
+    cwd: releaseDirectory,
+    env: { ...process.env, ...settings, APP_SECRET, OLD_APP_SECRET: settings.APP_SECRET },
+  });
+
+  const { anonymous } = await startServer({ APP_SECRET });
+  expect(await anonymous.call('getHealth')).toEqual({ status: 'ok' });
 });
