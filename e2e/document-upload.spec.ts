@@ -55,6 +55,19 @@ test('a cancelled upload creates no document', async ({ company, openApp }) => {
   expect(await company.guard.call('listOwnDocuments')).toEqual([]);
 });
 
+test('going back during an upload asks first', async ({ company, openApp }) => {
+  const page = await openApp(company.guard, { path });
+  await page.context().route(FILE_URL, () => undefined);
+  await submitSamplePdf(page);
+  const progressBar = page.getByRole('progressbar', { name: 'Uploading' });
+  await expect(progressBar).toBeVisible();
+
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Keep editing').click();
+
+  await expect(progressBar).toBeVisible();
+});
+
 test('a text file named as a PDF is refused with the cause', async ({ company, openApp }) => {
   const page = await openApp(company.guard, { path });
 

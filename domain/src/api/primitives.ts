@@ -112,5 +112,10 @@ export const timeZone = refine(text({ maxLength: 64 }), (value) =>
 
 // joi's browser build, which React Native gets, rejects reserved domains unless `tlds` is off.
 export const email = defineShape<string>(() =>
-  Joi.string().trim().lowercase().max(254).email({ tlds: false }),
+  Joi.string()
+    .trim()
+    .max(254)
+    .email({ tlds: false })
+    // joi's `lowercase` follows the locale, and a Turkish one turns "I" into a dotless "ı".
+    .custom((value: string) => value.toLowerCase()),
 );

@@ -24,6 +24,8 @@ interface FormBodyProps<Values extends FieldValues> extends PropsWithChildren {
   submitLabel: string;
   /** The user has entered something that the form does not hold, such as a file. */
   hasOtherInput?: boolean;
+  /** Leaving the screen now would cancel the submission that is under way. */
+  isCancellable?: boolean;
   /** Pinned above the submit button. */
   footer?: ReactNode;
 }
@@ -33,6 +35,7 @@ export function FormBody<Values extends FieldValues>({
   form,
   submitLabel,
   hasOtherInput = false,
+  isCancellable = false,
   footer,
   children,
 }: FormBodyProps<Values>) {
@@ -42,15 +45,13 @@ export function FormBody<Values extends FieldValues>({
   });
   // The field itself may have scrolled out of view.
   const hasFieldProblem = Object.keys(errors).some((name) => name !== 'root');
+  const hasUnsentInput = (isDirty || hasOtherInput) && !isSubmitting && !isSubmitSuccessful;
 
-  usePreventRemove(
-    (isDirty || hasOtherInput) && !isSubmitting && !isSubmitSuccessful,
-    ({ data }) => {
-      void askConfirmation(DISCARD_CONFIRMATION).then((isConfirmed) => {
-        if (isConfirmed) navigation.dispatch(data.action);
-      });
-    },
-  );
+  usePreventRemove(hasUnsentInput || isCancellable, ({ data }) => {
+    void askConfirmation(DISCARD_CONFIRMATION).then((isConfirmed) => {
+      if (isConfirmed) navigation.dispatch(data.action);
+    });
+  });
 
   return (
     <>

@@ -58,12 +58,13 @@ export function useShapeForm<Values extends FieldValues>({
   const isMounted = useIsMounted();
 
   function showError(error: unknown) {
-    if (!isMounted()) {
-      showToast(`Not saved. ${describeError(error)}`);
-      return;
-    }
     const hasFields = error instanceof RequestError || error instanceof FormError;
     const problems = hasFields ? Object.entries(error.fields) : [];
+    if (!isMounted()) {
+      const [, firstProblem] = problems[0] ?? [];
+      showToast(`Not saved. ${firstProblem ?? describeError(error)}`);
+      return;
+    }
     if (problems.length === 0) form.setError('root', { message: describeError(error) });
     for (const [field, message] of problems) {
       const isInForm = get(form.getValues(), field) !== undefined;

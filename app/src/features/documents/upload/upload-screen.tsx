@@ -80,6 +80,7 @@ function UploadForm({ previous }: { previous: Document | undefined }) {
       form={form}
       submitLabel={canRetry ? 'Retry upload' : 'Upload'}
       hasOtherInput={choice.file !== undefined}
+      isCancellable={upload.isPending}
       footer={progress}
     >
       <FileField choice={choice} isDisabled={form.formState.isSubmitting} />
