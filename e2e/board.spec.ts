@@ -11,17 +11,22 @@ const tuesday = buildPeriod('2027-05-11', '08:00', '16:00');
 const getTile = (page, description: string) => getButton(page, new RegExp(`^${description}`));
 
 /** Opens the week of 10 May with rows for Amira Haddad and Jonas Brandt. */
-async function openBoard(company, openApp) {
+async function openBoard(company, openApp, options = {}) {
   await company.addUser();
-  return openApp(company.manager, { path: '/manage/plan' });
+  return openApp(company.manager, { path: '/manage/plan', ...options });
+}
+
+async function getCellCenter(page, rowName: string, day: string) {
+  const row = await page.getByRole('group', { name: rowName }).boundingBox();
+  const column = await getButton(page, new RegExp(`^${day}:`)).boundingBox();
+  return { x: column.x + column.width / 2, y: row.y + row.height / 2 };
 }
 
 async function dragTile(page, description: string, rowName: string, day: string) {
   await getTile(page, description).hover();
   await page.mouse.down();
-  const row = await page.getByRole('group', { name: rowName }).boundingBox();
-  const column = await getButton(page, new RegExp(`^${day}:`)).boundingBox();
-  await page.mouse.move(column.x + column.width / 2, row.y + row.height / 2, { steps: 3 });
+  const { x, y } = await getCellCenter(page, rowName, day);
+  await page.mouse.move(x, y, { steps: 3 });
   await page.mouse.up();
 }
 
@@ -161,4 +166,37 @@ test('several selected drafts move together', async ({ company, openApp }) => {
     'draft Jonas Brandt 2027-05-12',
     'draft Jonas Brandt 2027-05-16',
   ]);
+});
+
+test('a tap after a scroll that began on a draft does not move it', async ({
+  company,
+  openApp,
+}) => {
+  await addDraft(company);
+  const page = await openBoard(company, openApp, { hasTouch: true });
+  // A browser sends these when a touch turns into a scroll.
+  for (const type of ['pointerdown', 'pointercancel'])
+    await getTile(page, 'Draft').dispatchEvent(type);
+
+  const { x, y } = await getCellCenter(page, 'Jonas Brandt', 'Thu 13 May');
+  await page.touchscreen.tap(x, y);
+
+  await expect(getButton(page, 'New draft')).toBeVisible();
+  await expect(getTile(page, 'Draft, Amira Haddad, Sat 15 May')).toBeVisible();
+});
+
+test('in another period, Paste needs a new target cell', async ({ company, openApp }) => {
+  await addDraft(company);
+  const page = await openBoard(company, openApp);
+  await getTile(page, 'Draft').click();
+  await getButton(page, 'Cut').click();
+
+  await getButton(page, 'Next period').click();
+  await expect(getButton(page, /^Thu 20 May:/)).toBeVisible();
+  await expect(getButton(page, 'Paste')).toBeHidden();
+  const { x, y } = await getCellCenter(page, 'Jonas Brandt', 'Thu 20 May');
+  await page.mouse.click(x, y);
+  await getButton(page, 'Paste').click();
+
+  await expectStoredEntries(company, ['draft Jonas Brandt 2027-05-20']);
 });

@@ -50,7 +50,7 @@ export function pickItems(
 }
 
 /** `after` gets the version and state that the server will store, so a further edit can build on it. */
-export function buildEdit(before: BoardEntry, after: BoardEntry | null): BoardEdit {
+function buildEdit(before: BoardEntry, after: BoardEntry | null): BoardEdit {
   return {
     id: before.id,
     version: before.version,
@@ -62,6 +62,10 @@ export function buildEdit(before: BoardEntry, after: BoardEntry | null): BoardEd
       state: before.state === 'draft' ? 'draft' : 'assigned',
     },
   };
+}
+
+export function removeItems(pickedItems: PickedItem[]): BoardEdit[] {
+  return pickedItems.flatMap(({ item }) => (item.state === 'vacant' ? [] : buildEdit(item, null)));
 }
 
 /** A person's row sets who works the item, a site's row where. The wall-clock times stay. */
@@ -88,18 +92,22 @@ interface Placement {
   createId: () => string;
 }
 
-/** The edits for dropping or pasting items on a cell. An item that lands off the board stays as it is. */
+/**
+ * The edits for dropping or pasting items on a cell. A move to the vacancy row removes them all.
+ * Otherwise, an item that lands on no person or site stays as it is.
+ */
 export function placeItems(
   rows: BoardRow[],
   pickedItems: PickedItem[],
   { target, isCopy, createId }: Placement,
 ): BoardEdit[] {
+  if (rows[target.rowIndex]?.id === VACANCY_ROW_ID) return isCopy ? [] : removeItems(pickedItems);
+
   return pickedItems.flatMap(({ item, rowOffset, dayOffset }) => {
     const row = rows[target.rowIndex + rowOffset];
-    const movedEntry = isCopy || item.state === 'vacant' ? null : item;
-    if (!row) return [];
-    if (row.id === VACANCY_ROW_ID) return movedEntry ? [buildEdit(movedEntry, null)] : [];
+    if (!row || row.id === VACANCY_ROW_ID) return [];
 
+    const movedEntry = isCopy || item.state === 'vacant' ? null : item;
     return relocateItem(item, row, addDays(target.date, dayOffset)).flatMap(
       (entry, index): BoardEdit | [] => {
         if (movedEntry && index === 0)

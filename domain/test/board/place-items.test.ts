@@ -37,9 +37,9 @@ function dropItems(
   ids: string[],
   rowIndex: number,
   date: string,
-  { isCopy = false, boardRows = rows } = {},
+  { isCopy = false, boardRows = rows, heldCell = undefined } = {},
 ) {
-  return placeItems(boardRows, pickItems(boardRows, ids), {
+  return placeItems(boardRows, pickItems(boardRows, ids, heldCell), {
     target: { rowIndex, date },
     isCopy,
     createId: () => 'new',
@@ -95,6 +95,29 @@ describe('placeItems', () => {
 
   it('removes an entry that is dropped on the vacancy row', () => {
     expect(dropItems(['draft'], 0, '2027-10-27')).toMatchObject([{ id: 'draft', after: null }]);
+  });
+
+  describe('with entries of two people', () => {
+    const boardRows = [
+      rows[0],
+      buildRow('amira', { entries: [shift] }),
+      buildRow('jonas', { entries: [{ ...draft, userId: 'jonas' }] }),
+    ];
+
+    it('removes both when they are dropped on the vacancy row', () => {
+      expect(dropItems(['shift', 'draft'], 0, '2027-10-25', { boardRows })).toMatchObject([
+        { id: 'shift', after: null },
+        { id: 'draft', after: null },
+      ]);
+    });
+
+    it('keeps the one that a move of the other pushes onto the vacancy row', () => {
+      const heldCell = { rowIndex: 2, date: draft.date };
+
+      expect(dropItems(['shift', 'draft'], 1, draft.date, { boardRows, heldCell })).toMatchObject([
+        { id: 'draft', after: { userId: 'amira' } },
+      ]);
+    });
   });
 
   it('gives no edit for an entry that is placed where it is', () => {

@@ -9,8 +9,9 @@ import { ListRow } from '@/ui/list-row';
 import { LinkRow } from '@/ui/navigation/link-row';
 import { QueryList } from '@/ui/screen/query-list';
 import { Text } from '@/ui/text';
-import { boardEndpoints, type BoardRow } from '@scheduling/domain/api/board';
+import { boardEndpoints, type BoardRow, type DayCover } from '@scheduling/domain/api/board';
 import { listItems } from '@scheduling/domain/board/place-items';
+import { formatCount } from '@scheduling/domain/text/format-count';
 
 import { TimeRange } from '../shifts/time-range';
 
@@ -19,8 +20,9 @@ import { setBoardView, useBoardView } from './board-view';
 import { getItemHref, itemStateBadges } from './item-state';
 
 /** The board on a phone: one day, site by site. */
-export function DayPlan() {
+export function DayPlan({ days }: { days: DayCover[] | undefined }) {
   const { date, site } = useBoardView();
+  const cover = days?.find((day) => day.date === date);
   const query = usePagedQuery(boardEndpoints.listBoardRows, {
     by: 'site',
     fromDate: date,
@@ -38,6 +40,11 @@ export function DayPlan() {
             <SiteFilter />
           </FieldRow>
           <DayStepper date={date} onChange={(chosenDate) => setBoardView({ date: chosenDate })} />
+          {cover && cover.neededCount > 0 && (
+            <Text variant="label" color={cover.vacancyCount > 0 ? 'critical' : 'muted'}>
+              {cover.filledCount} of {cover.neededCount} filled
+            </Text>
+          )}
         </>
       }
       renderItem={(row) => <SiteDay row={row} />}
@@ -60,7 +67,9 @@ function SiteDay({ row }: { row: BoardRow }) {
           </Text>
         }
         subtitle={
-          items.length > 0 ? `${row.entries.length} of ${items.length} filled` : 'Nothing planned'
+          items.length > 0
+            ? formatCount(row.vacancies.length, 'vacancy', 'vacancies')
+            : 'Nothing planned'
         }
       />
       {items.map((item) => (

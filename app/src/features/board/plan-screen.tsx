@@ -34,7 +34,7 @@ export function PlanScreen() {
     span === 'month'
       ? formatMonth(getMonthOfDate(date))
       : `${formatDayOfMonth(scope.fromDate)} – ${formatDayOfMonth(scope.untilDate)}`;
-  const publishButton = draftCount > 0 && <PublishButton scope={scope} draftCount={draftCount} />;
+  const publishButton = draftCount > 0 && <PublishButton draftCount={draftCount} />;
 
   const actions = (
     <Row>
@@ -70,7 +70,7 @@ export function PlanScreen() {
         actions={actions}
       >
         {isWide && <BoardFilters />}
-        {isWide ? <Board days={summary?.days} /> : <DayPlan />}
+        {isWide ? <Board days={summary?.days} /> : <DayPlan days={summary?.days} />}
         {!isWide && publishButton && <ScreenFooter>{publishButton}</ScreenFooter>}
       </Screen>
     </ContentWidthContext>

@@ -2,13 +2,16 @@ import Send from 'lucide-react-native/icons/send';
 
 import { ActionButton } from '@/ui/action-button';
 import { showToast } from '@/ui/overlay/toast';
-import { rosterEndpoints, type RosterScope } from '@scheduling/domain/api/roster';
+import { rosterEndpoints } from '@scheduling/domain/api/roster';
 import { formatCount } from '@scheduling/domain/text/format-count';
 import { formatDateRange } from '@scheduling/domain/time/format';
 
 import { clearUndoSteps } from '../roster/use-roster-edits';
 
-export function PublishButton({ scope, draftCount }: { scope: RosterScope; draftCount: number }) {
+import { useBoardView } from './board-view';
+
+export function PublishButton({ draftCount }: { draftCount: number }) {
+  const { scope, site } = useBoardView();
   return (
     <ActionButton
       label={`Publish ${formatCount(draftCount, 'draft')}`}
@@ -18,7 +21,7 @@ export function PublishButton({ scope, draftCount }: { scope: RosterScope; draft
       input={{ ...scope, expectedCount: draftCount }}
       confirmation={{
         title: 'Publish these drafts?',
-        message: `The drafts of ${formatDateRange(scope)} become shifts, and each guard gets one message.`,
+        message: `The drafts of ${formatDateRange(scope)} at ${site?.name ?? 'all sites'} become shifts, and each guard gets one message.`,
       }}
       onSuccess={({ shiftCount, personCount }) => {
         clearUndoSteps();

@@ -1,5 +1,5 @@
 import { memo, use } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import { Text } from '@/ui/text';
@@ -10,7 +10,7 @@ import { getWeekday, toDayNumber } from '@scheduling/domain/time/day-number';
 import { BoardTile } from './board-tile';
 import { CellHandlersContext, hasModifierKey } from './cell-handlers';
 import { hasRoomForNames, TILE_GAP } from './geometry';
-import { continueDrag, isSameCell, startDrag, useSelectionStore } from './selection-store';
+import { continueDrag, endDrag, isSameCell, startDrag, useSelectionStore } from './selection-store';
 
 interface BoardCellProps extends CellAddress {
   width: number;
@@ -44,11 +44,14 @@ export const BoardCell = memo(function BoardCell({
   const isWeekend = getWeekday(toDayNumber(date)) > 5;
 
   return (
-    <View
-      onStartShouldSetResponder={() => true}
-      onResponderRelease={(event) => handlers?.onPress(address, null, hasModifierKey(event))}
+    <Pressable
+      // Otherwise a screen reader could not reach the tiles inside.
+      accessible={false}
+      tabIndex={-1}
+      onPress={(event) => handlers?.onPress(address, null, hasModifierKey(event))}
       onPointerEnter={({ nativeEvent }) => continueDrag(address, nativeEvent.buttons === 1)}
       onPointerUp={(event) => handlers?.onDrop(address, hasModifierKey(event))}
+      onPointerCancel={endDrag}
       style={[
         styles.cell,
         { width, borderColor: isMarked ? colors.accent : 'transparent' },
@@ -72,7 +75,7 @@ export const BoardCell = memo(function BoardCell({
           {hasRoomForNames(width) ? 'Time off' : 'Off'}
         </Text>
       )}
-    </View>
+    </Pressable>
   );
 }, arePropsEqual);
 

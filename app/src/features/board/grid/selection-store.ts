@@ -29,3 +29,7 @@ export function continueDrag(target: CellAddress, isButtonDown: boolean): void {
   const { drag } = useSelectionStore.getState();
   if (drag) useSelectionStore.setState({ drag: isButtonDown ? { ...drag, target } : null });
 }
+
+export function endDrag(): void {
+  useSelectionStore.setState({ drag: null });
+}

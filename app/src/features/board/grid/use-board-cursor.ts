@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import { toggleItem } from '@/ui/form/multi-choice-field';
 import { useOpenDetail } from '@/ui/navigation/navigate';
 import type { BoardRow } from '@scheduling/domain/api/board';
@@ -21,7 +23,12 @@ export type BoardCursor = ReturnType<typeof useBoardCursor>;
 export function useBoardCursor(rows: BoardRow[], dates: CalendarDate[]) {
   const openDetail = useOpenDetail();
   const zone = useCompanyZone();
-  const { site } = useBoardView();
+  const { by, search, site } = useBoardView();
+
+  // In another view, the cursor's address would be a hidden day or somebody else's row.
+  useEffect(() => {
+    useSelectionStore.setState({ cursor: null, selectedIds: [] });
+  }, [by, search, site?.id, dates]);
 
   function listCellItems({ rowIndex, date }: CellAddress): BoardItem[] {
     const row = rows[rowIndex];

@@ -5,21 +5,21 @@ import { showErrorToast } from '@/ui/action-button';
 import type { BoardRow } from '@scheduling/domain/api/board';
 import {
   type BoardEdit,
-  buildEdit,
   type CellAddress,
   type PickedItem,
   pickItems,
   placeItems,
+  removeItems,
 } from '@scheduling/domain/board/place-items';
 import { previewEdits } from '@scheduling/domain/board/preview-edits';
 
 import { askBeforePublishedChange, useRosterEdits } from '../../roster/use-roster-edits';
 
-import { isSameCell, useSelectionStore } from './selection-store';
+import { endDrag, isSameCell, useSelectionStore } from './selection-store';
 
 export type BoardEdits = ReturnType<typeof useBoardEdits>;
 
-/** Move, copy and remove on the board. Each shows at once, and is taken back if the server refuses. */
+/** Move, copy and remove on the board. Each is shown optimistically, and reverted if the server refuses. */
 export function useBoardEdits(storedRows: BoardRow[]) {
   const { createUuid: createId } = useServices();
   const { saveEdits, undoLastEdit } = useRosterEdits();
@@ -55,7 +55,7 @@ export function useBoardEdits(storedRows: BoardRow[]) {
 
   function dropDraggedItems(target: CellAddress, isCopy: boolean) {
     const { drag, selectedIds } = useSelectionStore.getState();
-    useSelectionStore.setState({ drag: null });
+    endDrag();
     if (!drag || isSameCell(drag.source, target)) return;
     const ids = selectedIds.includes(drag.itemId) ? selectedIds : [drag.itemId];
     placeAt(target, pickItems(rows, ids, drag.source), isCopy);
@@ -67,12 +67,7 @@ export function useBoardEdits(storedRows: BoardRow[]) {
     pasteClipboard,
     copySelection: () => storeSelection(true),
     cutSelection: () => storeSelection(false),
-    removeSelection: () =>
-      void commitEdits(
-        pickSelection().flatMap(({ item }) =>
-          item.state === 'vacant' ? [] : [buildEdit(item, null)],
-        ),
-      ),
+    removeSelection: () => void commitEdits(removeItems(pickSelection())),
     undoLastEdit: () => void undoLastEdit().catch(showErrorToast),
   };
 }
