@@ -3,15 +3,17 @@ import { presetRotations } from '@scheduling/domain/rotations/presets';
 import { MAY_DATES } from '../support/roster';
 
 const [rotation] = presetRotations;
+let rotationCount = 0;
+const buildRotation = () => ({ ...rotation, name: `Rotation ${++rotationCount}` });
 
 export default {
   async listRotations({ manager }) {
-    await manager.call('createRotation', rotation);
+    await manager.call('createRotation', buildRotation());
     return {};
   },
-  createRotation: () => rotation,
+  createRotation: buildRotation,
   deleteRotation: async ({ manager }) => ({
-    id: (await manager.call('createRotation', rotation)).id,
+    id: (await manager.call('createRotation', buildRotation())).id,
   }),
   applyRotation: ({ site, guard }) => ({
     ...MAY_DATES,

@@ -115,3 +115,13 @@ it("stores the company's own rotation", async () => {
 
   expect(await manager.call('listRotations')).toEqual([{ id, ...rotation }]);
 });
+
+it.each(['Earlies', 'Pitman'])('rejects a second rotation named %s', async (name) => {
+  const { manager } = await createTestCompany(server);
+  const rotation = { crews: [{ pattern: 'D-', offset: 0 }], times: standardTimes };
+  await manager.call('createRotation', { ...rotation, name: 'Earlies' });
+
+  const { body } = await manager.request('createRotation', { ...rotation, name });
+
+  expect(body.fields).toEqual({ name: 'Another rotation has this name' });
+});

@@ -41,6 +41,8 @@ const rotationForm = withDateRange(
   }),
 );
 
+const presets = presetRotations.map((preset) => ({ ...preset, id: preset.name }));
+
 const getCrewLetter = (index: number) => String.fromCharCode('A'.charCodeAt(0) + index);
 
 function toInput(
@@ -72,7 +74,9 @@ export function ApplyRotationScreen() {
 
 function RotationForm({ site }: { site: SiteOption | undefined }) {
   const { data: ownRotations = [] } = useApiQuery(rotationEndpoints.listRotations, {});
-  const [rotation, setRotation] = useState(presetRotations[0]);
+  const rotations = [...presets, ...ownRotations];
+  const [rotationId, setRotationId] = useState(presets[0]?.id);
+  const rotation = rotations.find(({ id }) => id === rotationId);
   const today = useCompanyToday();
   const { fromDate, untilDate } = getMonthDates(useBoardView().date);
   const crews = rotation?.crews ?? [];
@@ -98,9 +102,9 @@ function RotationForm({ site }: { site: SiteOption | undefined }) {
   const values = useValidValues(form, rotationForm);
   const previewInput = values && toInput(values, crews);
 
-  function chooseRotation(chosen: Rotation) {
-    setRotation(chosen);
-    form.setValue('times', { ...standardTimes, ...chosen.times });
+  function chooseRotation({ id, times }: Rotation & { id: string }) {
+    setRotationId(id);
+    form.setValue('times', { ...standardTimes, ...times });
   }
 
   return (
@@ -110,10 +114,7 @@ function RotationForm({ site }: { site: SiteOption | undefined }) {
       <FieldFrame label="Rotation">
         <Choice
           label="Rotation"
-          options={[...presetRotations, ...ownRotations].map((value) => ({
-            value,
-            label: value.name,
-          }))}
+          options={rotations.map((value) => ({ value, label: value.name }))}
           value={rotation}
           onChange={chooseRotation}
         />

@@ -33,6 +33,11 @@ const ownRotationForm = object({
   times: anyObject<Rotation['times']>(),
 });
 
+// The form shows a server error only under a field that has a value.
+const emptyTimes = Object.fromEntries(
+  Array.from('ABCDEFGHIJKLMNOPQRSTUVWXYZ', (letter) => [letter, { startTime: '', endTime: '' }]),
+);
+
 function parseCrews(pattern: string, offsets: string): Rotation['crews'] {
   const result = validate(rotationPattern, pattern);
   return result.isValid ? buildCrews(result.value, offsets.match(/\d+/g)?.map(Number) ?? [0]) : [];
@@ -42,7 +47,12 @@ export function OwnRotationsScreen() {
   const createRotation = useSaveAndClose(rotationEndpoints.createRotation, 'Rotation saved');
   const form = useShapeForm({
     shape: ownRotationForm,
-    defaultValues: { name: '', pattern: '', offsets: '', times: standardTimes },
+    defaultValues: {
+      name: '',
+      pattern: '',
+      offsets: '',
+      times: { ...emptyTimes, ...standardTimes },
+    },
     onSubmit({ name, pattern, offsets, times }) {
       const usedTimes = Object.entries(times).filter(([letter]) => pattern.includes(letter));
       return createRotation({

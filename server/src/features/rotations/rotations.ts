@@ -1,5 +1,7 @@
+import { assertNoProblem } from '@scheduling/domain/api/errors';
 import type { Rotation } from '@scheduling/domain/api/rotations';
 import { listCrewPeriods } from '@scheduling/domain/rotations/expand-rotation';
+import { presetRotations } from '@scheduling/domain/rotations/presets';
 
 import type { CallerContext, Input } from '../../operation';
 import { createDrafts } from '../roster/create-drafts';
@@ -16,14 +18,15 @@ export function listRotations({ db, caller }: CallerContext) {
     .execute();
 }
 
-export async function createRotation(
-  { db, caller }: CallerContext,
-  rotation: Input<'createRotation'>,
-) {
-  const { id } = await db
+export async function createRotation(context: CallerContext, rotation: Input<'createRotation'>) {
+  const existingRotations = [...presetRotations, ...(await listRotations(context))];
+  if (existingRotations.some(({ name }) => name === rotation.name))
+    assertNoProblem('name', 'Another rotation has this name');
+
+  const { id } = await context.db
     .insertInto('rotations')
     .values({
-      companyId: caller.companyId,
+      companyId: context.caller.companyId,
       name: rotation.name,
       crews: JSON.stringify(rotation.crews),
       times: JSON.stringify(rotation.times),
