@@ -5,6 +5,7 @@ import { RowGroup, Section } from '@/ui/card';
 import { Checkbox } from '@/ui/checkbox';
 import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
+import { QueryPlaceholder } from '@/ui/screen/query-status';
 import { Text } from '@/ui/text';
 import { TOUCH_TARGET } from '@/ui/theme';
 import { limits } from '@scheduling/domain/api/limits';
@@ -30,13 +31,14 @@ export function AffectedShifts({ userId, release, ...dates }: AffectedShiftsProp
   const { to } = getDayRange(addDays(dates.untilDate, 1), zone);
   const isAffected = (shift: ManagedShift) =>
     shift.state !== 'cancelled' && touchesDates(shift, dates, shift.site.timeZone ?? zone);
-  const shifts = usePagedQuery(shiftEndpoints.listManagedShifts, {
+  const query = usePagedQuery(shiftEndpoints.listManagedShifts, {
     userId,
     from,
     to,
     limit: limits.pageSize,
-  }).data?.filter(isAffected);
-  if (!shifts) return null;
+  });
+  const shifts = query.data?.filter(isAffected);
+  if (!shifts) return <QueryPlaceholder query={query} />;
 
   return (
     <Section title="Shifts affected">
