@@ -46,7 +46,7 @@ export const absenceEndpoints = defineEndpoints({
     path: '/shifts/{id}/release',
     access: 'manager',
     summary:
-      'Cancel a shift, or end a running one now, and leave a vacancy. With `offer`, also offer it to `userIds` or to all who are eligible.',
+      'Cancel a shift, or end a running one now, and leave a vacancy for each post that it covered. With `offer`, also offer them to `userIds` or to all who are eligible. Returns the first.',
     input: object(
       optionalFields({ version, offer: boolean, userIds: list(uuid, limits.idsPerRequest) }),
     ),

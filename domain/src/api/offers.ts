@@ -2,21 +2,26 @@ import { defineEndpoints } from './endpoint';
 import { limits } from './limits';
 import { pagingFields } from './paging';
 import { personalFields } from './people';
-import { boolean, instant, integer, text, uuid } from './primitives';
+import { boolean, instant, integer, text, timeZone, uuid } from './primitives';
 import { periodFields } from './ranges';
 import { finding } from './roster';
 import { type Infer, list, nullable, object, oneOf, optional, optionalFields } from './shape';
-import { shift, version } from './shifts';
+import { shift } from './shifts';
 
 const shownShiftFields = { siteName: text(), siteAddress: text(), ...periodFields };
 
-const returnShift = object({ id: uuid, version, ...shownShiftFields });
+const returnShift = object({ id: uuid, siteId: uuid, ...shownShiftFields });
 export type ReturnShift = Infer<typeof returnShift>;
+
+const offerState = oneOf('open', 'awaiting_approval', 'filled', 'declined', 'withdrawn', 'lapsed');
+export type OfferState = Infer<typeof offerState>;
+
+const exchangeKind = oneOf('handover', 'swap');
 
 const offerFields = {
   id: uuid,
   kind: oneOf('vacancy', 'call_out', 'handover', 'swap'),
-  state: oneOf('open', 'awaiting_approval', 'filled', 'declined', 'withdrawn', 'lapsed'),
+  state: offerState,
   /** Who made it. */
   userName: text(),
   ...shownShiftFields,
@@ -42,6 +47,7 @@ export type OwnOffer = Infer<typeof ownOffer>;
 
 const managedOffer = object({
   ...offerFields,
+  site: object({ id: uuid, timeZone: nullable(timeZone) }),
   recipientCount: integer(),
   answers: list(
     object({
@@ -98,8 +104,13 @@ export const offerEndpoints = defineEndpoints({
     method: 'GET',
     path: '/shifts/{id}/colleagues',
     access: 'employee',
-    summary: "List the names of the colleagues who could take one of the caller's shifts.",
-    input: object({ search: optional(text({ allowEmpty: true })), ...pagingFields }),
+    summary:
+      "List the names of the colleagues who could take one of the caller's shifts, by default in a hand-over.",
+    input: object({
+      kind: optional(exchangeKind),
+      search: optional(text({ allowEmpty: true })),
+      ...pagingFields,
+    }),
     output: list(object({ id: uuid, fullName: text() })),
     isPaged: true,
   },
@@ -108,7 +119,7 @@ export const offerEndpoints = defineEndpoints({
     path: '/shifts/{id}/exchange',
     access: 'employee',
     summary: 'Ask a colleague to take a shift, or to swap it for one of theirs.',
-    input: object({ kind: oneOf('handover', 'swap'), userId: uuid }),
+    input: object({ kind: exchangeKind, userId: uuid }),
     output: ownOffer,
   },
   decideExchange: {

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { buildPeriod } from '../../../domain/test/support/periods';
 import { registerDevice } from '../support/devices';
 import {
   acceptOffer,
@@ -57,6 +58,29 @@ describe('reportAbsence', () => {
       ).not.toContain('Fever');
   });
 
+  it.each([
+    ['by an hour', buildPeriod('2027-05-15', '19:00', '03:00'), 1],
+    ['to another day', THURSDAY_PERIOD, 0],
+  ])(
+    'after the shift moves %s, is open only if they overlap',
+    async (_label, period, expectedCount) => {
+      const { manager, id } = await createSickCall();
+
+      await manager.call('updateShift', { id, ...period });
+
+      expect(await manager.call('listAbsences')).toHaveLength(expectedCount);
+    },
+  );
+
+  it('takes a new report for a shift that has moved to another day', async () => {
+    const { manager, guard, id } = await createSickCall();
+    await manager.call('updateShift', { id, ...THURSDAY_PERIOD });
+
+    await guard.call('reportAbsence', { id, reason: 'Exam' });
+
+    expect(await manager.call('listAbsences')).toMatchObject([{ reason: 'Exam' }]);
+  });
+
   it('can be retracted', async () => {
     const { guard, manager, managerDevice, id } = await createSickCall();
 
@@ -82,6 +106,37 @@ describe('releaseShift', () => {
       expect(await manager.call('listAbsences')).toEqual([]);
     },
   );
+
+  it('offers each post that the shift covered, and adds none', async () => {
+    const company = await createSickCall(buildPeriod('2027-05-15', '06:00', '06:00'));
+    const { manager, id } = company;
+    const colleague = await company.addUser();
+    await addNeed(company, { startTime: '06:00', endTime: '18:00' });
+    await addNeed(company, { startTime: '18:00', endTime: '06:00' });
+
+    await manager.call('releaseShift', { id, offer: true });
+
+    const vacancies = await manager.call('listVacancies', MAY_INSTANTS);
+    expect(vacancies).toHaveLength(2);
+    expect(await colleague.call('listOwnOffers')).toMatchObject(
+      vacancies.map((vacancy) => ({ vacancyId: vacancy.id })),
+    );
+  });
+
+  it.each([
+    ['starts early for its post', '17:45', '02:00', '18:00'],
+    ['covers the rest of a partly vacant post', '22:00', '02:00', '18:00'],
+    ['only reaches into a post', '11:00', '19:00', '11:00'],
+  ])('leaves the vacancy for a shift that %s', async (_label, start, end, expectedStart) => {
+    const company = await createSickCall(buildPeriod('2027-05-15', start, end));
+    await addNeed(company);
+
+    const { vacancyId } = await company.manager.call('releaseShift', { id: company.id });
+
+    expect(await company.manager.call('getVacancy', { id: vacancyId })).toMatchObject(
+      buildPeriod('2027-05-15', expectedStart, end),
+    );
+  });
 
   it('does not offer the shift to the sick guard', async () => {
     const { guard, manager, addUser, id } = await createSickCall();

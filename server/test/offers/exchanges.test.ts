@@ -1,9 +1,9 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { buildPeriod } from '../../../domain/test/support/periods';
 import { runErase } from '../../src/admin/account-commands';
 import { acceptOffer, addExchange, getOwnOfferState, THURSDAY_PERIOD } from '../support/offers';
-import { MAY_INSTANTS } from '../support/roster';
+import { addDraft, MAY_INSTANTS } from '../support/roster';
 import { setUpServer } from '../support/set-up-server';
 import { createTestCompany } from '../support/test-company';
 
@@ -102,6 +102,22 @@ it.each([
     'lapsed',
     ({ manager, shift }) => manager.call('updateShift', { id: shift.id, ...THURSDAY_PERIOD }),
   ],
+  [
+    'the shift is cancelled',
+    'lapsed',
+    ({ manager, shift }) => manager.call('cancelShift', { id: shift.id }),
+  ],
+  [
+    'the shift is reassigned',
+    'lapsed',
+    ({ manager, shift, colleague }) =>
+      manager.call('updateShift', { id: shift.id, userId: colleague.id }),
+  ],
+  [
+    'the notes change',
+    'open',
+    ({ manager, shift }) => manager.call('updateShift', { id: shift.id, notes: 'Keys at gate 2' }),
+  ],
   ['the shift starts', 'lapsed', ({ shift }) => server.clock.set(shift.startAt)],
   [
     'the guard confirms the shift',
@@ -125,6 +141,93 @@ it.each([
 
   expect((await decideExchange(swap)).body).toMatchObject({ isSaved: true });
   expect(await listAssigneeIds(swap)).toEqual([swap.colleague.id, swap.guard.id]);
+});
+
+it('confirms only the shift whose new guard has agreed to it', async () => {
+  const swap = await createSwap();
+  await acceptSwap(swap);
+
+  await decideExchange(swap);
+
+  expect(await swap.manager.call('listManagedShifts', MAY_INSTANTS)).toMatchObject([
+    { id: swap.shift.id, state: 'confirmed' },
+    { id: swap.returnShift.id, state: 'assigned' },
+  ]);
+});
+
+it('approves a swap after a change of notes', async () => {
+  const swap = await createSwap();
+  await acceptSwap(swap);
+  await swap.manager.call('updateShift', { id: swap.returnShift.id, notes: 'Keys at gate 2' });
+
+  expect((await decideExchange(swap)).body).toMatchObject({ isSaved: true });
+});
+
+it('refuses approval after the return shift has moved to another site', async () => {
+  const swap = await createSwap();
+  await acceptSwap(swap);
+  await swap.manager.call('updateShift', { id: swap.returnShift.id, siteId: swap.site.id });
+
+  expect((await decideExchange(swap)).body.code).toBe('offer_closed');
+});
+
+describe('a colleague with an overlapping shift', () => {
+  const OVERLAPPING_PERIOD = buildPeriod('2027-05-15', '14:00', '22:00');
+
+  async function createOverlap() {
+    const company = await createTestCompany(server);
+    const colleague = await company.addUser();
+    const shift = await company.addShift();
+    const returnShift = await company.addShift({ userId: colleague.id, ...OVERLAPPING_PERIOD });
+    return { ...company, colleague, shift, returnShift };
+  }
+
+  const listColleagues = ({ guard, shift }, kind: string) =>
+    guard.call('listEligibleColleagues', { id: shift.id, kind });
+
+  it.each([
+    ['swap', 1],
+    ['handover', 0],
+  ])('is listed for a %s %i times', async (kind, expectedCount) => {
+    expect(await listColleagues(await createOverlap(), kind)).toHaveLength(expectedCount);
+  });
+
+  it('can swap that shift', async () => {
+    const overlap = await createOverlap();
+    const { guard, colleague, shift } = overlap;
+
+    const offer = await guard.call('proposeExchange', {
+      id: shift.id,
+      kind: 'swap',
+      userId: colleague.id,
+    });
+    await acceptSwap({ ...overlap, offer });
+    await decideExchange({ ...overlap, offer });
+
+    expect(await listAssigneeIds(overlap)).toEqual([guard.id, colleague.id]);
+  });
+
+  it.each([
+    ['that shift has started', ({ returnShift }) => server.clock.set(returnShift.startAt)],
+    [
+      'a second shift overlaps',
+      ({ addShift, colleague }) =>
+        addShift({ userId: colleague.id, ...buildPeriod('2027-05-16', '01:00', '05:00') }),
+    ],
+    [
+      'a draft has replaced that shift',
+      async (overlap) => {
+        await overlap.manager.call('cancelShift', { id: overlap.returnShift.id });
+        await addDraft(overlap, { userId: overlap.colleague.id, ...OVERLAPPING_PERIOD });
+      },
+    ],
+  ])('is not listed for a swap once %s', async (_event, applyEvent) => {
+    const overlap = await createOverlap();
+
+    await applyEvent(overlap);
+
+    expect(await listColleagues(overlap, 'swap')).toEqual([]);
+  });
 });
 
 it('saves neither half when one is blocked at approval', async () => {

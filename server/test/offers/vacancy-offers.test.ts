@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { runErase } from '../../src/admin/account-commands';
 import { registerDevice } from '../support/devices';
 import {
   acceptOffer,
@@ -8,9 +9,9 @@ import {
   listPushTitles,
   THURSDAY_PERIOD,
 } from '../support/offers';
-import { addDraft, MAY_INSTANTS } from '../support/roster';
+import { addDraft, addNeed, MAY_INSTANTS, SATURDAY_NEED } from '../support/roster';
 import { setUpServer } from '../support/set-up-server';
-import { createTestCompany } from '../support/test-company';
+import { createTestCompany, signInDirectly } from '../support/test-company';
 
 const server = await setUpServer();
 
@@ -115,7 +116,90 @@ describe('offerVacancy', () => {
   });
 });
 
+it.each([
+  ['is assigned', 'filled', ({ addShift }) => addShift()],
+  ['is partly assigned', 'lapsed', ({ addShift }) => addShift({ endAt: '2027-05-15T22:00+02:00' })],
+  ['is deleted', 'lapsed', ({ manager }, id) => manager.call('deleteCoverNeed', { id })],
+  [
+    'gets other times',
+    'lapsed',
+    ({ manager }, id) =>
+      manager.call('replaceCoverNeed', { id, ...SATURDAY_NEED, endTime: '04:00' }),
+  ],
+])(
+  'after offered recurring cover %s, the offer is %s',
+  async (_event, expectedState, applyEvent) => {
+    const company = await createTestCompany(server);
+    const need = await addNeed(company);
+    const [{ id }] = await company.manager.call('listVacancies', MAY_INSTANTS);
+    const offer = await company.manager.call('offerVacancy', { id });
+
+    await applyEvent(company, need.id);
+
+    expect(await getOwnOfferState(company.guard, offer)).toBe(expectedState);
+  },
+);
+
+describe('after the manager who made the offer is erased', () => {
+  async function createOfferOfErasedManager() {
+    const company = await createOffer();
+    await company.addUser({ role: 'manager' });
+    const now = server.clock.now();
+    await server.database.runAsSystem(now, (db) => runErase({ db, now }, company.manager));
+    return company;
+  }
+
+  it('it stays open, without their name', async () => {
+    const { guard } = await createOfferOfErasedManager();
+
+    expect(await guard.call('listOwnOffers')).toMatchObject([
+      { state: 'open', userName: 'Erased person' },
+    ]);
+  });
+
+  it('its message stays in the inbox', async () => {
+    const { guard } = await createOfferOfErasedManager();
+
+    expect(await guard.call('listNotifications')).toMatchObject([{ title: 'Shift on offer' }]);
+  });
+});
+
+describe('a former manager who made the offer', () => {
+  async function createOfferOfFormerManager() {
+    const { manager: formerManager, addUser, offer } = await createOffer();
+    const manager = await addUser({ role: 'manager' });
+    await manager.call('updateUser', { id: formerManager.id, role: 'employee' });
+    return { manager, offer, formerManager: await signInDirectly(server, formerManager.id) };
+  }
+
+  it('no longer sees it', async () => {
+    const { formerManager } = await createOfferOfFormerManager();
+
+    expect(await formerManager.call('listOwnOffers')).toEqual([]);
+  });
+
+  it('receives it like any other guard', async () => {
+    const { manager, formerManager, offer } = await createOfferOfFormerManager();
+
+    await manager.call('offerVacancy', { id: offer.vacancyId });
+
+    expect(await formerManager.call('listOwnOffers')).toMatchObject([{ isMadeByCaller: false }]);
+    expect((await formerManager.request('withdrawOffer', { id: offer.id })).status).toBe(404);
+  });
+});
+
 describe('claimVacancy', () => {
+  it("tells the managers the times in the site's zone", async () => {
+    const company = await createTestCompany(server);
+    const site = await company.addSite({ name: 'Docks', timeZone: 'Europe/London' });
+    const offer = await addVacancyOffer({ ...company, site });
+
+    await acceptOffer(company.guard, offer);
+
+    const [{ body }] = await company.manager.call('listNotifications');
+    expect(body).toContain('07:00–15:00');
+  });
+
   it('fills the vacancy with a confirmed shift, once if repeated', async () => {
     const { manager, guard, offer } = await createOffer();
     const device = await registerDevice(server, manager);
@@ -146,6 +230,12 @@ describe('claimVacancy', () => {
       'withdrawn',
       'offer_closed',
       ({ manager, offer }) => manager.call('withdrawOffer', { id: offer.id }),
+    ],
+    [
+      "the vacancy's deletion",
+      'lapsed',
+      'offer_closed',
+      ({ manager, offer }) => manager.call('deleteVacancy', { id: offer.vacancyId }),
     ],
     ["the shift's end", 'lapsed', 'offer_closed', ({ offer }) => server.clock.set(offer.endAt)],
   ])(

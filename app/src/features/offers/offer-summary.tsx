@@ -3,7 +3,6 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Hand from 'lucide-react-native/icons/hand';
 import Siren from 'lucide-react-native/icons/siren';
 
-import { useDeviceTime } from '@/data/device-time';
 import { Badge, type BadgeProps } from '@/ui/badge';
 import type { ManagedOffer, OwnOffer } from '@scheduling/domain/api/offers';
 
@@ -17,14 +16,20 @@ export const offerKindBadges: Record<OwnOffer['kind'], BadgeProps> = {
   swap: { tone: 'accent', icon: ArrowLeftRight, label: 'Swap' },
 };
 
-export function OfferSummary({ offer }: { offer: OwnOffer | ManagedOffer }) {
-  const { zone } = useDeviceTime();
+interface OfferSummaryProps {
+  offer: OwnOffer | ManagedOffer;
+  zone: string;
+  zoneLabel?: string;
+}
+
+export function OfferSummary({ offer, zone, zoneLabel }: OfferSummaryProps) {
   const { kind, startAt, endAt, note, returnShift } = offer;
   return (
     <>
       <ShiftSummary
         shift={{ startAt, endAt, notes: note }}
         zone={zone}
+        zoneLabel={zoneLabel}
         badge={<Badge {...offerKindBadges[kind]} />}
       >
         <SiteAddress site={{ name: offer.siteName, address: offer.siteAddress }} />
@@ -33,6 +38,7 @@ export function OfferSummary({ offer }: { offer: OwnOffer | ManagedOffer }) {
         <ShiftSummary
           shift={returnShift}
           zone={zone}
+          zoneLabel={zoneLabel}
           badge={<Badge {...offerKindBadges.swap} label="In return" />}
         >
           <SiteAddress site={{ name: returnShift.siteName, address: returnShift.siteAddress }} />

@@ -10,7 +10,7 @@ import { getSiteZone } from '../sites/read-sites';
 
 type Absence = Output<'reportAbsence'>;
 
-/** A report is settled once its shift has ended, is cancelled or is somebody else's. */
+/** A report is settled once its shift is over, cancelled, reassigned or moved out of its period. */
 function selectOpenAbsences({ db, now, caller }: CallerContext) {
   return db
     .selectFrom('absences')
@@ -26,18 +26,20 @@ function selectOpenAbsences({ db, now, caller }: CallerContext) {
       'fullName as userName',
       'reason',
       'reportedAt',
-      'startAt',
-      'endAt',
+      'shifts.startAt',
+      'shifts.endAt',
     ])
     .select((eb) => buildSiteJson(eb).as('site'))
     .where('absences.companyId', '=', caller.companyId)
     .$if(caller.role === 'employee', (query) => query.where('absences.userId', '=', caller.userId))
     .where('state', '<>', 'cancelled')
-    .where('endAt', '>', now.toISOString());
+    .where('shifts.endAt', '>', now.toISOString())
+    .whereRef('shifts.startAt', '<', 'absences.endAt')
+    .whereRef('shifts.endAt', '>', 'absences.startAt');
 }
 
 export function listAbsences(context: CallerContext): Promise<Absence[]> {
-  return selectOpenAbsences(context).orderBy('startAt').execute();
+  return selectOpenAbsences(context).orderBy('shifts.startAt').execute();
 }
 
 /** Once released, a guard who reported sick is free by the rules, but must not be asked again. */
@@ -47,9 +49,8 @@ export async function listAbsentUserIds(
 ): Promise<string[]> {
   const rows = await db
     .selectFrom('absences')
-    .innerJoin('shifts', 'shifts.id', 'shiftId')
-    .select('absences.userId')
-    .where('absences.companyId', '=', caller.companyId)
+    .select('userId')
+    .where('companyId', '=', caller.companyId)
     .where('startAt', '<', endAt)
     .where('endAt', '>', startAt)
     .execute();
@@ -65,15 +66,19 @@ export async function reportAbsence(
   if (shift.state === 'cancelled') throw new ApiError('shift_cancelled');
   if (hasEnded(shift, now)) throw new ApiError('shift_ended');
 
+  const openAbsence = selectOpenAbsences(context).where('shiftId', '=', shiftId);
+  const earlierAbsence = await openAbsence.executeTakeFirst();
+  if (earlierAbsence) return earlierAbsence;
+
+  const { startAt, endAt } = shift;
   const newReport = await db
     .insertInto('absences')
-    .values({ companyId, userId, shiftId, reason, reportedAt: now.toISOString() })
+    .values({ companyId, userId, shiftId, startAt, endAt, reason, reportedAt: now.toISOString() })
+    // A concurrent request has stored the same report.
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
-  const absence = await selectOpenAbsences(context)
-    .where('shiftId', '=', shiftId)
-    .executeTakeFirstOrThrow();
+  const absence = await openAbsence.executeTakeFirstOrThrow();
   if (newReport) {
     // Without the reason: it may be about health, and a push shows on a locked screen.
     await notifyManagers(context, {

@@ -1,11 +1,16 @@
+import { findReleasedVacancies } from '@scheduling/domain/absences/released-vacancies';
 import { ApiError } from '@scheduling/domain/api/errors';
+import type { Vacancy } from '@scheduling/domain/api/vacancies';
+import { isSamePeriod } from '@scheduling/domain/shifts/assignment';
 import { hasEnded, splitAtCurrentMinute } from '@scheduling/domain/shifts/period';
 
 import type { CallerContext, Input, Output } from '../../operation';
-import { closeFilledOffers, offerVacancy } from '../offers/offer-vacancy';
+import { computeNearbyCover, type SitePeriod } from '../offers/nearby-cover';
+import { closeEndedOffers, offerVacancy } from '../offers/offer-vacancy';
 import { applyChanges } from '../roster/apply-changes';
 import { getManagedShift } from '../shifts/read-managed-shifts';
-import { createVacancy, listEqualVacancies, lockSiteCover } from '../vacancies/vacancies';
+import { toVacancies } from '../vacancies/compute-cover';
+import { createVacancy, deleteVacancy, lockSiteCover } from '../vacancies/vacancies';
 
 export async function releaseShift(
   context: CallerContext,
@@ -16,9 +21,9 @@ export async function releaseShift(
   await lockSiteCover(context, shift.siteId);
 
   const { worked, remaining } = splitAtCurrentMinute(shift, context.now);
-  const post = { ...shift, ...remaining };
-  const earlierIds = (await listEqualVacancies(context, post)).map((vacancy) => vacancy.id);
-  if (earlierIds.length === 0) await closeFilledOffers(context, post);
+  const released = { siteId: shift.siteId, ...remaining };
+  const earlierVacancies = toVacancies(await computeNearbyCover(context, released));
+  await closeEndedOffers(context, released);
   const change = {
     id,
     version: version ?? shift.version,
@@ -27,11 +32,27 @@ export async function releaseShift(
   };
   await applyChanges(context, [change], { isConfirmed: shift.state === 'confirmed' });
 
-  // A site that states no cover gets no vacancy from the cancellation alone.
-  const vacancies = await listEqualVacancies(context, post);
-  const vacancy =
-    vacancies.find((candidate) => !earlierIds.includes(candidate.id)) ??
-    (await createVacancy(context, post));
-  const sentOffer = offer ? await offerVacancy(context, { id: vacancy.id, userIds }, id) : null;
-  return { vacancyId: vacancy.id, offerId: sentOffer?.id ?? null };
+  const vacancies = await ensureVacancies(context, released, earlierVacancies);
+  const sentOffers = [];
+  if (offer) {
+    for (const vacancy of vacancies)
+      sentOffers.push(await offerVacancy(context, { id: vacancy.id, userIds }, id));
+  }
+  return { vacancyId: vacancies[0].id, offerId: sentOffers[0]?.id ?? null };
+}
+
+/** The vacancies that the release has left, or a new one-off where the site's cover leaves none. */
+async function ensureVacancies(
+  context: CallerContext,
+  released: SitePeriod,
+  earlierVacancies: Vacancy[],
+): Promise<[Vacancy, ...Vacancy[]]> {
+  const vacancies = toVacancies(await computeNearbyCover(context, released));
+  const [first, ...others] = findReleasedVacancies(released, earlierVacancies, vacancies);
+  if (!first) return [await createVacancy(context, released)];
+  if (!first.isOneOff || isSamePeriod(first, released)) return [first, ...others];
+
+  // A one-off post needs a shift with its exact times, so the worked hours would count as vacant.
+  await deleteVacancy(context, first);
+  return [await createVacancy(context, released)];
 }

@@ -10,15 +10,15 @@ import { withSystemAccess } from '../../db/database';
 import { countRows } from '../../db/expressions';
 import type { CallerContext, Input } from '../../operation';
 import { applyChanges } from '../roster/apply-changes';
-import { getOwnShift } from '../shifts/read-own-shifts';
+import { selectShiftsWithSite } from '../shifts/shift-queries';
 import { lockSiteCover } from '../vacancies/vacancies';
 
 import { acceptExchange } from './exchanges';
 import { notifyGuardsOfOffer, notifyManagersOfOffer } from './offer-messages';
+import { assertOfferState } from './offer-state';
 import { getOwnOffer } from './read-offers';
 import {
   getStoredOffer,
-  lockOffer,
   selectOffers,
   selectRecipients,
   selectRecipientsWithShift,
@@ -45,29 +45,31 @@ export async function claimVacancy(
     .orderBy('state')
     .orderBy('createdAt', 'desc')
     .executeTakeFirstOrThrow();
-  const { shiftId } = await answerOffer(context, { id: offer.id, answer: 'accepted' });
-  if (!shiftId) throw new ApiError('offer_closed');
-  return getOwnShift(context, { id: shiftId });
+  await withSystemAccess(context.db, () => recordAnswer(context, offer, { answer: 'accepted' }));
+  return selectShiftsWithSite(context.db)
+    .where('shifts.id', '=', selectOwnRecipient(context, offer.id).select('shiftId'))
+    .where('shifts.userId', '=', context.caller.userId)
+    .where('state', '<>', 'cancelled')
+    .executeTakeFirstOrThrow(() => new ApiError('offer_closed'));
+}
+
+function selectOwnRecipient(context: CallerContext, offerId: string) {
+  return selectRecipients(context, offerId).where('userId', '=', context.caller.userId);
 }
 
 async function recordAnswer(
   context: CallerContext,
-  seenOffer: StoredOffer,
-  { answer, minutesToArrival, returnShiftId }: Input<'answerOffer'>,
+  { id, siteId }: StoredOffer,
+  { answer, minutesToArrival, returnShiftId }: Omit<Input<'answerOffer'>, 'id'>,
 ): Promise<void> {
-  const {
-    db,
-    now,
-    caller: { userId },
-  } = context;
-  await lockSiteCover(context, seenOffer.siteId);
-  const recipient = await selectRecipients(context, seenOffer.id)
-    .selectAll()
-    .where('userId', '=', userId)
-    .executeTakeFirstOrThrow();
+  await lockSiteCover(context, siteId);
+  const [offer, recipient] = await Promise.all([
+    getStoredOffer(context, id),
+    selectOwnRecipient(context, id).selectAll().executeTakeFirstOrThrow(),
+  ]);
   if (recipient.answer === answer) return;
   if (recipient.answer === 'accepted') throw new ApiError('already_decided');
-  const offer = await lockOffer(context, seenOffer, ['open']);
+  await assertOfferState(context, offer, ['open']);
 
   let shiftId;
   if (answer === 'declined') {
@@ -80,10 +82,10 @@ async function recordAnswer(
     shiftId = await createClaimedShift(context, offer);
   }
 
-  await db
+  await context.db
     .updateTable('offerRecipients')
-    .set({ answer, answeredAt: now.toISOString(), minutesToArrival, shiftId })
-    .where((eb) => eb.and({ offerId: offer.id, userId }))
+    .set({ answer, answeredAt: context.now.toISOString(), minutesToArrival, shiftId })
+    .where((eb) => eb.and({ offerId: id, userId: recipient.userId }))
     .execute();
   if (!isExchange(offer)) await settleOffer(context, offer, recipient.userName);
 }
@@ -102,21 +104,27 @@ async function declineExchange(
   );
 }
 
+/** A replacement gets the notes of the released shift, which the offer itself does not show. */
+async function getShiftNotes({ db }: CallerContext, offer: StoredOffer): Promise<string> {
+  if (!offer.shiftId) return offer.note;
+  const { notes } = await db
+    .selectFrom('shifts')
+    .select('notes')
+    .where('id', '=', offer.shiftId)
+    .executeTakeFirstOrThrow();
+  return notes;
+}
+
 async function createClaimedShift(context: CallerContext, offer: StoredOffer): Promise<string> {
   const { siteId, endAt } = offer;
   // A responder's hours count from their answer, which may come long after the call.
   const startAt = offer.kind === 'call_out' ? getMinuteStart(context.now) : offer.startAt;
-  const releasedShift = await context.db
-    .selectFrom('shifts')
-    .select('notes')
-    .where('id', '=', offer.shiftId)
-    .executeTakeFirst();
   const assignment = {
     userId: context.caller.userId,
     siteId,
     startAt,
     endAt,
-    notes: releasedShift?.notes ?? offer.note,
+    notes: await getShiftNotes(context, offer),
   };
   const id = randomUUID();
   try {

@@ -6,12 +6,13 @@ import { getMinuteStart } from '@scheduling/domain/time/calendar';
 import type { CallerContext, Input } from '../../operation';
 import { applyChanges } from '../roster/apply-changes';
 import { getSite, getSiteZone } from '../sites/read-sites';
-import { findCandidates } from '../vacancies/candidates';
 
+import { listEligibleRecipients } from './eligible-recipients';
 import { notifyGuardsOfOffer } from './offer-messages';
+import { lockOffer } from './offer-state';
 import { getManagedOffer } from './read-offers';
 import { insertOffer, sendOffer } from './send-offer';
-import { lockOffer, selectOffers, selectRecipients, updateOffer } from './stored-offers';
+import { selectOffers, selectRecipients, updateOffer } from './stored-offers';
 
 export async function startCallOut(
   context: CallerContext,
@@ -19,19 +20,20 @@ export async function startCallOut(
 ): Promise<ManagedOffer> {
   const callOut = {
     ...details,
+    kind: 'call_out' as const,
     site: await getSite(context, { id: siteId }),
     startAt: getMinuteStart(context.now),
   };
   assertNoProblem('endAt', findPeriodProblem(callOut, await getSiteZone(context, siteId)));
 
-  const offer = await insertOffer(context, { kind: 'call_out', ...callOut });
+  const offer = await insertOffer(context, callOut);
   const readyUsers = await context.db
     .selectFrom('users')
     .select('id')
     .where((eb) => eb.and({ companyId: offer.companyId, dutyStatus: 'ready' }))
     .execute();
   const readyUserIds = readyUsers.map(({ id }) => id);
-  await sendOffer(context, offer, await findCandidates(context, callOut, readyUserIds));
+  await sendOffer(context, offer, await listEligibleRecipients(context, callOut, readyUserIds));
   return getManagedOffer(context, offer);
 }
 

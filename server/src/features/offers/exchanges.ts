@@ -7,20 +7,15 @@ import { withSystemAccess } from '../../db/database';
 import type { CallerContext, Input } from '../../operation';
 import { evaluateAssignments, loadRosterFacts, releaseBooking } from '../roster/roster-facts';
 import { getOwnShift } from '../shifts/read-own-shifts';
-import { findCandidates } from '../vacancies/candidates';
 import { lockSiteCover } from '../vacancies/vacancies';
 
-import { buildExchangeChanges } from './decide-exchange';
+import { listEligibleRecipients } from './eligible-recipients';
+import { buildExchangeChanges } from './exchange-changes';
 import { notifyGuardsOfOffer, notifyManagersOfOffer } from './offer-messages';
+import { getCurrentState } from './offer-state';
 import { getOwnOffer } from './read-offers';
 import { insertOffer, sendOffer } from './send-offer';
-import {
-  getColleague,
-  getCurrentState,
-  selectOffers,
-  type StoredOffer,
-  updateOffer,
-} from './stored-offers';
+import { getColleague, selectOffers, type StoredOffer, updateOffer } from './stored-offers';
 
 export async function getExchangeableShift(context: CallerContext, id: string) {
   const shift = await getOwnShift(context, { id });
@@ -33,29 +28,30 @@ export async function proposeExchange(
   context: CallerContext,
   { id: shiftId, kind, userId }: Input<'proposeExchange'>,
 ): Promise<OwnOffer> {
-  const shift = await getExchangeableShift(context, shiftId);
-  const { site, startAt, endAt, version: shiftVersion } = shift;
+  const { site, startAt, endAt } = await getExchangeableShift(context, shiftId);
+  const exchange = { kind, site, startAt, endAt, shiftId };
 
-  const offer = await withSystemAccess(context.db, async () => {
+  const id = await withSystemAccess(context.db, async () => {
     await lockSiteCover(context, site.id);
-    for (const earlierOffer of await selectOffers(context)
-      .where((eb) => eb.and({ shiftId, endAt }))
-      .execute()) {
-      if (isUndecided({ state: await getCurrentState(context, earlierOffer) }))
-        throw new ApiError('exchange_pending');
-    }
-    const newOffer = await insertOffer(context, {
-      kind,
-      site,
-      startAt,
-      endAt,
-      shiftId,
-      shiftVersion,
-    });
-    await sendOffer(context, newOffer, await findCandidates(context, shift, [userId]));
-    return newOffer;
+    await assertNoPendingExchange(context, exchange);
+    const offer = await insertOffer(context, exchange);
+    await sendOffer(context, offer, await listEligibleRecipients(context, exchange, [userId]));
+    return offer.id;
   });
-  return getOwnOffer(context, offer);
+  return getOwnOffer(context, { id });
+}
+
+async function assertNoPendingExchange(
+  context: CallerContext,
+  { shiftId, endAt }: Pick<StoredOffer, 'shiftId' | 'endAt'>,
+): Promise<void> {
+  const earlierOffers = await selectOffers(context)
+    .where((eb) => eb.and({ shiftId, endAt }))
+    .execute();
+  for (const offer of earlierOffers) {
+    if (isUndecided({ state: await getCurrentState(context, offer) }))
+      throw new ApiError('exchange_pending');
+  }
 }
 
 /** The caller, as the colleague, agrees. Needs the system's access. */
@@ -86,13 +82,14 @@ export async function acceptExchange(
 
 async function copyReturnShift(context: CallerContext, shiftId = ''): Promise<ReturnShift> {
   if (!shiftId) assertNoProblem('returnShiftId', 'Choose the shift that you give in return');
-  const { id, version, site, startAt, endAt } = await getExchangeableShift(context, shiftId);
-  return { id, version, siteName: site.name, siteAddress: site.address, startAt, endAt };
+  const { id, site, startAt, endAt } = await getExchangeableShift(context, shiftId);
+  return { id, siteId: site.id, siteName: site.name, siteAddress: site.address, startAt, endAt };
 }
 
 /** The refusal names no rule, since that could be about the other guard. */
 async function assertExchangePossible(context: CallerContext, offer: StoredOffer): Promise<void> {
   const changes = await buildExchangeChanges(context, offer);
+  if (!changes) throw new ApiError('offer_closed');
   const facts = await loadRosterFacts(
     context,
     changes.flatMap(({ before, assignment }) => [before, assignment]),

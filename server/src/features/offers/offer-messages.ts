@@ -1,5 +1,6 @@
 import type { AddressedNotification } from '@scheduling/domain/api/notifications';
 import { groupBy } from '@scheduling/domain/collections/group-by';
+import { isExchange } from '@scheduling/domain/offers/offer-kinds';
 import { describeDatedShift } from '@scheduling/domain/shifts/messages';
 
 import { anyOf } from '../../db/expressions';
@@ -7,6 +8,7 @@ import type { CallerContext } from '../../operation';
 import { getCompany } from '../company/company';
 import { notifyManagers } from '../notifications/notify-managers';
 import { notifyUsers } from '../notifications/notify-users';
+import { getSiteZone } from '../sites/read-sites';
 
 import type { StoredOffer } from './stored-offers';
 
@@ -16,6 +18,12 @@ function describeOffer({ returnShift, note, ...offer }: StoredOffer, zone: strin
   return [describeDatedShift(offer, offer.siteName, zone), inReturn, note]
     .filter(Boolean)
     .join('. ');
+}
+
+/** A title can name the guard who acts and the guard who proposed an exchange, but no manager. */
+function listNamedUserIds({ caller }: CallerContext, offer: StoredOffer): string[] {
+  if (caller.role === 'manager') return [];
+  return isExchange(offer) ? [caller.userId, offer.userId] : [caller.userId];
 }
 
 /** Tells guards about an offer, each in their own time zone. */
@@ -39,7 +47,7 @@ export async function notifyGuardsOfOffer(
         title,
         body: describeOffer(offer, zone),
         data: { offerId: offer.id },
-        namedUserIds: [context.caller.userId],
+        namedUserIds: listNamedUserIds(context, offer),
       };
       return usersInZone.map(({ id }): AddressedNotification => ({ userId: id, ...content }));
     },
@@ -52,11 +60,11 @@ export async function notifyManagersOfOffer(
   offer: StoredOffer,
   title: string,
 ): Promise<void> {
-  const body = describeOffer(offer, (await getCompany(context)).timeZone);
+  const body = describeOffer(offer, await getSiteZone(context, offer.siteId));
   await notifyManagers(context, {
     title,
     body,
     data: { offerId: offer.id },
-    namedUserIds: [context.caller.userId, offer.userId],
+    namedUserIds: listNamedUserIds(context, offer),
   });
 }

@@ -1,13 +1,15 @@
 import { ApiError } from '@scheduling/domain/api/errors';
 import type { ManagedOffer } from '@scheduling/domain/api/offers';
 import type { Vacancy } from '@scheduling/domain/api/vacancies';
-import { hasEnded, type Period } from '@scheduling/domain/shifts/period';
+import { hasEnded } from '@scheduling/domain/shifts/period';
 
 import { countRows } from '../../db/expressions';
 import type { CallerContext, Input } from '../../operation';
-import { findCandidates } from '../vacancies/candidates';
 import { lockVacancy } from '../vacancies/vacancies';
 
+import { listEligibleRecipients } from './eligible-recipients';
+import type { SitePeriod } from './nearby-cover';
+import { getCurrentState } from './offer-state';
 import { getManagedOffer } from './read-offers';
 import { insertOffer, sendOffer } from './send-offer';
 import { selectOffers, type StoredOffer, updateOffer } from './stored-offers';
@@ -21,29 +23,28 @@ export async function offerVacancy(
   const vacancy = await lockVacancy(context, id);
   if (hasEnded(vacancy, context.now)) throw new ApiError('shift_ended');
   const { site, startAt, endAt } = vacancy;
+  const details = { kind: 'vacancy' as const, site, startAt, endAt };
   // Equal vacancies reuse ids, so a release's id may be that of an offer for another of them.
-  const openOffer = releasedShiftId ? undefined : await findOpenOffer(context, vacancy);
-  const isOutdated = openOffer !== undefined && (await wasVacatedAgain(context, openOffer));
-  if (isOutdated) await updateOffer(context, openOffer.id, { state: 'withdrawn' });
+  const openOffer = releasedShiftId ? undefined : await reuseOpenOffer(context, vacancy);
   const offer =
-    (isOutdated ? undefined : openOffer) ??
-    (await insertOffer(context, {
-      kind: 'vacancy',
-      vacancyId: id,
-      shiftId: releasedShiftId,
-      site,
-      startAt,
-      endAt,
-    }));
+    openOffer ??
+    (await insertOffer(context, { ...details, vacancyId: id, shiftId: releasedShiftId }));
 
-  await sendOffer(context, offer, await findCandidates(context, vacancy, userIds));
+  await sendOffer(context, offer, await listEligibleRecipients(context, details, userIds));
   return getManagedOffer(context, offer);
 }
 
-function findOpenOffer(context: CallerContext, { id, startAt, endAt }: Vacancy) {
-  return selectOffers(context)
+/** Returns the vacancy's open offer, or withdraws it if it is outdated. */
+async function reuseOpenOffer(
+  context: CallerContext,
+  { id, startAt, endAt }: Vacancy,
+): Promise<StoredOffer | undefined> {
+  const offer = await selectOffers(context)
     .where((eb) => eb.and({ vacancyId: id, startAt, endAt, state: 'open' }))
     .executeTakeFirst();
+  if (!offer || !(await wasVacatedAgain(context, offer))) return offer;
+  await updateOffer(context, offer.id, { state: 'withdrawn' });
+  return undefined;
 }
 
 /** If so, the recipients may have seen the offer as taken, and need a new one. */
@@ -59,14 +60,19 @@ async function wasVacatedAgain(
   return (await countRows(cancellations)) > 0;
 }
 
-/** Stores the state of offers whose post was filled directly, so a new vacancy cannot reopen them. */
-export async function closeFilledOffers(
-  { db, caller: { companyId } }: CallerContext,
-  { siteId, startAt, endAt }: Period & { siteId: string },
+/** Stores the state of offers that a change of plan has ended, so a new vacancy cannot reopen them. */
+export async function closeEndedOffers(
+  context: CallerContext,
+  { siteId, startAt, endAt }: SitePeriod,
 ): Promise<void> {
-  await db
-    .updateTable('offers')
-    .set({ state: 'filled' })
-    .where((eb) => eb.and({ companyId, siteId, startAt, endAt, kind: 'vacancy', state: 'open' }))
+  const offers = await selectOffers(context)
+    .where((eb) => eb.and({ siteId, kind: 'vacancy', state: 'open' }))
+    .where('startAt', '<', endAt)
+    .where('endAt', '>', startAt)
     .execute();
+  for (const offer of offers) {
+    const state = await getCurrentState(context, offer);
+    if (state !== 'open')
+      await updateOffer(context, offer.id, { state: state === 'filled' ? state : 'withdrawn' });
+  }
 }

@@ -6,10 +6,12 @@ import { isExchange, isUndecided } from '@scheduling/domain/offers/offer-kinds';
 import { withSystemAccess } from '../../db/database';
 import { countRows } from '../../db/expressions';
 import type { CallerContext, Input } from '../../operation';
+import { getSite } from '../sites/read-sites';
 
+import { getCurrentState } from './offer-state';
 import {
-  getCurrentState,
   getStoredOffer,
+  isOwnExchange,
   selectOffers,
   selectRecipients,
   selectRecipientsWithShift,
@@ -25,50 +27,25 @@ function listUnendedOffers(context: CallerContext): Promise<StoredOffer[]> {
 }
 
 async function describeOffer(context: CallerContext, offer: StoredOffer) {
-  const {
-    id,
-    kind,
-    userName,
-    siteName,
-    siteAddress,
-    startAt,
-    endAt,
-    headcount,
-    note,
-    vacancyId,
-    returnShift,
-  } = offer;
-  const colleague = isExchange(offer)
-    ? await selectRecipients(context, id).select('userName').executeTakeFirst()
-    : undefined;
-  const state = await getCurrentState(context, offer);
-  return {
-    id,
-    kind,
-    state,
-    userName,
-    siteName,
-    siteAddress,
-    startAt,
-    endAt,
-    headcount,
-    note,
-    vacancyId,
-    returnShift,
-    colleagueName: colleague?.userName ?? null,
-  };
+  const { companyId, userId, siteId, shiftId, createdAt, ...shownFields } = offer;
+  const [state, colleague] = await Promise.all([
+    getCurrentState(context, offer),
+    isExchange(offer)
+      ? selectRecipients(context, offer.id).select('userName').executeTakeFirst()
+      : undefined,
+  ]);
+  return { ...shownFields, state, colleagueName: colleague?.userName ?? null };
 }
 
 async function describeOwnOffer(context: CallerContext, offer: StoredOffer): Promise<OwnOffer> {
-  const { userId } = context.caller;
   const description = await describeOffer(context, offer);
-  if (offer.userId === userId) {
+  if (isOwnExchange(context, offer)) {
     const shiftId = offer.state === 'filled' ? (offer.returnShift?.id ?? null) : offer.shiftId;
     return { ...description, isMadeByCaller: true, answer: null, shiftId };
   }
   const reply = await selectRecipientsWithShift(context, offer.id)
     .select(['answer', 'shifts.id as shiftId'])
-    .where('offerRecipients.userId', '=', userId)
+    .where('offerRecipients.userId', '=', context.caller.userId)
     .executeTakeFirstOrThrow();
   return { ...description, isMadeByCaller: false, ...reply };
 }
@@ -77,8 +54,9 @@ async function describeManagedOffer(
   context: CallerContext,
   offer: StoredOffer,
 ): Promise<ManagedOffer> {
-  const [description, recipientCount, answers] = await Promise.all([
+  const [description, { timeZone }, recipientCount, answers] = await Promise.all([
     describeOffer(context, offer),
+    getSite(context, { id: offer.siteId }),
     countRows(selectRecipients(context, offer.id)),
     selectRecipientsWithShift(context, offer.id)
       .innerJoin('users', 'users.id', 'offerRecipients.userId')
@@ -90,7 +68,7 @@ async function describeManagedOffer(
       .$narrowType<{ answer: NotNull; answeredAt: NotNull }>()
       .execute(),
   ]);
-  return { ...description, recipientCount, answers };
+  return { ...description, site: { id: offer.siteId, timeZone }, recipientCount, answers };
 }
 
 export async function listOwnOffers(context: CallerContext): Promise<OwnOffer[]> {
@@ -113,9 +91,11 @@ export async function listManagedOffers(context: CallerContext): Promise<Managed
   const isCurrent = (offer: Pick<ManagedOffer, 'kind' | 'state'>) =>
     isUndecided(offer) || (offer.kind === 'call_out' && offer.state === 'filled');
   const offers = (await listUnendedOffers(context)).filter(isCurrent);
-  return (await Promise.all(offers.map((offer) => describeManagedOffer(context, offer)))).filter(
-    isCurrent,
+  const descriptions = await Promise.all(
+    offers.map((offer) => describeManagedOffer(context, offer)),
   );
+  // A description has the current state, which can differ from the stored one.
+  return descriptions.filter(isCurrent);
 }
 
 export async function getManagedOffer(

@@ -1,19 +1,19 @@
 import { ApiError } from '@scheduling/domain/api/errors';
 import type { Site } from '@scheduling/domain/api/sites';
-import type { Candidate } from '@scheduling/domain/api/vacancies';
 
 import { insertRows } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
 
+import type { Recipient } from './eligible-recipients';
 import { notifyGuardsOfOffer } from './offer-messages';
-import { getStoredOffer, selectRecipients, type StoredOffer } from './stored-offers';
+import { selectRecipients, type StoredOffer } from './stored-offers';
 
 type NewOffer = Pick<StoredOffer, 'kind' | 'startAt' | 'endAt'> &
-  Partial<Pick<StoredOffer, 'headcount' | 'note' | 'vacancyId' | 'shiftId' | 'shiftVersion'>> & {
+  Partial<Pick<StoredOffer, 'headcount' | 'note' | 'vacancyId' | 'shiftId'>> & {
     site: Site;
   };
 
-export async function insertOffer(
+export function insertOffer(
   context: CallerContext,
   { site, ...offer }: NewOffer,
 ): Promise<StoredOffer> {
@@ -23,7 +23,7 @@ export async function insertOffer(
     caller: { companyId, userId },
   } = context;
   const userName = db.selectFrom('users').select('fullName').where('id', '=', userId);
-  const { id } = await db
+  return db
     .insertInto('offers')
     .values({
       ...offer,
@@ -35,28 +35,27 @@ export async function insertOffer(
       siteName: site.name,
       siteAddress: site.address,
     })
-    .returning('id')
+    .returningAll()
+    .$castTo<StoredOffer>()
     .executeTakeFirstOrThrow();
-  return getStoredOffer(context, id);
 }
 
-/** Sends an offer to those of `candidates` who are eligible and do not have it yet. */
+/** Sends an offer to those of `eligibleRecipients` who do not have it yet. */
 export async function sendOffer(
   context: CallerContext,
   offer: StoredOffer,
-  candidates: Candidate[],
+  eligibleRecipients: Recipient[],
 ): Promise<void> {
-  const eligibleCandidates = candidates.filter(({ eligible }) => eligible);
-  if (eligibleCandidates.length === 0) throw new ApiError('nobody_eligible');
+  if (eligibleRecipients.length === 0) throw new ApiError('nobody_eligible');
 
   const earlierRecipients = await selectRecipients(context, offer.id).select('userId').execute();
   const earlierIds = new Set(earlierRecipients.map(({ userId }) => userId));
-  const recipients = eligibleCandidates
-    .filter(({ userId }) => !earlierIds.has(userId))
-    .map(({ userId, fullName }) => ({
+  const recipients = eligibleRecipients
+    .filter(({ id }) => !earlierIds.has(id))
+    .map(({ id, fullName }) => ({
       companyId: offer.companyId,
       offerId: offer.id,
-      userId,
+      userId: id,
       userName: fullName,
     }));
   await insertRows(context.db, 'offerRecipients', recipients);

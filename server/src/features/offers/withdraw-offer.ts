@@ -5,7 +5,8 @@ import { withSystemAccess } from '../../db/database';
 import type { CallerContext, Input } from '../../operation';
 
 import { notifyGuardsOfOffer } from './offer-messages';
-import { getStoredOffer, lockOffer, selectRecipients, updateOffer } from './stored-offers';
+import { lockOffer } from './offer-state';
+import { getStoredOffer, isOwnExchange, selectRecipients, updateOffer } from './stored-offers';
 
 export async function withdrawOffer(
   context: CallerContext,
@@ -13,13 +14,13 @@ export async function withdrawOffer(
 ): Promise<void> {
   const { db, caller } = context;
   const seenOffer = await getStoredOffer(context, id);
-  if (caller.role === 'employee' && seenOffer.userId !== caller.userId)
+  if (caller.role === 'employee' && !isOwnExchange(context, seenOffer))
     throw new ApiError('not_found');
 
   await withSystemAccess(db, async () => {
     const offer = await lockOffer(context, seenOffer, ['open', 'awaiting_approval']);
     await updateOffer(context, id, { state: 'withdrawn' });
-    // The many who were merely offered a vacancy are not woken for this.
+    // A vacancy or call-out can have thousands of recipients, who lose nothing and get no push.
     if (!isExchange(offer)) return;
     const parties = [offer, ...(await selectRecipients(context, id).select('userId').execute())];
     const otherIds = parties

@@ -11,6 +11,8 @@ import { assertManagerRemains, lockCompany } from '../people/edit-users';
 
 import { PERSONAL_TABLES } from './personal-tables';
 
+const ERASED_NAME = 'Erased person';
+
 interface ErasedUser {
   id: string;
   companyId: string;
@@ -26,7 +28,7 @@ export async function eraseUser(
   await db
     .updateTable('users')
     .set({
-      fullName: 'Erased person',
+      fullName: ERASED_NAME,
       email: getErasedEmail(id),
       phone: '',
       address: '',
@@ -43,6 +45,7 @@ export async function eraseUser(
   await assertManagerRemains(db, companyId);
 
   await eraseFiles({ db, now }, companyId, id);
+  await eraseOffers(db, id);
   for (const table of [...PERSONAL_TABLES, 'drafts', 'userSecrets'] as const)
     await db.deleteFrom(table).where('userId', '=', id).execute();
   await db
@@ -81,6 +84,20 @@ async function eraseFiles(
     .union(db.selectFrom('unattachedFiles').select('fileKey').where('fileKey', '^@', keyPrefix))
     .execute();
   for (const { fileKey } of files) await scheduleFileDeletion({ db, now }, fileKey);
+}
+
+/** The vacancies and call-outs that a manager has sent are the company's, and stay. */
+async function eraseOffers(db: Db, userId: string): Promise<void> {
+  await db
+    .deleteFrom('offers')
+    .where('userId', '=', userId)
+    .where('kind', 'in', ['handover', 'swap'])
+    .execute();
+  await db
+    .updateTable('offers')
+    .set({ userName: ERASED_NAME })
+    .where('userId', '=', userId)
+    .execute();
 }
 
 async function eraseHistory(db: Db, userId: string): Promise<void> {

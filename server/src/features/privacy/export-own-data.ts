@@ -20,7 +20,7 @@ async function collectRecords(db: Db, userId: string): Promise<Record<string, un
       .where('id', '=', userId)
       .executeTakeFirstOrThrow(),
   };
-  for (const table of [...PERSONAL_TABLES, 'shifts', 'deletionRequests'] as const) {
+  for (const table of [...PERSONAL_TABLES, 'offers', 'shifts', 'deletionRequests'] as const) {
     records[table] = await db.selectFrom(table).selectAll().where('userId', '=', userId).execute();
   }
   records.history = await db

@@ -5,7 +5,6 @@ export const PERSONAL_TABLES = [
   'timeOff',
   'absences',
   'offerRecipients',
-  'offers',
   'wishes',
   'workingTerms',
   'notifications',

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
+import { useDeviceTime } from '@/data/device-time';
 import { useApiQuery } from '@/data/use-api-query';
 import { ActionButton } from '@/ui/action-button';
 import { Button } from '@/ui/button';
@@ -32,14 +33,15 @@ export function OfferScreen() {
 
 function OfferDetails({ offer }: { offer: OwnOffer }) {
   const { id, state, shiftId, isMadeByCaller } = offer;
-  const hasWon = shiftId !== null && (!isMadeByCaller || state === 'filled');
+  const { zone } = useDeviceTime();
+  const hasReceivedShift = shiftId !== null && (!isMadeByCaller || state === 'filled');
   const canAnswer = state === 'open' && !isMadeByCaller && offer.answer !== 'accepted';
 
   return (
     <>
-      <Notice tone={hasWon ? 'positive' : 'accent'} message={describeOwnOffer(offer)} />
-      <OfferSummary offer={offer} />
-      {hasWon && (
+      <Notice tone={hasReceivedShift ? 'positive' : 'accent'} message={describeOwnOffer(offer)} />
+      <OfferSummary offer={offer} zone={zone} />
+      {hasReceivedShift && (
         <Button
           label="Open the shift"
           variant="primary"

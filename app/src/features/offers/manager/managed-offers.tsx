@@ -1,4 +1,3 @@
-import { useDeviceTime } from '@/data/device-time';
 import { useApiQuery } from '@/data/use-api-query';
 import { Badge } from '@/ui/badge';
 import { LinkRow } from '@/ui/navigation/link-row';
@@ -8,6 +7,7 @@ import { isExchange } from '@scheduling/domain/offers/offer-kinds';
 import { describeDatedShift } from '@scheduling/domain/shifts/messages';
 import { formatCount } from '@scheduling/domain/text/format-count';
 
+import { useCompanyZone } from '../../company/use-company';
 import { offerKindBadges } from '../offer-summary';
 
 export function useManagedOffers() {
@@ -37,7 +37,7 @@ export function describeProgress({
 }
 
 export function ManagedOfferSection({ title, offers }: { title: string; offers: ManagedOffer[] }) {
-  const { zone } = useDeviceTime();
+  const companyZone = useCompanyZone();
   return (
     <PagedSection
       title={title}
@@ -46,7 +46,7 @@ export function ManagedOfferSection({ title, offers }: { title: string; offers: 
         <LinkRow
           href={`/manage/offer/${offer.id}`}
           title={describeProgress(offer)}
-          subtitle={describeDatedShift(offer, offer.siteName, zone)}
+          subtitle={describeDatedShift(offer, offer.siteName, offer.site.timeZone ?? companyZone)}
           trailing={<Badge {...offerKindBadges[offer.kind]} />}
         />
       )}
