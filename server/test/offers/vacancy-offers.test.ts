@@ -60,6 +60,20 @@ describe('offerVacancy', () => {
     for (const device of devices) expect(await listPushTitles(device)).toEqual(['Shift on offer']);
   });
 
+  it('widens the open offer after one of two equal vacancies was filled', async () => {
+    const company = await createTestCompany(server);
+    const { manager } = company;
+    await company.addUser();
+    await addNeed(company, { headcount: 2 });
+    const [firstVacancy, secondVacancy] = await manager.call('listVacancies', MAY_INSTANTS);
+    const { id } = await manager.call('offerVacancy', { id: firstVacancy.id });
+    await company.addShift();
+
+    const offer = await manager.call('offerVacancy', { id: secondVacancy.id });
+
+    expect(offer).toMatchObject({ id, vacancyId: secondVacancy.id });
+  });
+
   it('notifies everybody again when the post was filled and vacated meanwhile', async () => {
     const { manager, colleague, addShift, offer } = await createOffer();
     const device = await registerDevice(server, colleague);

@@ -14,7 +14,7 @@ const GROWTH_FACTOR = 4;
 function listEmployees({ db, caller }: CallerContext, search: string, count: number) {
   return db
     .selectFrom('users')
-    .select('id')
+    .select(['id', 'fullName'])
     .where((eb) => eb.and({ companyId: caller.companyId, role: 'employee', active: true }))
     .$if(search !== '', (query) => query.where(containsText(['fullName'], search)))
     .orderBy('fullName')
@@ -34,7 +34,9 @@ export async function listEligibleColleagues(
     for (let count = GROWTH_FACTOR * limit; ; count *= GROWTH_FACTOR) {
       const employees = await listEmployees(context, search, count);
       const userIds = employees.map(({ id }) => id);
-      const colleagues = await listEligibleRecipients(context, exchange, userIds);
+      const recipients = await listEligibleRecipients(context, exchange, userIds);
+      const eligibleIds = new Set(recipients.map(({ id }) => id));
+      const colleagues = employees.filter(({ id }) => eligibleIds.has(id));
       const page = pageArray(colleagues, { limit, cursor });
       if (page.nextCursor || employees.length < count) return page;
     }

@@ -2,10 +2,11 @@ import { ApiError } from '@scheduling/domain/api/errors';
 import type { ManagedOffer } from '@scheduling/domain/api/offers';
 import type { Vacancy } from '@scheduling/domain/api/vacancies';
 import { hasEnded } from '@scheduling/domain/shifts/period';
+import { getNeedId } from '@scheduling/domain/vacancies/vacancy-id';
 
 import { countRows } from '../../db/expressions';
 import type { CallerContext, Input } from '../../operation';
-import { lockVacancy } from '../vacancies/vacancies';
+import { listEqualVacancies, lockVacancy } from '../vacancies/vacancies';
 
 import { listEligibleRecipients } from './eligible-recipients';
 import type { SitePeriod } from './nearby-cover';
@@ -35,16 +36,33 @@ export async function offerVacancy(
 }
 
 /** Returns the vacancy's open offer, or withdraws it if it is outdated. */
-async function reuseOpenOffer(
-  context: CallerContext,
-  { id, startAt, endAt }: Vacancy,
-): Promise<StoredOffer | undefined> {
-  const offer = await selectOffers(context)
-    .where((eb) => eb.and({ vacancyId: id, startAt, endAt, state: 'open' }))
-    .executeTakeFirst();
-  if (!offer || !(await wasVacatedAgain(context, offer))) return offer;
-  await updateOffer(context, offer.id, { state: 'withdrawn' });
-  return undefined;
+async function reuseOpenOffer(context: CallerContext, vacancy: Vacancy) {
+  const offer = await findOpenOffer(context, vacancy);
+  if (!offer) return undefined;
+  if (await wasVacatedAgain(context, offer)) {
+    await updateOffer(context, offer.id, { state: 'withdrawn' });
+    return undefined;
+  }
+  await updateOffer(context, offer.id, { vacancyId: vacancy.id });
+  return offer;
+}
+
+/** Filling any of a need's equal vacancies removes the first id, which an open offer may hold. */
+async function findOpenOffer(context: CallerContext, vacancy: Vacancy) {
+  const { siteId, startAt, endAt } = vacancy;
+  const offers = await selectOffers(context)
+    .where((eb) => eb.and({ siteId, startAt, endAt, state: 'open' }))
+    .execute();
+  const exactMatch = offers.find(({ vacancyId }) => vacancyId === vacancy.id);
+  if (exactMatch || offers.length === 0) return exactMatch;
+
+  const currentIds = (await listEqualVacancies(context, vacancy)).map(({ id }) => id);
+  return offers.find(
+    ({ vacancyId }) =>
+      vacancyId !== null &&
+      getNeedId(vacancyId) === getNeedId(vacancy.id) &&
+      !currentIds.includes(vacancyId),
+  );
 }
 
 /** If so, the recipients may have seen the offer as taken, and need a new one. */
