@@ -108,6 +108,16 @@ test('a published shift moves only after the question is confirmed', async ({
     .toMatchObject([{ userName: 'Jonas Brandt', date: '2027-05-13', version: 2 }]);
 });
 
+test('Tab leaves the board', async ({ company, openApp }) => {
+  await addDraft(company, tuesday);
+  const page = await openBoard(company, openApp, { viewport: { width: 1000, height: 400 } });
+  await getTile(page, 'Draft, Amira Haddad').click();
+
+  await page.keyboard.press('Tab');
+
+  await expect(page.getByRole('application')).not.toBeFocused();
+});
+
 test('the keyboard copies and deletes', async ({ company, openApp }) => {
   await addDraft(company, tuesday);
   const page = await openBoard(company, openApp);

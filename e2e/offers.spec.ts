@@ -107,3 +107,11 @@ test('shows the answers to a call-out as they come, and ends it', async ({ compa
   await getButton(managerPage.getByRole('dialog'), 'End call-out now').click();
   await expect(getText(managerPage, /^Ended\./)).toBeVisible();
 });
+
+test('offers no replacement for a shift that is over', async ({ company, openApp }) => {
+  const { id } = await company.addShift(buildPeriod('2027-05-09', '10:00', '18:00'));
+
+  const page = await openApp(company.manager, { path: `/manage/cover/${id}` });
+
+  await expect(getText(page, 'This shift is over')).toBeVisible();
+});

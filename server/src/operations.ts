@@ -98,7 +98,7 @@ import { exportHoursCsv, exportHoursXlsx } from './features/reports/export-hours
 import { listHolidayRegions } from './features/reports/holidays';
 import { getHoursTotal, listHours } from './features/reports/hours';
 import { exportLicensingProof, listLicensingProof } from './features/reports/licensing-proof';
-import { changeRoster } from './features/roster/apply-changes';
+import { changeRoster } from './features/roster/change-roster';
 import { discardDrafts, getDraft, publishDrafts } from './features/roster/drafts';
 import { listEntryObjections } from './features/roster/evaluated-entries';
 import { copyWeeks, repeatWeekly } from './features/roster/repeat-entries';

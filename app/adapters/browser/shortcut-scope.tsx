@@ -1,6 +1,12 @@
-import type { KeyboardEvent } from 'react';
+import type { FocusEvent, KeyboardEvent } from 'react';
 
 import type { ShortcutScopeProps } from '@/ports';
+
+/** A clicked child that is moved or scrolled away would take the keyboard focus with it. */
+function reclaimFocus({ target, currentTarget }: FocusEvent<HTMLElement>) {
+  // A child that Tab has reached keeps the focus, or Tab could never leave the scope.
+  if (!target.matches(':focus-visible')) currentTarget.focus({ preventScroll: true });
+}
 
 export function ShortcutScope({ label, shortcuts, children }: ShortcutScopeProps) {
   function runShortcut(event: KeyboardEvent) {
@@ -21,8 +27,7 @@ export function ShortcutScope({ label, shortcuts, children }: ShortcutScopeProps
       aria-label={label}
       tabIndex={0}
       onKeyDown={runShortcut}
-      // A focused child that is moved or scrolled away would take the keyboard focus with it.
-      onFocus={({ currentTarget }) => currentTarget.focus({ preventScroll: true })}
+      onFocus={reclaimFocus}
       style={{ display: 'flex', flex: 1, flexDirection: 'column', minHeight: 0 }}
     >
       {children}

@@ -39,7 +39,7 @@ export function ListRow({
     <>
       {icon && <Icon glyph={icon} />}
       {leading}
-      <Row fill wrap gap="xs">
+      <Row fill wrap gap="sm">
         <Column gap="none" style={styles.text}>
           {typeof title === 'string' ? <Text variant="strong">{title}</Text> : title}
           {subtitle ? (
@@ -90,7 +90,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 146 },
   rowBesideActions: { flexGrow: 1, flexShrink: 1, flexBasis: 176 },
   narrowEndPadding: { paddingRight: spacing.sm },
   actions: { paddingRight: spacing.md, paddingVertical: spacing.sm },

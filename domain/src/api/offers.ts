@@ -16,8 +16,6 @@ export type ReturnShift = Infer<typeof returnShift>;
 const offerState = oneOf('open', 'awaiting_approval', 'filled', 'declined', 'withdrawn', 'lapsed');
 export type OfferState = Infer<typeof offerState>;
 
-const exchangeKind = oneOf('handover', 'swap');
-
 const offerFields = {
   id: uuid,
   kind: oneOf('vacancy', 'call_out', 'handover', 'swap'),
@@ -104,13 +102,8 @@ export const offerEndpoints = defineEndpoints({
     method: 'GET',
     path: '/shifts/{id}/colleagues',
     access: 'employee',
-    summary:
-      "List the names of the colleagues who could take one of the caller's shifts, by default in a hand-over.",
-    input: object({
-      kind: optional(exchangeKind),
-      search: optional(text({ allowEmpty: true })),
-      ...pagingFields,
-    }),
+    summary: "List the names of the colleagues who could take one of the caller's shifts.",
+    input: object({ search: optional(text({ allowEmpty: true })), ...pagingFields }),
     output: list(object({ id: uuid, fullName: text() })),
     isPaged: true,
   },
@@ -119,7 +112,7 @@ export const offerEndpoints = defineEndpoints({
     path: '/shifts/{id}/exchange',
     access: 'employee',
     summary: 'Ask a colleague to take a shift, or to swap it for one of theirs.',
-    input: object({ kind: exchangeKind, userId: uuid }),
+    input: object({ kind: oneOf('handover', 'swap'), userId: uuid }),
     output: ownOffer,
   },
   decideExchange: {

@@ -140,9 +140,11 @@ export async function withSystemAccess<Result>(
   db: Db,
   step: () => Promise<Result>,
 ): Promise<Result> {
-  const { rows } = await sql<{ role: string }>`select caller_role() as role`.execute(db);
   const setRole = (role = '') => sql`select set_config('app.role', ${role}, true)`.execute(db);
-  await setRole('system');
+  const [{ rows }] = await Promise.all([
+    sql<{ role: string }>`select caller_role() as role`.execute(db),
+    setRole('system'),
+  ]);
   // No `finally`: an error ends the transaction, and the setting with it.
   const result = await step();
   await setRole(rows[0]?.role);

@@ -55,3 +55,13 @@ it('does not offer the rest of the shift to the guard who reported sick', async 
 
   expect(await guard.call('listOwnOffers')).toEqual([]);
 });
+
+it('releases a guard who has been given time off during the shift', async () => {
+  const { manager, guard, addShift } = await createTestCompany(server);
+  const { id } = await addShift();
+  server.clock.set(TEN_PM);
+  const dates = { fromDate: '2027-05-15', untilDate: '2027-05-17' };
+  await manager.call('grantTimeOff', { id: guard.id, ...dates });
+
+  expect((await manager.request('releaseShift', { id })).status).toBe(200);
+});

@@ -109,3 +109,11 @@ it('refuses an answer after the manager has ended it', async () => {
 
   expect((await acceptOffer(guard, offer, ARRIVAL)).body.code).toBe('offer_closed');
 });
+
+it('can be ended after a responder was disabled', async () => {
+  const { manager, guard, offer } = await createCallOut();
+  await acceptOffer(guard, offer, ARRIVAL);
+  await manager.call('updateUser', { id: guard.id, active: false });
+
+  expect((await manager.request('endCallOut', { id: offer.id })).status).toBe(200);
+});

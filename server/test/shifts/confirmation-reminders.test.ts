@@ -60,3 +60,16 @@ it.each([
 
   expect(await device.listPushes()).toEqual([]);
 });
+
+it('reminds of a shift that was moved away from a reported absence', async () => {
+  const { manager, guard, device, id } = await createAssignedShift();
+  await guard.call('reportAbsence', { id, reason: 'Fever' });
+  const period = { startAt: '2027-05-22T18:00+02:00', endAt: '2027-05-23T02:00+02:00' };
+  await manager.call('updateShift', { id, ...period });
+
+  await runJobAt('2027-05-21T18:00+02:00');
+
+  expect((await device.listPushes()).map(({ title }) => title)).toContain(
+    'Please confirm your shift',
+  );
+});

@@ -1,7 +1,15 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildPeriod } from '../../../domain/test/support/periods';
-import { addDraft, addNeed, MAY_DATES, MAY_INSTANTS, SATURDAY_NEED } from '../support/roster';
+import {
+  addDraft,
+  addNeed,
+  buildDraftCreation,
+  buildUpdate,
+  MAY_DATES,
+  MAY_INSTANTS,
+  SATURDAY_NEED,
+} from '../support/roster';
 import { setUpServer } from '../support/set-up-server';
 import { createTestCompany } from '../support/test-company';
 
@@ -146,4 +154,21 @@ describe('a one-off vacancy', () => {
 
     expect((await manager.request('createVacancy', input)).status).toBe(422);
   });
+});
+
+it('keeps a one-off post filled when a colleague takes over the rest of its shift', async () => {
+  const company = await createTestCompany(server);
+  await company.manager.call('createVacancy', { siteId: company.site.id, ...saturdayNight });
+  const shift = await company.addShift();
+  const { id: userId } = await company.addUser();
+  const splitAt = '2027-05-15T22:00+02:00';
+
+  await company.manager.call('changeRoster', {
+    changes: [
+      buildUpdate(shift, { endAt: splitAt }),
+      { ...buildDraftCreation(company, { userId, startAt: splitAt }), isDraft: false },
+    ],
+  });
+
+  expect(await listVacancies(company)).toEqual([]);
 });

@@ -29,7 +29,7 @@ export function InboxScreen() {
       actions={
         hasUnread && (
           <ActionButton
-            label="All read"
+            label="Mark all read"
             icon={CheckCheck}
             variant="masthead"
             endpoint={notificationEndpoints.markNotificationsRead}

@@ -43,7 +43,6 @@ export function WishesScreen() {
             trailing={
               <ActionButton
                 label="Remove"
-                variant="plain"
                 endpoint={preferenceEndpoints.deleteWish}
                 input={{ id: wish.id }}
                 successMessage="Wish removed"

@@ -1,11 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
 
+import { useDeviceTime } from '@/data/device-time';
 import { useApiQuery } from '@/data/use-api-query';
 import { usePagedQuery } from '@/data/use-paged-query';
+import { EmptyState } from '@/ui/empty-state';
+import { LinkButton } from '@/ui/navigation/link-button';
 import { Screen } from '@/ui/screen/screen';
 import { WhenLoaded } from '@/ui/screen/scroll-body';
 import { shiftEndpoints } from '@scheduling/domain/api/shifts';
 import { vacancyEndpoints } from '@scheduling/domain/api/vacancies';
+import { hasEnded } from '@scheduling/domain/shifts/period';
 
 import { CandidateList } from './candidate-list';
 
@@ -24,12 +29,28 @@ export function VacancyScreen() {
 
 export function ReplacementScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const { now } = useDeviceTime();
   const query = useApiQuery(shiftEndpoints.getManagedShift, { id });
   const candidates = usePagedQuery(vacancyEndpoints.listShiftCandidates, { id });
   return (
     <Screen title="Find a replacement" subtitle={query.data?.site.name}>
       <WhenLoaded query={query}>
-        {(shift) => <CandidateList post={shift} candidates={candidates} />}
+        {(shift) =>
+          // An old message can lead here.
+          shift.state === 'cancelled' || hasEnded(shift, now) ? (
+            <EmptyState
+              icon={CalendarX}
+              title={
+                shift.state === 'cancelled' ? 'This shift was cancelled' : 'This shift is over'
+              }
+              message="If its post is still vacant, Home or the plan shows it."
+            >
+              <LinkButton label="Open the shift" href={`/manage/shift/${id}`} />
+            </EmptyState>
+          ) : (
+            <CandidateList post={shift} candidates={candidates} />
+          )
+        }
       </WhenLoaded>
     </Screen>
   );

@@ -74,7 +74,7 @@ export function Masthead({ title, subtitle, actions, toolbar }: MastheadProps) {
 
 const styles = StyleSheet.create({
   content: { paddingVertical: spacing.md },
-  titleRow: { minHeight: 54 },
+  titleRow: { minHeight: 54, alignContent: 'center' },
   exitButton: { marginLeft: -spacing.md },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
 });

@@ -28,13 +28,13 @@ export async function listEligibleColleagues(
   context: CallerContext,
   input: Input<'listEligibleColleagues'>,
 ) {
-  const { kind = 'handover', search = '', limit = limits.pageSize, cursor } = input;
-  const exchange = { ...(await getExchangeableShift(context, input.id)), kind };
+  const { search = '', limit = limits.pageSize, cursor } = input;
+  const shift = await getExchangeableShift(context, input.id);
   return withSystemAccess(context.db, async () => {
     for (let count = GROWTH_FACTOR * limit; ; count *= GROWTH_FACTOR) {
       const employees = await listEmployees(context, search, count);
       const userIds = employees.map(({ id }) => id);
-      const recipients = await listEligibleRecipients(context, exchange, userIds);
+      const recipients = await listEligibleRecipients(context, shift, userIds);
       const eligibleIds = new Set(recipients.map(({ id }) => id));
       const colleagues = employees.filter(({ id }) => eligibleIds.has(id));
       const page = pageArray(colleagues, { limit, cursor });

@@ -1,13 +1,12 @@
 import { ApiError } from '@scheduling/domain/api/errors';
 import type { RosterChange } from '@scheduling/domain/api/roster';
-import { needsReconfirmation } from '@scheduling/domain/shifts/assignment';
+import { type Assignment, needsReconfirmation } from '@scheduling/domain/shifts/assignment';
 import { buildShiftMessages } from '@scheduling/domain/shifts/messages';
 
 import { withSystemAccess } from '../../db/database';
 import { insertRows } from '../../db/expressions';
-import type { CallerContext, Input, Output } from '../../operation';
+import type { CallerContext, Output } from '../../operation';
 import { notifyUsers } from '../notifications/notify-users';
-import { lockVacancy } from '../vacancies/vacancies';
 
 import { lockChanges, type LockedChange } from './lock-changes';
 import {
@@ -66,21 +65,26 @@ export async function applyChanges(
   };
 }
 
-export async function changeRoster(
-  context: CallerContext,
-  { changes, stopOnWarnings }: Input<'changeRoster'>,
-) {
-  for (const { vacancyId } of changes) {
-    if (vacancyId) await lockVacancy(context, vacancyId);
-  }
-  return applyChanges(context, changes, { stopOnWarnings });
+/** True if only the notes change, or the end moves to an earlier time after the start. */
+function addsNoWork(before: Assignment, after: Assignment): boolean {
+  const end = Date.parse(after.endAt);
+  const endsWithin = Date.parse(before.startAt) < end && end <= Date.parse(before.endAt);
+  return endsWithin && !needsReconfirmation(before, { ...after, endAt: before.endAt });
 }
 
-/** A change of notes alone is not evaluated, so it works even on a shift that breaks a rule. */
+/** A change that adds no work is not evaluated, so it works even on a shift that breaks a rule. */
 function evaluateChanges(facts: RosterFacts, changes: LockedChange[]) {
   const placedAssignments = [];
   for (const { shiftId, isDraft, before, after } of changes) {
-    if (before && after && !needsReconfirmation(before, after)) continue;
+    if (before && after && addsNoWork(before, after)) {
+      const person = facts.getPerson(after.userId);
+      person.bookings = person.bookings.map((booking) =>
+        booking.start === Date.parse(after.startAt)
+          ? { ...booking, end: Date.parse(after.endAt) }
+          : booking,
+      );
+      continue;
+    }
     if (before) releaseBooking(facts, before);
     if (after) placedAssignments.push({ ...after, shiftId, isDraft });
   }

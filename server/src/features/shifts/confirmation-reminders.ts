@@ -31,7 +31,9 @@ export function sendConfirmationReminders({
         join users on users.id = user_id
         where state = 'assigned' and active
           and start_at > ${now} and start_at <= ${now}::timestamptz + interval '24 hours'
-          and not exists (select from absences where shift_id = shifts.id and user_id = shifts.user_id)
+          and not exists (
+            select from absences where shift_id = shifts.id and user_id = shifts.user_id
+              and start_at < shifts.end_at and end_at > shifts.start_at)
           and not exists (
             select from history
             where record_id = shifts.id and occurred_at >= start_at - interval '24 hours'

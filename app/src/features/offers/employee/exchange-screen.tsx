@@ -24,7 +24,7 @@ export function ExchangeScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const [kind, setKind] = useState<keyof typeof explanationByKind>('handover');
   const [search, setSearch] = useState('');
-  const query = usePagedQuery(offerEndpoints.listEligibleColleagues, { id, kind, search });
+  const query = usePagedQuery(offerEndpoints.listEligibleColleagues, { id, search });
 
   return (
     <Screen title="Hand over or swap">

@@ -4,6 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UserSearch from 'lucide-react-native/icons/user-search';
 
+import { useDeviceTime } from '@/data/device-time';
 import { useApiQuery } from '@/data/use-api-query';
 import { ActionButton } from '@/ui/action-button';
 import { CallButton } from '@/ui/call-button';
@@ -16,6 +17,7 @@ import { Screen } from '@/ui/screen/screen';
 import { QueryBody } from '@/ui/screen/scroll-body';
 import { type ManagedShift, shiftEndpoints } from '@scheduling/domain/api/shifts';
 import { describeDatedShift } from '@scheduling/domain/shifts/messages';
+import { hasEnded } from '@scheduling/domain/shifts/period';
 
 import { AbsenceNotice } from '../../absences/absence-notice';
 import { useSiteZone } from '../../company/use-company';
@@ -38,6 +40,7 @@ export function ManagedShiftScreen() {
 function ManagedShiftDetails({ shift }: { shift: ManagedShift }) {
   const { id, version, user, site } = shift;
   const siteZone = useSiteZone(site);
+  const { now } = useDeviceTime();
 
   return (
     <>
@@ -79,7 +82,9 @@ function ManagedShiftDetails({ shift }: { shift: ManagedShift }) {
       )}
       {shift.state !== 'cancelled' && (
         <EntryTools entry={shift}>
-          <LinkRow title="Find a replacement" icon={UserSearch} href={`/manage/cover/${id}`} />
+          {!hasEnded(shift, now) && (
+            <LinkRow title="Find a replacement" icon={UserSearch} href={`/manage/cover/${id}`} />
+          )}
         </EntryTools>
       )}
       <HistorySection recordId={id} zone={siteZone.zone} />
