@@ -29,22 +29,24 @@ export async function listPossiblyAffectedUsers(
 
   const { rows } = await sql<{ userId: string }>`
     with names (name) as (${checkedNames}), held as (
-      select user_id, name, max(coalesce(least(valid_until, withdrawn_on), 'infinity')) as until_date
-      from qualifications where ${isInScope('userId')} and granted_on < ${earliestStart}::date
-      group by user_id, name
+      select user_id, name, coalesce(least(valid_until, withdrawn_on), 'infinity') as until_date
+      from qualifications where ${isInScope('userId')} and granted_on < (select ${earliestStart}::date)
+      union all
+      select id, name, '-infinity' from users, names where ${isInScope('id')}
+    ), lapsing as (
+      select user_id, name, max(until_date) as until_date from held group by user_id, name
+      having max(until_date) < (
+        select max(start_at)::date + 3 from shifts where ${isInScope('userId')} and start_at < ${horizon})
     ), causes (user_id, from_date, until_date, lapsing_names) as (
       select id, '-infinity'::date, 'infinity'::date, null::text[]
       from users where ${isInScope('id')} and active is false
       union all
       select user_id, from_date, until_date, null from time_off
       where ${isInScope('userId')} and state = 'approved' and until_date >= ${earliestStart}::date - 2
+        and from_date - 2 < ${horizon}::timestamptz
       union all
-      select users.id, min(coalesce(until_date, '-infinity')), 'infinity', array_agg(names.name)
-      from users cross join names
-      left join held on held.user_id = users.id and held.name = names.name
-      where ${isInScope('users.id')} and coalesce(until_date, '-infinity') - 2 < (
-        select max(start_at) from shifts where ${isInScope('userId')} and start_at < ${horizon})
-      group by users.id
+      select user_id, min(until_date), 'infinity', array_agg(name)
+      from lapsing join names using (name) group by user_id
     ), affected_periods as materialized (
       -- Materialized, because under row-level security an index cannot use computed bounds.
       select user_id, lapsing_names, greatest(${earliestStart}, from_date - 2) as min_start,
