@@ -8,17 +8,18 @@ import {
   waitUntilLoaded,
 } from './support/demo-company';
 import { DESK } from './support/device';
+import { waitUntilSettled } from './support/network';
 
 const SMALL_PHONE = { width: 320, height: 640 };
 
 async function findViolations(page: Page): Promise<string[]> {
-  await page.emulateMedia({ colorScheme: 'light' });
   const light = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();
   // Only the colours differ in the dark scheme.
   await page.emulateMedia({ colorScheme: 'dark' });
+  await waitUntilSettled(page);
   const dark = await new AxeBuilder({ page }).setLegacyMode().withRules('color-contrast').analyze();
 
   return [...light.violations, ...dark.violations]
@@ -51,6 +52,7 @@ for (const { account, screens, viewport, pathPattern } of tours) {
 
     const violations = [];
     for (const path of paths) {
+      await page.emulateMedia({ colorScheme: 'light' });
       await page.goto(path);
       await waitUntilLoaded(page);
       violations.push(...(await findViolations(page)));

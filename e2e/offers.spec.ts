@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { buildPeriod } from '../domain/test/support/periods';
-import { setReadyForDuty } from '../server/test/support/offers';
+import { setReadyForDuty, THURSDAY_PERIOD } from '../server/test/support/offers';
 
 import { PHONE } from './support/device';
 import { test } from './support/fixtures';
@@ -50,14 +50,11 @@ test('covers a sick call with two taps by the manager', async ({ server, company
   await expect(getText(loserPage, 'Taken by somebody else.')).toBeVisible();
 });
 
-test('swaps two overlapping shifts once the manager approves', async ({ company, openApp }) => {
+test('swaps two shifts once the manager approves', async ({ company, openApp }) => {
   const { manager, guard, addUser, addShift } = company;
   const colleague = await addUser();
   const shift = await addShift();
-  const returnShift = await addShift({
-    userId: colleague.id,
-    ...buildPeriod('2027-05-15', '22:00', '06:00'),
-  });
+  const returnShift = await addShift({ userId: colleague.id, ...THURSDAY_PERIOD });
 
   const guardPage = await openApp(guard, { path: `/shift/${shift.id}` });
   await getButton(guardPage, 'Hand over or swap').click();

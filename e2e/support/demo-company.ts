@@ -9,6 +9,7 @@ import { startTestServer, type TestServer } from '../../server/test/support/star
 import { signInDirectly } from '../../server/test/support/test-company';
 
 import { test } from './fixtures';
+import { waitUntilSettled } from './network';
 
 async function findId(server: TestServer, query: string, values = []): Promise<string> {
   const [{ id }] = await server.queryAsSystem(`${query} limit 1`, values);
@@ -81,5 +82,5 @@ export async function listDemoPaths(
 export async function waitUntilLoaded(page: Page): Promise<void> {
   await expect(page.getByRole('heading').first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-  await page.waitForLoadState('networkidle');
+  await waitUntilSettled(page);
 }

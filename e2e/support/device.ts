@@ -4,6 +4,8 @@ import type { Browser, BrowserContextOptions } from '@playwright/test';
 
 import type { TestServer } from '../../server/test/support/start-test-server';
 
+import { installFetchCounter, waitUntilSettled } from './network';
+
 export const PHONE = { width: 390, height: 844 };
 export const DESK = { width: 1440, height: 900 };
 
@@ -54,6 +56,7 @@ export async function openDevice(
     ...options,
   });
   await context.clock.install({ time: server.clock.now() });
+  await installFetchCounter(context);
   // Subscribing needs the browser maker's push service; `push-service.ts` stands in for it.
   await context.addInitScript((endpoint) => {
     PushManager.prototype.subscribe = async () => ({ endpoint });
@@ -71,5 +74,6 @@ export async function openDevice(
       consoleErrors.push(message.text());
   });
   await page.goto(path);
+  await waitUntilSettled(page);
   return { page, consoleErrors };
 }

@@ -125,7 +125,8 @@ it('warns once about each expiry date when a correction is undone', async () => 
 
 it('warns once each about a qualification and a document with the same id', async () => {
   const { addLicence, addCertificate, collectWarnings } = await createGuardWithDevice();
-  await addCertificate({ id: (await addLicence()).id });
+  const ids = [(await addCertificate()).id, (await addLicence()).id];
+  await server.queryAsSystem('update qualifications set id = $1 where id = $2', ids);
 
   expect(await collectWarnings()).toHaveLength(2);
   expect(await collectWarnings()).toHaveLength(0);
