@@ -64,7 +64,7 @@ test('swaps two shifts once the manager approves', async ({ company, openApp }) 
 
   const colleaguePage = await openApp(colleague);
   await getText(colleaguePage, /^Amira Haddad asks to swap/).click();
-  await colleaguePage.getByRole('radio', { name: /22:00–06:00/ }).click();
+  await colleaguePage.getByRole('radio', { name: /20 May/ }).click();
   await getButton(colleaguePage, 'Agree to swap').click();
   await expect(getText(colleaguePage, /^Waiting for a manager/)).toBeVisible();
 

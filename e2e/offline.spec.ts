@@ -111,7 +111,6 @@ test('keeps cached shifts and offers a retry after the 10 s timeout', async ({
   const page = await openApp(company.guard);
   await expect(getText(page, 'Assigned')).toBeVisible();
   await waitForServiceWorker(page);
-  await page.waitForLoadState('networkidle');
   await page.context().route('**/api/**', () => undefined);
   await company.guard.call('confirmShift', { id });
   await page.reload();

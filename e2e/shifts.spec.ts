@@ -32,7 +32,6 @@ test('a shift that moved after it was shown is not confirmed', async ({ company,
   await company.guard.call('updateProfile', { timeZone: 'Europe/Berlin' });
   const page = await openApp(company.guard, { path: `/shift/${id}` });
   await expect(getText(page, '18:00–02:00')).toBeVisible();
-  await page.waitForLoadState('networkidle');
   await company.manager.call('updateShift', { id, ...buildPeriod('2027-05-15', '06:00', '14:00') });
 
   await getButton(page, /^Confirm Sat 18:00/).click();

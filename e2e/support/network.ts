@@ -27,7 +27,7 @@ export async function waitUntilSettled(page: Page) {
       .slice(-SETTLED_SAMPLE_COUNT)
       .every((sample) => sample.started === started && sample.pending === 0);
   }
-  await page.locator('#root', { hasText: /\S/ }).waitFor({ timeout: 30_000 });
+  await expect(page.locator('body')).toHaveText(/\S/, { useInnerText: true, timeout: 30_000 });
   await expect.poll(sampleIsSettled, { intervals: [100], timeout: 30_000 }).toBe(true);
 }
 
