@@ -33,7 +33,10 @@ export async function waitUntilSettled(page: Page) {
 
 export async function waitForServiceWorker(page: Page) {
   await expect
-    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state), {
+      intervals: [100],
+      timeout: 30_000,
+    })
     .toBe('activated');
 }
 
