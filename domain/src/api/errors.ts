@@ -68,6 +68,10 @@ const errorCatalog = {
   document_exists: { status: 409, message: 'This document already has its file.' },
   document_approved: { status: 409, message: 'An approved document cannot be deleted.' },
   file_missing: { status: 409, message: 'Upload the file first.' },
+  too_many_documents: {
+    status: 409,
+    message: 'You can keep {limit} documents. Delete a pending or rejected one first.',
+  },
 
   file_too_large: { status: 413, message: 'The file is too large. The limit is {limit}.' },
   photo_too_large: {

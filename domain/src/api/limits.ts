@@ -4,6 +4,8 @@ export const limits = {
   /** Per session, or per address before sign-in. */
   requestsPerMinute: 6_000,
   documentBytes: 10_485_760,
+  /** Files that still wait for their document count too. */
+  documentsPerPerson: 500,
   photoPixels: 64_000_000,
   /** A larger photo is scaled down to this, not refused. */
   photoEdgePixels: 2_000,

@@ -4,12 +4,19 @@ import { fileTypeFromStream } from 'file-type/node';
 
 import { getFileExtension } from '@scheduling/domain/api/documents';
 import { ApiError } from '@scheduling/domain/api/errors';
+import { limits } from '@scheduling/domain/api/limits';
 
 import { withSystemAccess } from '../../db/database';
+import { countRows } from '../../db/expressions';
 import type { CallerContext, Download, Input, UploadContext } from '../../operation';
 
 import { normalizePhoto } from './normalize-photo';
-import { getFileKey, type MeasuredFile, recordUnattachedFile } from './unattached-files';
+import {
+  countUnattachedFiles,
+  getFileKey,
+  type MeasuredFile,
+  recordUnattachedFile,
+} from './unattached-files';
 
 /** No transaction is open while the bytes arrive, so a slow upload holds no database connection. */
 export async function uploadDocumentFile(
@@ -24,6 +31,7 @@ export async function uploadDocumentFile(
     await assertIdIsUnused(transaction, id);
     await recordUnattachedFile(transaction, temporaryKey);
     await recordUnattachedFile(transaction, fileKey);
+    await assertWithinDocumentLimit(transaction);
   });
 
   try {
@@ -82,6 +90,18 @@ async function assertIdIsUnused({ db, caller }: CallerContext, id: string): Prom
   // With a deleted document's id, a guard could swap the file that a manager is reviewing. With
   // the id of another record, they could add entries to its history.
   if (document || historyEntry) throw new ApiError('not_found');
+}
+
+async function assertWithinDocumentLimit(context: CallerContext): Promise<void> {
+  const { db, caller } = context;
+  const documentCount = await countRows(
+    db.selectFrom('documents').where('userId', '=', caller.userId),
+  );
+  if (documentCount + (await countUnattachedFiles(context)) > limits.documentsPerPerson) {
+    throw new ApiError('too_many_documents', {
+      values: { limit: String(limits.documentsPerPerson) },
+    });
+  }
 }
 
 function rethrowAsApiError(error: unknown): never {
