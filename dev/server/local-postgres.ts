@@ -43,10 +43,15 @@ export async function hasDatabase(name: string): Promise<boolean> {
 }
 
 /** Creates the database unless it exists, and returns its URL. */
-export async function ensureDatabase(name: string, template = 'template0'): Promise<string> {
+export async function ensureDatabase(
+  name: string,
+  template = 'template0',
+  strategy: 'wal_log' | 'file_copy' = 'wal_log',
+): Promise<string> {
   if (!(await hasDatabase(name))) {
     await runMaintenanceQuery(
-      `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(template)} encoding 'UTF8'`,
+      `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(template)}
+      encoding 'UTF8' strategy ${strategy}`,
     );
   }
   return getDatabaseUrl(name);

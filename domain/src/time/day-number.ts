@@ -2,8 +2,10 @@ import {
   addDays,
   addMonths,
   type CalendarDate,
+  getDayRange,
   getMonthOfDate,
   getToday,
+  type InstantRange,
   MILLISECONDS_PER_DAY,
 } from './calendar';
 import { memoizeZoneLookup } from './memoize-zone-lookup';
@@ -43,6 +45,10 @@ export function listDates({ fromDate, untilDate }: DateRange): CalendarDate[] {
   return Array.from({ length: toDayNumber(untilDate) - firstDay + 1 }, (_, index) =>
     fromDayNumber(firstDay + index),
   );
+}
+
+export function toInstantRange({ fromDate, untilDate }: DateRange, zone: string): InstantRange {
+  return { from: getDayRange(fromDate, zone).from, to: getDayRange(untilDate, zone).to };
 }
 
 /** The day on which `time`, in epoch milliseconds, falls in `zone`. */

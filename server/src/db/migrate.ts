@@ -12,8 +12,8 @@ import { CONNECT_TIMEOUT_MS, createPool } from './pool';
 
 const MIGRATIONS_DIRECTORY = new URL('migrations/', import.meta.url);
 
-/** Brings the schema up to date. Concurrent runs are serialised. */
-export async function migrate(url: string, logger: Logger): Promise<void> {
+/** Brings the schema up to date, or up to `lastFileName`. Concurrent runs are serialised. */
+export async function migrate(url: string, logger: Logger, lastFileName?: string): Promise<void> {
   const loginClient = await connectAsLoginRole(url);
   const pool = createPool({ connectionString: url, max: 2 }, logger);
   try {
@@ -21,7 +21,7 @@ export async function migrate(url: string, logger: Logger): Promise<void> {
     await loginClient.query(`select pg_advisory_lock(hashtext('migrate'))`);
     await grantCreateToOwnerRole(loginClient);
     await migrateJobQueue({ pgPool: pool, logger: createWorkerLogger(logger) });
-    await migrateSchema(pool, logger);
+    await migrateSchema(pool, logger, lastFileName);
     await assertRowSecurity(pool);
   } finally {
     await Promise.all([pool.end(), loginClient.end()]);
@@ -63,10 +63,12 @@ async function loadMigrations(): Promise<Record<string, Migration>> {
   return migrations;
 }
 
-async function migrateSchema(pool: pg.Pool, logger: Logger): Promise<void> {
+async function migrateSchema(pool: pg.Pool, logger: Logger, lastFileName?: string): Promise<void> {
   const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
   const migrator = new Migrator({ db, provider: { getMigrations: loadMigrations } });
-  const { error, results = [] } = await migrator.migrateToLatest();
+  const { error, results = [] } = await (lastFileName
+    ? migrator.migrateTo(lastFileName)
+    : migrator.migrateToLatest());
   if (error instanceof Error) throw new StartupError(`Migration failed: ${error.message}`);
   for (const { migrationName } of results) logger.info({ migrationName }, 'Migration applied');
 }

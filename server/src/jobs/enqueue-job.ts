@@ -6,6 +6,7 @@ import type { Db } from '../db/transaction-driver';
 export type JobName =
   | 'deliverPushes'
   | 'checkPushReceipts'
+  | 'compactShiftCounts'
   | 'deleteExpiredSignInData'
   | 'deleteUnattachedFiles'
   | 'executeAutoFillRuns'

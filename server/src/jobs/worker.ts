@@ -9,6 +9,7 @@ import { sendExpiryWarnings } from '../features/credentials/expiry-warnings';
 import { deleteUnattachedFiles } from '../features/documents/unattached-files';
 import { deliverPushes, resumePushDelivery } from '../features/notifications/deliver-pushes';
 import { checkPushReceipts } from '../features/notifications/push-receipts';
+import { compactShiftCounts } from '../features/reports/shift-counts';
 import { sendConfirmationReminders } from '../features/shifts/confirmation-reminders';
 import type { Services } from '../operation';
 
@@ -30,6 +31,7 @@ const jobs: Record<JobName, Job> = {
   sendExpiryWarnings: { run: sendExpiryWarnings, schedule: '*/5 * * * *' },
   deleteUnattachedFiles: { run: deleteUnattachedFiles, schedule: '20 * * * *' },
   deleteExpiredSignInData: { run: deleteExpiredSignInData, schedule: '10 3 * * *' },
+  compactShiftCounts: { run: compactShiftCounts, schedule: '40 3 * * *' },
 };
 
 const JOB_CONCURRENCY = 3;

@@ -139,7 +139,8 @@ it.each([{}, { month: '2027-13' }, { fromDate: '2027-05-01' }, { ...MAY, ...MAY_
 async function countReportedShifts({ manager, site }) {
   const [totals] = await manager.call('listHours', MAY);
   const proof = await manager.call('listLicensingProof', { siteId: site.id, ...MAY_DATES });
-  return { inHours: totals?.shiftCount ?? 0, inProof: proof.length };
+  const { shiftCount } = await manager.call('getHoursTotal', MAY);
+  return { inHours: totals?.shiftCount ?? 0, inTotal: shiftCount, inProof: proof.length };
 }
 
 it('counts neither drafts nor cancelled shifts', async () => {
@@ -147,7 +148,7 @@ it('counts neither drafts nor cancelled shifts', async () => {
   await company.manager.call('cancelShift', { id: (await company.addShift()).id });
   await addDraft(company);
 
-  expect(await countReportedShifts(company)).toEqual({ inHours: 0, inProof: 0 });
+  expect(await countReportedShifts(company)).toEqual({ inHours: 0, inTotal: 0, inProof: 0 });
 });
 
 async function createCompanyWithDisabledGuard() {
@@ -161,7 +162,7 @@ async function createCompanyWithDisabledGuard() {
 it('counts only the shifts that started before a guard was disabled', async () => {
   const company = await createCompanyWithDisabledGuard();
 
-  expect(await countReportedShifts(company)).toEqual({ inHours: 1, inProof: 1 });
+  expect(await countReportedShifts(company)).toEqual({ inHours: 1, inTotal: 1, inProof: 1 });
 });
 
 it('still omits the disabled period after the guard is enabled again', async () => {
@@ -170,5 +171,5 @@ it('still omits the disabled period after the guard is enabled again', async () 
 
   await company.manager.call('updateUser', { id: company.guard.id, active: true });
 
-  expect(await countReportedShifts(company)).toEqual({ inHours: 2, inProof: 2 });
+  expect(await countReportedShifts(company)).toEqual({ inHours: 2, inTotal: 2, inProof: 2 });
 });

@@ -28,15 +28,14 @@ export async function listPossiblyAffectedUsers(
     : sql`select distinct unnest(required_qualifications) from sites where company_id = ${companyId}`;
 
   const { rows } = await sql<{ userId: string }>`
-    with names (name) as (${checkedNames}), held as (
+    with names (name) as (${checkedNames}), held as not materialized (
       select user_id, name, coalesce(least(valid_until, withdrawn_on), 'infinity') as until_date
       from qualifications where ${isInScope('userId')} and granted_on < (select ${earliestStart}::date)
-      union all
-      select id, name, '-infinity' from users, names where ${isInScope('id')}
-    ), lapsing as (
-      select user_id, name, max(until_date) as until_date from held group by user_id, name
-      having max(until_date) < (
-        select max(start_at)::date + 3 from shifts where ${isInScope('userId')} and start_at < ${horizon})
+    ), lapsing (user_id, name) as (
+      select id, name from users, names where ${isInScope('id')} and not exists (
+        select from held where user_id = users.id and name = names.name and until_date >= (
+          select coalesce(max(start_at)::date + 3, '-infinity') from shifts
+          where ${isInScope('userId')} and start_at < ${horizon}))
     ), causes (user_id, from_date, until_date, lapsing_names) as (
       select id, '-infinity'::date, 'infinity'::date, null::text[]
       from users where ${isInScope('id')} and active is false
@@ -45,8 +44,10 @@ export async function listPossiblyAffectedUsers(
       where ${isInScope('userId')} and state = 'approved' and until_date >= ${earliestStart}::date - 2
         and from_date - 2 < ${horizon}::timestamptz
       union all
-      select user_id, min(until_date), 'infinity', array_agg(name)
-      from lapsing join names using (name) group by user_id
+      select user_id, min(last_date), 'infinity', array_agg(name) from lapsing, lateral (
+        select coalesce(max(until_date), '-infinity') as last_date from held
+        where user_id = lapsing.user_id and name = lapsing.name) as validity
+      group by user_id
     ), affected_periods as materialized (
       -- Materialized, because under row-level security an index cannot use computed bounds.
       select user_id, lapsing_names, greatest(${earliestStart}, from_date - 2) as min_start,

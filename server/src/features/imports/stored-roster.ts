@@ -2,10 +2,10 @@ import { groupBy } from '@scheduling/domain/collections/group-by';
 import type { ImportedRoster } from '@scheduling/domain/imports/shift-resolver';
 import { addDays } from '@scheduling/domain/time/calendar';
 
-import { anyOf } from '../../db/expressions';
+import { anyOf, matchesCompanyRows } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
 import { lockPeople } from '../roster/person-facts';
-import { getEnclosingRange, selectUserEntries } from '../roster/roster-entries';
+import { getEnclosingRange, selectEntriesInRange } from '../roster/roster-entries';
 
 export type StoredRoster = Awaited<ReturnType<typeof loadStoredRoster>>;
 
@@ -44,7 +44,8 @@ export async function lockStoredRoster(
 export async function loadStoredRoster(context: CallerContext, roster: ImportedRoster) {
   const { userIds, range } = getScope(roster);
   const [entries, timeOff] = await Promise.all([
-    selectUserEntries(context, range, userIds)
+    selectEntriesInRange(context, range)
+      .where(matchesCompanyRows(context.caller.companyId, 'userId', userIds))
       .select(['id', 'userId', 'siteId', 'startAt', 'endAt', 'notes', 'version', 'state'])
       .execute(),
     context.db

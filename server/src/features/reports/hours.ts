@@ -10,7 +10,7 @@ import {
   splitShiftHours,
   ZERO_TOTALS,
 } from '@scheduling/domain/reports/premium-hours';
-import { type DateRange, getMonthDates } from '@scheduling/domain/time/day-number';
+import { type DateRange, getMonthDates, toInstantRange } from '@scheduling/domain/time/day-number';
 
 import { matchesCompanyRows } from '../../db/expressions';
 import { selectPage } from '../../db/paging';
@@ -20,6 +20,7 @@ import { aggregateOwnerIds, groupByOwner } from '../roster/entry-times';
 
 import { selectCountedShifts } from './counted-shifts';
 import { listPublicHolidays } from './holidays';
+import { countShiftsByPeriod } from './shift-counts';
 
 export function resolveDates({ month, fromDate, untilDate }: Input<'getHoursTotal'>): DateRange {
   if (month && !fromDate && !untilDate) return getMonthDates(month);
@@ -59,7 +60,7 @@ export async function listHours(
   const dates = resolveDates(period);
   const rules = await loadPremiumRules(context, dates);
   const ownerColumn = by === 'site' ? 'siteId' : 'userId';
-  const shifts = selectCountedShifts(context.db, dates, rules.zone);
+  const shifts = selectCountedShifts(context.db, toInstantRange(dates, rules.zone));
 
   // LIMIT keeps this an index probe per owner; EXISTS may hash every shift of the period.
   const hasShift = shifts
@@ -97,11 +98,7 @@ export async function getHoursTotal(
 ): Promise<HourTotals> {
   const dates = resolveDates(period);
   const rules = await loadPremiumRules(context, dates);
-  const groups = await selectCountedShifts(context.db, dates, rules.zone)
-    .select(['startAt', 'endAt', sql<number>`count(*)::integer`.as('count')])
-    .where('companyId', '=', context.caller.companyId)
-    .groupBy(['startAt', 'endAt'])
-    .execute();
+  const groups = await countShiftsByPeriod(context, toInstantRange(dates, rules.zone));
   return groups
     .map((group) => multiplyTotals(splitShiftHours(group, rules), group.count))
     .reduce(addTotals, ZERO_TOTALS);

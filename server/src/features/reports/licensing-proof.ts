@@ -3,6 +3,7 @@ import { groupBy } from '@scheduling/domain/collections/group-by';
 import { PROOF_COLUMNS, toProofCells } from '@scheduling/domain/reports/proof-table';
 import { checkQualifications } from '@scheduling/domain/roster/blocking-rules';
 import { toHeldQualification, toSlot } from '@scheduling/domain/roster/facts';
+import { toInstantRange } from '@scheduling/domain/time/day-number';
 
 import type { CallerContext, Download, Input } from '../../operation';
 import { createSpreadsheetDownload } from '../../spreadsheets/spreadsheet-download';
@@ -19,7 +20,11 @@ export async function listLicensingProof(
     getSite(context, { id: siteId }),
     getSiteZone(context, siteId),
   ]);
-  const siteShifts = selectCountedShifts(context.db, dates, zone).where('siteId', '=', siteId);
+  const siteShifts = selectCountedShifts(context.db, toInstantRange(dates, zone)).where(
+    'siteId',
+    '=',
+    siteId,
+  );
   const [shifts, qualifications, getRequirements] = await Promise.all([
     siteShifts
       .innerJoin('users', 'users.id', 'userId')

@@ -2,8 +2,8 @@ import type { Company } from '@scheduling/domain/api/company';
 import { groupBy } from '@scheduling/domain/collections/group-by';
 import { type Booking, toDaySpan, toHeldQualification } from '@scheduling/domain/roster/facts';
 import type { Period } from '@scheduling/domain/shifts/period';
-import { getDayRange, type InstantRange } from '@scheduling/domain/time/calendar';
-import { fromDayNumber, getDayNumber } from '@scheduling/domain/time/day-number';
+import type { InstantRange } from '@scheduling/domain/time/calendar';
+import { fromDayNumber, getDayNumber, toInstantRange } from '@scheduling/domain/time/day-number';
 
 import { anyOf, matchesCompanyRows } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
@@ -32,10 +32,9 @@ function getRelevantRange(
     .sort((first, second) => first - second);
   const firstDay = getDayNumber(starts.at(0) ?? 0, timeZone);
   const lastDay = getDayNumber(starts.at(-1) ?? 0, timeZone);
-  return {
-    from: getDayRange(fromDayNumber(firstDay - marginDays), timeZone).from,
-    to: getDayRange(fromDayNumber(lastDay + marginDays), timeZone).to,
-  };
+  const fromDate = fromDayNumber(firstDay - marginDays);
+  const untilDate = fromDayNumber(lastDay + marginDays);
+  return toInstantRange({ fromDate, untilDate }, timeZone);
 }
 
 /** Loads what the rule engine needs to know about people, in one round trip. */

@@ -5,7 +5,7 @@ import { getStartDate } from '@scheduling/domain/shifts/daily-period';
 import { addDays, type InstantRange } from '@scheduling/domain/time/calendar';
 import type { DateRange } from '@scheduling/domain/time/day-number';
 
-import { anyOf, matchesCompanyRows } from '../../db/expressions';
+import { anyOf } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
 import { selectSiteZone } from '../sites/read-sites';
 
@@ -22,12 +22,6 @@ export function selectEntriesInRange({ db }: CallerContext, { from, to }: Instan
 export function selectEntries(context: CallerContext, range: InstantRange) {
   const { companyId } = context.caller;
   return selectEntriesInRange(context, range).where('rosterEntries.companyId', '=', companyId);
-}
-
-export function selectUserEntries(context: CallerContext, range: InstantRange, userIds: string[]) {
-  return selectEntriesInRange(context, range).where(
-    matchesCompanyRows(context.caller.companyId, 'userId', userIds),
-  );
 }
 
 export interface EntryFilter extends RosterScope {

@@ -2,12 +2,13 @@ import { sql } from 'kysely';
 
 import type { Site } from '@scheduling/domain/api/sites';
 import type { Period } from '@scheduling/domain/shifts/period';
+import { type InstantRange, MILLISECONDS_PER_HOUR } from '@scheduling/domain/time/calendar';
 import {
-  getDayRange,
-  type InstantRange,
-  MILLISECONDS_PER_HOUR,
-} from '@scheduling/domain/time/calendar';
-import { fromDayNumber, getDayNumber, getWeekday } from '@scheduling/domain/time/day-number';
+  fromDayNumber,
+  getDayNumber,
+  getWeekday,
+  toInstantRange,
+} from '@scheduling/domain/time/day-number';
 
 import type { CallerContext } from '../../operation';
 import { getCompany } from '../company/company';
@@ -28,10 +29,8 @@ export function selectFormerStaff({ db }: CallerContext, { site, startAt }: Shif
 function getWeekRange({ startAt }: Period, zone: string): InstantRange {
   const day = getDayNumber(Date.parse(startAt), zone);
   const monday = day - getWeekday(day) + 1;
-  return {
-    from: getDayRange(fromDayNumber(monday), zone).from,
-    to: getDayRange(fromDayNumber(monday + 6), zone).to,
-  };
+  const week = { fromDate: fromDayNumber(monday), untilDate: fromDayNumber(monday + 6) };
+  return toInstantRange(week, zone);
 }
 
 /**

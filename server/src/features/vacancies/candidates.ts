@@ -13,8 +13,9 @@ import { getManagedShift } from '../shifts/read-managed-shifts';
 import { listLikeliestUserIds, selectFormerStaff, type ShiftToFill } from './candidate-shortlist';
 import { getVacancy } from './vacancies';
 
-/** Each shortlist holds this many people for each row of the page. */
-const SHORTLIST_FACTORS = [2, 16];
+/** A batch of the shortlist holds this many users for each row of the page. */
+const BATCH_SIZE_FACTOR = 1.5;
+const MAX_BATCH_COUNT = 10;
 
 /**
  * Ranks the active employees, or those among `userIds`, for a shift. Leaves out whoever has it or
@@ -43,21 +44,27 @@ export async function findCandidates(
   );
 }
 
-/** Evaluates everybody only if no shortlist fills the page with people who violate no rule. */
-async function pageCandidates(context: CallerContext, shift: ShiftToFill, page: PageRequest) {
-  for (const factor of SHORTLIST_FACTORS) {
-    if (!page.limit) break;
-    const userIds = await listLikeliestUserIds(context, shift, factor * page.limit);
-    if (userIds.length < factor * page.limit) break;
+/** Evaluates the shortlist in batches, until users who break no rule fill the page. */
+async function findShortlistPage(context: CallerContext, shift: ShiftToFill, page: PageRequest) {
+  if (!page.limit) return undefined;
+  const batchSize = Math.ceil(BATCH_SIZE_FACTOR * page.limit);
+  const userIds = await listLikeliestUserIds(context, shift, MAX_BATCH_COUNT * batchSize);
+  const canFillPage = pageArray(userIds, page).nextCursor !== null;
+  if (!canFillPage) return undefined;
 
-    const shortlist = await findCandidates(context, shift, userIds);
-    const shortlistPage = pageArray(
-      shortlist.filter(({ reasons }) => reasons.length === 0),
-      page,
-    );
+  const candidates: Candidate[] = [];
+  while (userIds.length > 0) {
+    const batch = await findCandidates(context, shift, userIds.splice(0, batchSize));
+    candidates.push(...batch.filter(({ reasons }) => reasons.length === 0));
+    const shortlistPage = pageArray(candidates, page);
     if (shortlistPage.nextCursor) return shortlistPage;
   }
-  return pageArray(await findCandidates(context, shift), page);
+  return undefined;
+}
+
+async function pageCandidates(context: CallerContext, shift: ShiftToFill, page: PageRequest) {
+  const shortlistPage = await findShortlistPage(context, shift, page);
+  return shortlistPage ?? pageArray(await findCandidates(context, shift), page);
 }
 
 export async function listVacancyCandidates(
