@@ -5,8 +5,8 @@ import { addDays } from '@scheduling/domain/time/calendar';
 import { formatDate } from '@scheduling/domain/time/format';
 import { getCompanyToday } from '@scheduling/server/src/features/company/company';
 import { getFileKey } from '@scheduling/server/src/features/documents/unattached-files';
-import { getUser } from '@scheduling/server/src/features/people/read-users';
 import { addQualification } from '@scheduling/server/src/features/qualifications/edit-qualifications';
+import { getUser } from '@scheduling/server/src/features/users/read-users';
 import type { CallerContext } from '@scheduling/server/src/operation';
 
 import { drawCardPhoto, drawCertificatePdf } from './sample-files';

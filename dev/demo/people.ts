@@ -4,7 +4,7 @@ import { MILLISECONDS_PER_MINUTE } from '@scheduling/domain/time/calendar';
 import { insertRows } from '@scheduling/server/src/db/expressions';
 import { updateSecrets } from '@scheduling/server/src/features/auth/accounts';
 import { hashPassword } from '@scheduling/server/src/features/auth/passwords';
-import { insertAccount } from '@scheduling/server/src/features/people/insert-account';
+import { insertAccount } from '@scheduling/server/src/features/users/insert-account';
 import type { CallerContext } from '@scheduling/server/src/operation';
 
 import { DEMO_PASSWORD, DEMO_TOTP_SECRET, demoAccounts, NEW_HIRE_PASSWORD } from './accounts';

@@ -2,7 +2,7 @@ import { createCipheriv, createDecipheriv, createHmac, hkdfSync, randomBytes } f
 
 import { createSigner, createVerifier } from 'fast-jwt';
 
-import type { Role } from '@scheduling/domain/api/people';
+import type { Role } from '@scheduling/domain/api/users';
 
 interface TokenCodec<Claims> {
   sign(claims: Claims): string;

@@ -75,9 +75,6 @@ import {
   listOwnOffers,
 } from './features/offers/read-offers';
 import { withdrawOffer } from './features/offers/withdraw-offer';
-import { createUser, updateUser } from './features/people/edit-users';
-import { getUser, listUsers } from './features/people/read-users';
-import { resetPassword, resetSecondFactor, unlockUser } from './features/people/recover-users';
 import { addWish, deleteWish, listPersonWishes, listWishes } from './features/preferences/wishes';
 import { getWorkingTerms, setWorkingTerms } from './features/preferences/working-terms';
 import {
@@ -126,6 +123,9 @@ import {
   withdrawTimeOff,
 } from './features/time-off/edit-time-off';
 import { getTimeOff, listTimeOff } from './features/time-off/read-time-off';
+import { createUser, updateUser } from './features/users/edit-users';
+import { getUser, listUsers } from './features/users/read-users';
+import { resetPassword, resetSecondFactor, unlockUser } from './features/users/recover-users';
 import { listShiftCandidates, listVacancyCandidates } from './features/vacancies/candidates';
 import { listVacancies } from './features/vacancies/list-vacancies';
 import { createVacancy, deleteVacancy, getVacancy } from './features/vacancies/vacancies';

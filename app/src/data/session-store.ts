@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import type { Role } from '@scheduling/domain/api/people';
+import type { Role } from '@scheduling/domain/api/users';
 import type { Instant } from '@scheduling/domain/time/calendar';
 
 interface SessionState {

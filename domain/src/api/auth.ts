@@ -4,9 +4,9 @@ import { findPasswordProblem } from '../auth/password-rules';
 
 import { defineEndpoints } from './endpoint';
 import { limits } from './limits';
-import { mfaMethod, user } from './people';
 import { boolean, email, instant, opaqueString, text, uuid } from './primitives';
 import { defineShape, type Infer, list, object, oneOf, refine, union } from './shape';
+import { mfaMethod, user } from './users';
 
 // Not `text`: a password is never trimmed.
 const password = defineShape<string>(() => Joi.string().max(limits.passwordLength));

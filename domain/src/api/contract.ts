@@ -13,7 +13,6 @@ import { historyEndpoints } from './history';
 import { importEndpoints } from './imports';
 import { notificationEndpoints } from './notifications';
 import { offerEndpoints } from './offers';
-import { peopleEndpoints } from './people';
 import { preferenceEndpoints } from './preferences';
 import { privacyEndpoints } from './privacy';
 import { profileEndpoints } from './profile';
@@ -25,6 +24,7 @@ import { shiftEndpoints } from './shifts';
 import { siteEndpoints } from './sites';
 import { systemEndpoints } from './system';
 import { timeOffEndpoints } from './time-off';
+import { userEndpoints } from './users';
 import { vacancyEndpoints } from './vacancies';
 
 /** Every endpoint by operation name. The server must supply an operation for each. */
@@ -33,7 +33,7 @@ export const contract = {
   ...authEndpoints,
   ...companyEndpoints,
   ...profileEndpoints,
-  ...peopleEndpoints,
+  ...userEndpoints,
   ...siteEndpoints,
   ...shiftEndpoints,
   ...notificationEndpoints,

@@ -1,6 +1,5 @@
 import Joi from 'joi';
 
-import { personalFields, userFields } from './people';
 import { boolean, calendarDate, email, hours, integer, opaqueString, uuid } from './primitives';
 import { qualificationName } from './qualifications';
 import { dailyTimeFields } from './ranges';
@@ -17,6 +16,7 @@ import {
 } from './shape';
 import { assignmentFields } from './shifts';
 import { siteFields } from './sites';
+import { personalFields, userFields } from './users';
 
 /** Text that may quote the file, and so follows no rule for typed text. */
 const quotedText = defineShape<string>(() => Joi.string().allow(''));

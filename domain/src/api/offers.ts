@@ -1,12 +1,12 @@
 import { defineEndpoints } from './endpoint';
 import { limits } from './limits';
 import { pagingFields } from './paging';
-import { personalFields } from './people';
 import { boolean, instant, integer, text, timeZone, uuid } from './primitives';
 import { periodFields } from './ranges';
 import { finding } from './roster';
 import { type Infer, list, nullable, object, oneOf, optional, optionalFields } from './shape';
 import { shift } from './shifts';
+import { personalFields } from './users';
 
 const shownShiftFields = { siteName: text(), siteAddress: text(), ...periodFields };
 

@@ -1,8 +1,8 @@
 import { defineEndpoints } from './endpoint';
-import { dutyStatus, personalFields, userFields } from './people';
 import { timeZone } from './primitives';
 import { qualification } from './qualifications';
 import { type Infer, list, object, optionalFields } from './shape';
+import { dutyStatus, personalFields, userFields } from './users';
 
 const profile = object({ ...userFields, qualifications: list(qualification) });
 export type Profile = Infer<typeof profile>;

@@ -1,7 +1,6 @@
 import { defineEndpoints } from './endpoint';
 import { limits } from './limits';
 import { pagingFields } from './paging';
-import { personalFields } from './people';
 import { boolean, instant, integer, text, uuid } from './primitives';
 import { withInstantRange } from './ranges';
 import {
@@ -16,6 +15,7 @@ import {
   record,
 } from './shape';
 import { site } from './sites';
+import { personalFields } from './users';
 
 const shiftState = oneOf('assigned', 'confirmed', 'cancelled');
 export type ShiftState = Infer<typeof shiftState>;

@@ -1,10 +1,10 @@
 import { defineEndpoints } from './endpoint';
 import { limits } from './limits';
 import { pagingFields } from './paging';
-import { personalFields } from './people';
 import { number, text, timeZone, uuid } from './primitives';
 import { qualificationName } from './qualifications';
 import { type Infer, list, nullable, object, optional, optionalFields } from './shape';
+import { personalFields } from './users';
 
 const requiredFields = {
   name: text(),

@@ -1,11 +1,11 @@
 import { defineEndpoints } from './endpoint';
 import { limits } from './limits';
 import { pagingFields } from './paging';
-import { dutyStatus, personalFields } from './people';
 import { boolean, hours, instant, text, uuid } from './primitives';
 import { periodFields, withInstantRange } from './ranges';
 import { type Infer, list, object, optional } from './shape';
 import { site } from './sites';
+import { dutyStatus, personalFields } from './users';
 
 export const vacancy = object({ id: uuid, siteId: uuid, ...periodFields, isOneOff: boolean, site });
 export type Vacancy = Infer<typeof vacancy>;

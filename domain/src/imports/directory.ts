@@ -1,5 +1,5 @@
-import type { User } from '../api/people';
 import type { Site } from '../api/sites';
+import type { User } from '../api/users';
 import { groupBy } from '../collections/group-by';
 
 import { quoteText, toText } from './cells';

@@ -1,4 +1,4 @@
-import { userFields } from '../api/people';
+import { userFields } from '../api/users';
 import type { CalendarDate } from '../time/calendar';
 
 import { type Cell, quoteText, toText } from './cells';

@@ -1,6 +1,6 @@
 import type { CellLocation, ImportRow } from '../api/import-report';
 import { limits } from '../api/limits';
-import { type User, userFields } from '../api/people';
+import { type User, userFields } from '../api/users';
 import type { CalendarDate } from '../time/calendar';
 
 import { PERSON_FIELDS } from './columns';

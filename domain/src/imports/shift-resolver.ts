@@ -1,6 +1,6 @@
 import type { CellLocation, ImportRow } from '../api/import-report';
-import type { Role } from '../api/people';
 import type { Site } from '../api/sites';
+import type { Role } from '../api/users';
 import type { Assignment } from '../shifts/assignment';
 import { getDurationHours } from '../shifts/period';
 import type { TypedPeriod } from '../shifts/typed-period';

@@ -1,4 +1,4 @@
-import type { User } from '../api/people';
+import type { User } from '../api/users';
 
 /** Takes the place of an erased person's email, which must stay unique. */
 export function getErasedEmail(userId: string): string {

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type pg from 'pg';
 
-import type { Role } from '@scheduling/domain/api/people';
+import type { Role } from '@scheduling/domain/api/users';
 
 import type { Logger } from '../logger';
 

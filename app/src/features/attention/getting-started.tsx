@@ -7,13 +7,13 @@ import { RowGroup, Section } from '@/ui/card';
 import { ListRow } from '@/ui/list-row';
 import { LinkRow } from '@/ui/navigation/link-row';
 import { openTab } from '@/ui/navigation/navigate';
-import { peopleEndpoints } from '@scheduling/domain/api/people';
 import { siteEndpoints } from '@scheduling/domain/api/sites';
+import { userEndpoints } from '@scheduling/domain/api/users';
 
 /** Shown until the company has both an employee and a site. */
 export function GettingStarted() {
   const lacksEmployees =
-    usePagedQuery(peopleEndpoints.listUsers, { role: 'employee', limit: 1 }).data?.length === 0;
+    usePagedQuery(userEndpoints.listUsers, { role: 'employee', limit: 1 }).data?.length === 0;
   const lacksSites = usePagedQuery(siteEndpoints.listSites, { limit: 1 }).data?.length === 0;
   if (!lacksEmployees && !lacksSites) return null;
 

@@ -2,7 +2,7 @@ import { ActionButton } from '@/ui/action-button';
 import { SubmitButton } from '@/ui/form/submit-button';
 import { useShapeForm } from '@/ui/form/use-shape-form';
 import { authEndpoints } from '@scheduling/domain/api/auth';
-import type { MfaMethod } from '@scheduling/domain/api/people';
+import type { MfaMethod } from '@scheduling/domain/api/users';
 
 import { CodeField } from './code-field';
 import type { SignInFlow } from './use-sign-in-flow';

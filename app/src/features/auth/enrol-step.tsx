@@ -7,7 +7,7 @@ import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { authEndpoints } from '@scheduling/domain/api/auth';
-import type { MfaMethod } from '@scheduling/domain/api/people';
+import type { MfaMethod } from '@scheduling/domain/api/users';
 
 import { AuthenticatorSetup } from './authenticator-setup';
 import { CodeStep } from './code-step';

@@ -11,8 +11,8 @@ import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { RADIUS, spacing, TOUCH_TARGET, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import type { DutyStatus } from '@scheduling/domain/api/people';
 import { profileEndpoints } from '@scheduling/domain/api/profile';
+import type { DutyStatus } from '@scheduling/domain/api/users';
 
 import { useProfile } from './use-profile';
 

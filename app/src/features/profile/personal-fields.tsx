@@ -1,5 +1,5 @@
 import { Fact } from '@/ui/fact';
-import type { personalFields, User } from '@scheduling/domain/api/people';
+import type { personalFields, User } from '@scheduling/domain/api/users';
 
 type PersonalDetails = Pick<User, keyof typeof personalFields>;
 

@@ -24,10 +24,10 @@ import { getMonthDates } from '@scheduling/domain/time/day-number';
 
 import { setBoardView, useBoardView } from '../board/board-view';
 import { useCompanyToday } from '../company/use-company';
-import { type EmployeeOption, EmployeeOptions } from '../people/employee-options';
 import { DraftingPreview, showNewDrafts } from '../roster/drafting-preview';
 import { usePreselection } from '../roster/use-preselection';
 import { SiteField, type SiteOption } from '../sites/site-options';
+import { type EmployeeOption, EmployeeOptions } from '../users/employee-options';
 
 import { LetterTimeFields, PatternStrip } from './rotation-fields';
 

@@ -14,9 +14,9 @@ export { HistoryScreen } from '../history/history-screen';
 export { ImportScreen } from '../imports/import-screen';
 export { CallOutScreen } from '../offers/manager/call-out-screen';
 export { ManagedOfferScreen } from '../offers/manager/managed-offer-screen';
-export { PeopleScreen } from '../people/people-screen';
-export { EditPersonScreen, NewPersonScreen } from '../people/person-form-screens';
-export { PersonScreen } from '../people/person-screen';
+export { UsersScreen } from '../users/users-screen';
+export { EditUserScreen, NewUserScreen } from '../users/user-form-screens';
+export { UserScreen } from '../users/user-screen';
 export { WorkingTermsScreen } from '../preferences/working-terms-screen';
 export {
   NewQualificationScreen,
@@ -29,7 +29,7 @@ export { ApplyRotationScreen } from '../rotations/apply-rotation-screen';
 export { OwnRotationsScreen } from '../rotations/own-rotations-screen';
 export { DayShiftsScreen } from '../shifts/manager/day-shifts-screen';
 export { ManagedShiftScreen } from '../shifts/manager/managed-shift-screen';
-export { PersonAffectedShiftsScreen, PersonShiftsScreen } from '../shifts/manager/person-shifts';
+export { UserAffectedShiftsScreen, UserShiftsScreen } from '../shifts/manager/user-shifts';
 export {
   EditDraftScreen,
   EditShiftScreen,

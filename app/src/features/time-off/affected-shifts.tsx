@@ -52,7 +52,7 @@ export function AffectedShifts({ userId, release, ...dates }: AffectedShiftsProp
       )}
       <RowGroup>
         {shifts.map((shift) => (
-          <ManagedShiftRow key={shift.id} shift={shift} showsPerson={false} />
+          <ManagedShiftRow key={shift.id} shift={shift} showsUser={false} />
         ))}
         {shifts.length === 0 && <ListRow title="None" />}
       </RowGroup>

@@ -10,7 +10,7 @@ import { formatDateRange } from '@scheduling/domain/time/format';
 
 import { TimeOffBadge } from './time-off-badge';
 
-export function PersonTimeOff({ userId }: { userId: string }) {
+export function UserTimeOff({ userId }: { userId: string }) {
   const { data: periods } = usePagedQuery(timeOffEndpoints.listTimeOff, { userId });
   return (
     <Section title="Time off">

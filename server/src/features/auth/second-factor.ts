@@ -1,4 +1,4 @@
-import type { MfaMethod } from '@scheduling/domain/api/people';
+import type { MfaMethod } from '@scheduling/domain/api/users';
 
 import type { Keyring } from '../../keyring';
 import type { Services, Transaction } from '../../operation';

@@ -8,7 +8,7 @@ import { anyOf, countRows } from '../../db/expressions';
 import { enqueueJob } from '../../jobs/enqueue-job';
 import type { CallerContext, Input } from '../../operation';
 import { insertValidatedDrafts } from '../roster/create-drafts';
-import { lockPeople } from '../roster/person-facts';
+import { lockUsers } from '../roster/person-facts';
 import { selectSites } from '../sites/read-sites';
 
 import { loadProblem } from './load-problem';
@@ -91,7 +91,7 @@ export async function acceptAutoFill(
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
-  await lockPeople(context, [...new Set(assignments.map(({ userId }) => userId))]);
+  await lockUsers(context, [...new Set(assignments.map(({ userId }) => userId))]);
   const problem = await loadProblem(context, scope);
   const draftIds = await insertValidatedDrafts(
     context,

@@ -1,5 +1,5 @@
 import type { Transaction } from '../../operation';
-import { insertAccount } from '../people/insert-account';
+import { insertAccount } from '../users/insert-account';
 
 interface NewCompany {
   name: string;

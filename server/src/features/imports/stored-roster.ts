@@ -4,7 +4,7 @@ import { addDays } from '@scheduling/domain/time/calendar';
 
 import { anyOf, matchesCompanyRows } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
-import { lockPeople } from '../roster/person-facts';
+import { lockUsers } from '../roster/person-facts';
 import { getEnclosingRange, selectEntriesInRange } from '../roster/roster-entries';
 
 export type StoredRoster = Awaited<ReturnType<typeof loadStoredRoster>>;
@@ -37,7 +37,7 @@ export async function lockStoredRoster(
     .orderBy('id')
     .forUpdate()
     .execute();
-  await lockPeople(context, userIds);
+  await lockUsers(context, userIds);
 }
 
 /** The shifts, drafts and approved time off that the people in `roster` already have. */

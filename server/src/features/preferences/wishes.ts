@@ -4,7 +4,7 @@ import type { Wish } from '@scheduling/domain/api/preferences';
 
 import type { CallerContext, Input } from '../../operation';
 import { getCompanyToday } from '../company/company';
-import { getUser } from '../people/read-users';
+import { getUser } from '../users/read-users';
 
 const WISH_COLUMNS = ['id', 'wantsToWork', 'kind', 'weekdays', 'fromDate', 'untilDate'] as const;
 

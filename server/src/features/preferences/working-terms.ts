@@ -1,7 +1,7 @@
 import type { WorkingTerms } from '@scheduling/domain/auto-fill/problem';
 
 import type { CallerContext, Input } from '../../operation';
-import { getUser } from '../people/read-users';
+import { getUser } from '../users/read-users';
 
 export async function getWorkingTerms(
   { db, caller }: CallerContext,

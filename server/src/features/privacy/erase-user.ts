@@ -7,7 +7,7 @@ import type { Transaction } from '../../operation';
 import { clearAttempts } from '../auth/attempts';
 import { getFileKey, scheduleFileDeletion } from '../documents/unattached-files';
 import { recordAccountEvent } from '../history/record-event';
-import { assertManagerRemains, lockCompany } from '../people/edit-users';
+import { assertManagerRemains, lockCompany } from '../users/edit-users';
 
 import { PERSONAL_TABLES } from './personal-tables';
 

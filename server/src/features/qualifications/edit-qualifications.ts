@@ -4,7 +4,7 @@ import { findValidityProblem } from '@scheduling/domain/qualifications/validity'
 
 import type { CallerContext, Input } from '../../operation';
 import { getCompanyToday } from '../company/company';
-import { getEditableUser } from '../people/read-users';
+import { getEditableUser } from '../users/read-users';
 
 import { registerQualificationName } from './qualification-names';
 import { getQualification } from './read-qualifications';

@@ -1,7 +1,7 @@
 import type { Qualification } from '@scheduling/domain/api/qualifications';
 
 import type { CallerContext, Input } from '../../operation';
-import { getUser } from '../people/read-users';
+import { getUser } from '../users/read-users';
 
 function selectQualifications({ db, caller }: CallerContext) {
   return db

@@ -98,7 +98,7 @@ export async function loadPeople(
  * Serialises changes to these people's shifts, so that the rules evaluate what is really stored.
  * Row locks, unlike advisory ones, are not limited in number. Lock shifts first, then people.
  */
-export async function lockPeople({ db, caller }: CallerContext, userIds: string[]): Promise<void> {
+export async function lockUsers({ db, caller }: CallerContext, userIds: string[]): Promise<void> {
   await db
     .selectFrom('users')
     .where('companyId', '=', caller.companyId)

@@ -12,7 +12,7 @@ import type { CallerContext } from '../../operation';
 import { getCompany } from '../company/company';
 import { selectSites } from '../sites/read-sites';
 
-import { loadPeople, lockPeople } from './person-facts';
+import { loadPeople, lockUsers } from './person-facts';
 
 export type RosterFacts = Awaited<ReturnType<typeof loadRosterFacts>>;
 
@@ -32,7 +32,7 @@ export async function lockRosterFacts(
   context: CallerContext,
   assignments: Assignment[],
 ): Promise<RosterFacts> {
-  await lockPeople(context, [...new Set(assignments.map(({ userId }) => userId))]);
+  await lockUsers(context, [...new Set(assignments.map(({ userId }) => userId))]);
   return loadRosterFacts(context, assignments);
 }
 

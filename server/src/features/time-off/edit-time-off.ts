@@ -9,10 +9,10 @@ import { formatDateRange } from '@scheduling/domain/time/format';
 import type { CallerContext, Input } from '../../operation';
 import { notifyManagers } from '../notifications/notify-managers';
 import { notifyUsers } from '../notifications/notify-users';
-import { getUser } from '../people/read-users';
 import { applyChanges } from '../roster/apply-changes';
-import { lockPeople } from '../roster/person-facts';
+import { lockUsers } from '../roster/person-facts';
 import { listEntries } from '../roster/roster-entries';
+import { getUser } from '../users/read-users';
 
 import { getTimeOff } from './read-time-off';
 
@@ -60,7 +60,7 @@ export async function decideTimeOff(
 
   const cancelledCount =
     state === 'approved' && releaseShifts ? await releaseCoveredShifts(context, timeOff) : 0;
-  await lockPeople(context, [timeOff.userId]);
+  await lockUsers(context, [timeOff.userId]);
   await context.db
     .updateTable('timeOff')
     .set({ state })

@@ -13,13 +13,13 @@ import { TimeRange } from '../time-range';
 interface ManagedShiftRowProps extends PropsWithChildren {
   shift: ManagedShift;
   showsDate?: boolean;
-  showsPerson?: boolean;
+  showsUser?: boolean;
 }
 
 export function ManagedShiftRow({
   shift,
   showsDate = true,
-  showsPerson = true,
+  showsUser = true,
   children,
 }: ManagedShiftRowProps) {
   const siteZone = useSiteZone(shift.site);
@@ -32,7 +32,7 @@ export function ManagedShiftRow({
       trailing={<ShiftStateBadge state={shift.state} />}
     >
       <Text variant="small" color="muted">
-        {showsPerson && (
+        {showsUser && (
           <Text variant="label">{active ? fullName : `${fullName} (disabled)`} · </Text>
         )}
         {shift.site.name}

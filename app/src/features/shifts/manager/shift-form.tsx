@@ -9,8 +9,8 @@ import { assignmentFields } from '@scheduling/domain/api/shifts';
 import type { Assignment } from '@scheduling/domain/shifts/assignment';
 
 import { useSiteZone } from '../../company/use-company';
-import { type EmployeeOption, EmployeeOptions } from '../../people/employee-options';
 import { SiteField, type SiteOption } from '../../sites/site-options';
+import { type EmployeeOption, EmployeeOptions } from '../../users/employee-options';
 
 import { PeriodFields, requirePeriod, typedPeriodFields } from './period-fields';
 

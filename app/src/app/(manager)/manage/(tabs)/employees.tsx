@@ -1,3 +1,3 @@
 import { loadManagerScreen } from '@/features/shell/load-manager-screen';
 
-export default loadManagerScreen('PeopleScreen');
+export default loadManagerScreen('UsersScreen');

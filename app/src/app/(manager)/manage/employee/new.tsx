@@ -1,3 +1,3 @@
 import { loadManagerScreen } from '@/features/shell/load-manager-screen';
 
-export default loadManagerScreen('NewPersonScreen');
+export default loadManagerScreen('NewUserScreen');

@@ -11,9 +11,9 @@ import { LinkRow } from '@/ui/navigation/link-row';
 import { QueryList } from '@/ui/screen/query-list';
 import { Screen } from '@/ui/screen/screen';
 import { Text } from '@/ui/text';
-import { peopleEndpoints } from '@scheduling/domain/api/people';
+import { userEndpoints } from '@scheduling/domain/api/users';
 
-import { DutyStatusSince, PersonStatus } from './person-status';
+import { DutyStatusSince, UserStatus } from './user-status';
 
 const filters = [
   { label: 'All', value: {} },
@@ -21,10 +21,10 @@ const filters = [
   { label: 'Disabled', value: { active: false } },
 ] as const;
 
-export function PeopleScreen() {
+export function UsersScreen() {
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<(typeof filters)[number]['value']>(filters[0].value);
-  const query = usePagedQuery(peopleEndpoints.listUsers, { search, ...filter });
+  const query = usePagedQuery(userEndpoints.listUsers, { search, ...filter });
 
   return (
     <Screen
@@ -58,7 +58,7 @@ export function PeopleScreen() {
                 </Text>
               </Text>
             }
-            trailing={<PersonStatus user={user} />}
+            trailing={<UserStatus user={user} />}
           >
             <DutyStatusSince user={user} />
           </LinkRow>

@@ -1,6 +1,6 @@
 import { ApiError } from '@scheduling/domain/api/errors';
-import type { ManagedUser } from '@scheduling/domain/api/people';
 import { text } from '@scheduling/domain/api/primitives';
+import type { ManagedUser } from '@scheduling/domain/api/users';
 import { MAX_WRONG_CODES } from '@scheduling/domain/auth/lockout';
 import { isErased } from '@scheduling/domain/privacy/erasure';
 

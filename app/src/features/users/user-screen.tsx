@@ -11,22 +11,22 @@ import { LinkButton } from '@/ui/navigation/link-button';
 import { LinkRow } from '@/ui/navigation/link-row';
 import { Screen } from '@/ui/screen/screen';
 import { QueryBody, ScrollBody } from '@/ui/screen/scroll-body';
-import { peopleEndpoints } from '@scheduling/domain/api/people';
+import { userEndpoints } from '@scheduling/domain/api/users';
 import { isErased } from '@scheduling/domain/privacy/erasure';
 
-import { PersonDocuments } from '../documents/manager/person-documents';
+import { UserDocuments } from '../documents/manager/user-documents';
 import { HistorySection } from '../history/history-screen';
 import { PersonalFacts } from '../profile/personal-fields';
-import { PersonQualifications } from '../qualifications/person-qualifications';
-import { PersonShiftsSection } from '../shifts/manager/person-shifts';
-import { PersonTimeOff } from '../time-off/time-off-sections';
+import { UserQualifications } from '../qualifications/user-qualifications';
+import { UserShiftsSection } from '../shifts/manager/user-shifts';
+import { UserTimeOff } from '../time-off/time-off-sections';
 
 import { AccountActions } from './account-actions';
-import { DutyStatusSince, PersonStatus } from './person-status';
+import { DutyStatusSince, UserStatus } from './user-status';
 
-export function PersonScreen() {
+export function UserScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery(peopleEndpoints.getUser, { id });
+  const query = useApiQuery(userEndpoints.getUser, { id });
 
   if (query.data && isErased(query.data)) {
     return (
@@ -55,7 +55,7 @@ export function PersonScreen() {
             <Card>
               <Row justify="space-between">
                 <Row fill wrap>
-                  <PersonStatus user={user} />
+                  <UserStatus user={user} />
                   <DutyStatusSince user={user} />
                 </Row>
                 <CallButton name={user.fullName} phone={user.phone} />
@@ -63,9 +63,9 @@ export function PersonScreen() {
               <Fact label="Guard ID" value={user.guardId} />
               <Fact label="Email" value={user.email} />
             </Card>
-            <PersonShiftsSection userId={id} />
-            <PersonQualifications userId={id} />
-            {user.role === 'employee' && <PersonTimeOff userId={id} />}
+            <UserShiftsSection userId={id} />
+            <UserQualifications userId={id} />
+            {user.role === 'employee' && <UserTimeOff userId={id} />}
             {user.role === 'employee' && (
               <RowGroup>
                 <LinkRow
@@ -75,7 +75,7 @@ export function PersonScreen() {
                 />
               </RowGroup>
             )}
-            <PersonDocuments userId={id} />
+            <UserDocuments userId={id} />
             <Section title="Personal details">
               <Card>
                 <PersonalFacts details={user} />

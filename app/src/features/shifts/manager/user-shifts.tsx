@@ -30,7 +30,7 @@ function useFutureShifts(userId: string, limit = 50) {
   };
 }
 
-export function PersonShiftsSection({ userId }: { userId: string }) {
+export function UserShiftsSection({ userId }: { userId: string }) {
   const { shifts } = useFutureShifts(userId);
   if (!shifts?.length) return null;
   return (
@@ -38,7 +38,7 @@ export function PersonShiftsSection({ userId }: { userId: string }) {
       <CoverageGapNotices userId={userId} />
       <RowGroup>
         {shifts.slice(0, PREVIEW_COUNT).map((shift) => (
-          <ManagedShiftRow key={shift.id} shift={shift} showsPerson={false} />
+          <ManagedShiftRow key={shift.id} shift={shift} showsUser={false} />
         ))}
         {shifts.length > PREVIEW_COUNT && (
           <LinkRow title="All future shifts" href={`/manage/employee/${userId}/shifts`} />
@@ -48,7 +48,7 @@ export function PersonShiftsSection({ userId }: { userId: string }) {
   );
 }
 
-export function PersonShiftsScreen() {
+export function UserShiftsScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { query, shifts } = useFutureShifts(id);
   return (
@@ -56,14 +56,14 @@ export function PersonShiftsScreen() {
       <QueryList
         query={query}
         items={shifts}
-        renderItem={(shift) => <ManagedShiftRow shift={shift} showsPerson={false} />}
+        renderItem={(shift) => <ManagedShiftRow shift={shift} showsUser={false} />}
         emptyState={<EmptyState icon={CalendarClock} title="No future shifts" />}
       />
     </Screen>
   );
 }
 
-export function PersonAffectedShiftsScreen() {
+export function UserAffectedShiftsScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const ids = useAffectedShiftIds(id);
   const { query, shifts } = useFutureShifts(id, limits.pageSize);
@@ -72,7 +72,7 @@ export function PersonAffectedShiftsScreen() {
       <QueryList
         query={query}
         items={ids && shifts?.filter((shift) => ids.has(shift.id))}
-        renderItem={(shift) => <ManagedShiftRow shift={shift} showsPerson={false} />}
+        renderItem={(shift) => <ManagedShiftRow shift={shift} showsUser={false} />}
         emptyState={<EmptyState icon={CalendarClock} title="No shift is affected any more" />}
       />
     </Screen>

@@ -9,7 +9,7 @@ import { qualificationEndpoints } from '@scheduling/domain/api/qualifications';
 
 import { QualificationRow } from './qualification-row';
 
-export function PersonQualifications({ userId }: { userId: string }) {
+export function UserQualifications({ userId }: { userId: string }) {
   const { data: qualifications = [] } = useApiQuery(qualificationEndpoints.listQualifications, {
     id: userId,
   });

@@ -4,7 +4,7 @@ import { Fact } from '@/ui/fact';
 import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
-import type { IssuedPassword } from '@scheduling/domain/api/people';
+import type { IssuedPassword } from '@scheduling/domain/api/users';
 
 export function TemporaryPassword({ user, temporaryPassword }: IssuedPassword) {
   return (

@@ -6,13 +6,13 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useDeviceTime } from '@/data/device-time';
 import { Badge } from '@/ui/badge';
 import { Text } from '@/ui/text';
-import type { ManagedUser } from '@scheduling/domain/api/people';
+import type { ManagedUser } from '@scheduling/domain/api/users';
 import { formatTimestamp } from '@scheduling/domain/time/format';
 
 import { dutyStatusBadges } from '../profile/duty-status';
 
 /** The one thing that a manager most needs to know about an account. */
-export function PersonStatus({ user }: { user: ManagedUser }) {
+export function UserStatus({ user }: { user: ManagedUser }) {
   if (!user.active) return <Badge tone="muted" icon={Ban} label="Disabled" />;
   if (user.isLocked) return <Badge tone="critical" icon={Lock} label="Locked out" />;
   if (user.mustChangePassword)

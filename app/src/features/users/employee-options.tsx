@@ -7,13 +7,13 @@ import { SearchInput } from '@/ui/form/search-input';
 import type { OptionListProps } from '@/ui/form/select-field';
 import { ListRow } from '@/ui/list-row';
 import { QueryList } from '@/ui/screen/query-list';
-import { peopleEndpoints, type User } from '@scheduling/domain/api/people';
+import { userEndpoints, type User } from '@scheduling/domain/api/users';
 
 export type EmployeeOption = Pick<User, 'id' | 'fullName'>;
 
 export function EmployeeOptions({ onSelect }: OptionListProps<EmployeeOption>) {
   const [search, setSearch] = useState('');
-  const query = usePagedQuery(peopleEndpoints.listUsers, {
+  const query = usePagedQuery(userEndpoints.listUsers, {
     search,
     role: 'employee',
     active: true,

@@ -76,7 +76,7 @@ export type IssuedPassword = Infer<typeof issuedPassword>;
 
 const editableFields = optionalFields({ ...accountFields, ...personalFields });
 
-export const peopleEndpoints = defineEndpoints({
+export const userEndpoints = defineEndpoints({
   listUsers: {
     method: 'GET',
     path: '/admin/users',

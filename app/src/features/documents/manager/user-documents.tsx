@@ -7,7 +7,7 @@ import { sortByUrgency } from '@scheduling/domain/documents/urgency';
 
 import { DocumentRow } from '../document-row';
 
-export function PersonDocuments({ userId }: { userId: string }) {
+export function UserDocuments({ userId }: { userId: string }) {
   const { today } = useDeviceTime();
   const { data: documents } = usePagedQuery(documentEndpoints.listManagedDocuments, {
     userId,

@@ -4,11 +4,7 @@ import { useUserId } from '@/data/session-store';
 import { ActionButton } from '@/ui/action-button';
 import { Section } from '@/ui/card';
 import { Dialog } from '@/ui/overlay/dialog';
-import {
-  type IssuedPassword,
-  type ManagedUser,
-  peopleEndpoints,
-} from '@scheduling/domain/api/people';
+import { type IssuedPassword, type ManagedUser, userEndpoints } from '@scheduling/domain/api/users';
 
 import { TemporaryPassword } from './temporary-password';
 
@@ -24,14 +20,14 @@ export function AccountActions({ user }: { user: ManagedUser }) {
         <ActionButton
           label="Unlock sign-in"
           variant="primary"
-          endpoint={peopleEndpoints.unlockUser}
+          endpoint={userEndpoints.unlockUser}
           input={{ id }}
           successMessage="Unlocked"
         />
       )}
       <ActionButton
         label="Reset password"
-        endpoint={peopleEndpoints.resetPassword}
+        endpoint={userEndpoints.resetPassword}
         input={{ id }}
         confirmation={{
           title: 'Reset the password?',
@@ -42,7 +38,7 @@ export function AccountActions({ user }: { user: ManagedUser }) {
       {user.mfaMethod && (
         <ActionButton
           label="Reset second factor"
-          endpoint={peopleEndpoints.resetSecondFactor}
+          endpoint={userEndpoints.resetSecondFactor}
           input={{ id }}
           confirmation={{
             title: 'Reset the second factor?',
@@ -55,7 +51,7 @@ export function AccountActions({ user }: { user: ManagedUser }) {
         <ActionButton
           label="Disable account"
           variant="danger"
-          endpoint={peopleEndpoints.updateUser}
+          endpoint={userEndpoints.updateUser}
           input={{ id, active: false }}
           confirmation={{
             title: `Disable ${fullName}?`,
@@ -67,7 +63,7 @@ export function AccountActions({ user }: { user: ManagedUser }) {
       ) : (
         <ActionButton
           label="Re-enable account"
-          endpoint={peopleEndpoints.updateUser}
+          endpoint={userEndpoints.updateUser}
           input={{ id, active: true }}
           successMessage="Account enabled"
         />

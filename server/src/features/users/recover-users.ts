@@ -1,4 +1,4 @@
-import type { IssuedPassword, ManagedUser } from '@scheduling/domain/api/people';
+import type { IssuedPassword, ManagedUser } from '@scheduling/domain/api/users';
 
 import { withSystemAccess } from '../../db/database';
 import type { CallerContext, Input } from '../../operation';

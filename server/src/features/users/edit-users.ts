@@ -1,5 +1,5 @@
 import { ApiError } from '@scheduling/domain/api/errors';
-import type { IssuedPassword, ManagedUser } from '@scheduling/domain/api/people';
+import type { IssuedPassword, ManagedUser } from '@scheduling/domain/api/users';
 
 import { withSystemAccess } from '../../db/database';
 import type { Db } from '../../db/transaction-driver';

@@ -13,20 +13,20 @@ import { goBack } from '@/ui/navigation/navigate';
 import { Screen } from '@/ui/screen/screen';
 import { ScrollBody, WhenLoaded } from '@/ui/screen/scroll-body';
 import type { EndpointInput } from '@scheduling/domain/api/endpoint';
-import { peopleEndpoints } from '@scheduling/domain/api/people';
+import { userEndpoints } from '@scheduling/domain/api/users';
 
 import { personalInputs, pickPersonalDetails } from '../profile/personal-fields';
 
 import { TemporaryPassword } from './temporary-password';
 
-type PersonInput = EndpointInput<typeof peopleEndpoints.createUser>;
+type UserInput = EndpointInput<typeof userEndpoints.createUser>;
 
 const roleOptions = [
   { value: 'employee', label: 'Employee' },
   { value: 'manager', label: 'Manager' },
 ] as const;
 
-const emptyPerson: PersonInput = {
+const emptyUser: UserInput = {
   fullName: '',
   email: '',
   role: 'employee',
@@ -36,11 +36,11 @@ const emptyPerson: PersonInput = {
   emergencyContact: '',
 };
 
-export function NewPersonScreen() {
-  const createUser = useApiMutation(peopleEndpoints.createUser);
+export function NewUserScreen() {
+  const createUser = useApiMutation(userEndpoints.createUser);
   const form = useShapeForm({
-    shape: peopleEndpoints.createUser.input,
-    defaultValues: emptyPerson,
+    shape: userEndpoints.createUser.input,
+    defaultValues: emptyUser,
     onSubmit: (input) => createUser.mutateAsync(input),
   });
   if (createUser.data) {
@@ -55,36 +55,36 @@ export function NewPersonScreen() {
   }
   return (
     <Screen title="New employee">
-      <PersonForm form={form} submitLabel="Create account" />
+      <UserForm form={form} submitLabel="Create account" />
     </Screen>
   );
 }
 
-export function EditPersonScreen() {
+export function EditUserScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery(peopleEndpoints.getUser, { id });
+  const query = useApiQuery(userEndpoints.getUser, { id });
   return (
     <Screen title="Edit employee">
       <WhenLoaded query={query}>
         {({ email, role, guardId, ...user }) => (
-          <EditPersonForm id={id} person={{ email, role, guardId, ...pickPersonalDetails(user) }} />
+          <EditUserForm id={id} details={{ email, role, guardId, ...pickPersonalDetails(user) }} />
         )}
       </WhenLoaded>
     </Screen>
   );
 }
 
-function EditPersonForm({ id, person }: { id: string; person: PersonInput }) {
-  const updateUser = useSaveAndClose(peopleEndpoints.updateUser, 'Details saved');
+function EditUserForm({ id, details }: { id: string; details: UserInput }) {
+  const updateUser = useSaveAndClose(userEndpoints.updateUser, 'Details saved');
   const form = useEditForm({
-    shape: peopleEndpoints.createUser.input,
-    storedValues: person,
+    shape: userEndpoints.createUser.input,
+    storedValues: details,
     onSubmit: (changes) => updateUser({ id, ...changes }),
   });
-  return <PersonForm form={form} submitLabel="Save" />;
+  return <UserForm form={form} submitLabel="Save" />;
 }
 
-function PersonForm({ form, submitLabel }: { form: ShapeForm<PersonInput>; submitLabel: string }) {
+function UserForm({ form, submitLabel }: { form: ShapeForm<UserInput>; submitLabel: string }) {
   const [nameInput, ...contactInputs] = personalInputs;
   return (
     <FormBody form={form} submitLabel={submitLabel}>
