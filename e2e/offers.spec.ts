@@ -77,6 +77,29 @@ test('swaps two shifts once the manager approves', async ({ company, openApp }) 
   expect((await colleague.call('getOwnShift', { id: shift.id })).state).toBe('confirmed');
 });
 
+test('lets a colleague accept a hand-over', async ({ company, openApp }) => {
+  const colleague = await company.addUser();
+  const { id } = await company.addShift();
+  await company.guard.call('proposeExchange', { id, kind: 'handover', userId: colleague.id });
+  const page = await openApp(colleague);
+
+  await getText(page, /^Amira Haddad asks/).click();
+  await getButton(page, 'Take this shift').click();
+
+  await expect(getText(page, /^Waiting for a manager/)).toBeVisible();
+});
+
+test('lets a guard take back a sick call', async ({ company, openApp }) => {
+  const { id } = await company.addShift();
+  await company.guard.call('reportAbsence', { id, reason: 'Fever' });
+  const page = await openApp(company.guard, { path: `/shift/${id}` });
+
+  await getButton(page, 'I can work after all').click();
+
+  await expect(getButton(page, "Can't work")).toBeVisible();
+  expect(await company.manager.call('listAbsences')).toEqual([]);
+});
+
 test('shows the answers to a call-out as they come, and ends it', async ({ company, openApp }) => {
   const colleague = await company.addUser();
   await setReadyForDuty([company.guard, colleague]);

@@ -9,7 +9,7 @@ test('a renewal takes a suggested name and marks the old row', async ({ company,
   await addQualification(company, { validUntil: '2027-05-20' });
   const page = await openApp(company.manager, { path: '/manage/expiring' });
 
-  await getButton(page, /^Amira Haddad: Guard licence/).click();
+  await getButton(page, /^Amira Haddad Guard licence/).click();
   await getButton(page, 'Add qualification').click();
   await page.getByRole('radio', { name: 'Guard licence' }).click();
   await fillFields(page, { 'Valid until': '2030-05-20' });

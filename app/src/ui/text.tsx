@@ -35,7 +35,7 @@ export function Text({
 
 const styles = StyleSheet.create({
   // Lets text in a row wrap instead of overflowing.
-  text: { flexShrink: 1, maxWidth: '100%' },
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   centered: { textAlign: 'center' },
   struck: { textDecorationLine: 'line-through' },
 });

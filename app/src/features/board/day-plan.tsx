@@ -6,6 +6,7 @@ import { DayStepper } from '@/ui/day-stepper';
 import { EmptyState } from '@/ui/empty-state';
 import { FieldRow } from '@/ui/form/field-row';
 import { ListRow } from '@/ui/list-row';
+import { LinkButton } from '@/ui/navigation/link-button';
 import { LinkRow } from '@/ui/navigation/link-row';
 import { QueryList } from '@/ui/screen/query-list';
 import { Text } from '@/ui/text';
@@ -49,7 +50,9 @@ export function DayPlan({ days }: { days: DayCover[] | undefined }) {
       }
       renderItem={(row) => <SiteDay row={row} />}
       emptyState={
-        <EmptyState icon={MapPin} title="No sites yet" message="Add one under More, Sites." />
+        <EmptyState icon={MapPin} title="No sites yet">
+          <LinkButton label="Add your first site" href="/manage/site/new" />
+        </EmptyState>
       }
     />
   );

@@ -15,6 +15,7 @@ import { Screen } from '@/ui/screen/screen';
 import { WhenLoaded } from '@/ui/screen/scroll-body';
 import { coverEndpoints, type CoverNeed } from '@scheduling/domain/api/cover';
 import type { Infer } from '@scheduling/domain/api/shape';
+import { siteEndpoints } from '@scheduling/domain/api/sites';
 import { ALL_WEEKDAYS } from '@scheduling/domain/time/day-number';
 
 import { useCompanyToday } from '../company/use-company';
@@ -23,6 +24,7 @@ type NeedInput = Infer<typeof coverEndpoints.addCoverNeed.input>;
 
 export function NewNeedScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
+  const { data: site } = useApiQuery(siteEndpoints.getSite, { id });
   const addNeed = useSaveAndClose(coverEndpoints.addCoverNeed, 'Cover added');
   const defaultValues = {
     headcount: 1,
@@ -33,7 +35,7 @@ export function NewNeedScreen() {
     untilDate: null,
   };
   return (
-    <Screen title="Add cover">
+    <Screen title="Add cover" subtitle={site?.name}>
       <NeedForm defaultValues={defaultValues} onSubmit={(input) => addNeed({ id, ...input })} />
     </Screen>
   );
@@ -41,10 +43,11 @@ export function NewNeedScreen() {
 
 export function NeedScreen() {
   const { id, needId } = useLocalSearchParams<{ id: string; needId: string }>();
+  const { data: site } = useApiQuery(siteEndpoints.getSite, { id });
   const query = useApiQuery(coverEndpoints.listCoverNeeds, { id });
   const need = query.data?.find((candidate) => candidate.id === needId);
   return (
-    <Screen title="Edit cover">
+    <Screen title="Edit cover" subtitle={site?.name}>
       <WhenLoaded query={query}>{() => need && <EditNeedForm need={need} />}</WhenLoaded>
     </Screen>
   );

@@ -10,8 +10,11 @@ import { useShapeForm } from '@/ui/form/use-shape-form';
 import { PagedSection } from '@/ui/paged-section';
 import { Screen } from '@/ui/screen/screen';
 import { WhenLoaded } from '@/ui/screen/scroll-body';
+import { Text } from '@/ui/text';
 import { preferenceEndpoints } from '@scheduling/domain/api/preferences';
 import type { WorkingTerms } from '@scheduling/domain/auto-fill/problem';
+
+import { useUserName } from '../users/use-user-name';
 
 import { WishRow } from './wish-row';
 
@@ -34,8 +37,9 @@ const fieldsBySection = {
 export function WorkingTermsScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery(preferenceEndpoints.getWorkingTerms, { id });
+  const userName = useUserName(id);
   return (
-    <Screen title="Working terms" subtitle="For auto-fill. All are optional.">
+    <Screen title="Working terms" subtitle={userName}>
       <WhenLoaded query={query}>{(terms) => <TermsForm id={id} terms={terms} />}</WhenLoaded>
     </Screen>
   );
@@ -51,6 +55,7 @@ function TermsForm({ id, terms }: { id: string; terms: WorkingTerms }) {
   });
   return (
     <FormBody form={form} submitLabel="Save">
+      <Text color="muted">Auto-fill plans by these. All are optional.</Text>
       {Object.entries(fieldsBySection).map(([title, fields]) => (
         <Section key={title} title={title}>
           <FieldRow minFieldWidth={160}>

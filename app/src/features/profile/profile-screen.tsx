@@ -1,3 +1,4 @@
+import AtSign from 'lucide-react-native/icons/at-sign';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -10,6 +11,7 @@ import { useServices } from '@/data/services';
 import { Button } from '@/ui/button';
 import { Card, RowGroup, Section } from '@/ui/card';
 import { Column } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
 import { LinkButton } from '@/ui/navigation/link-button';
 import { LinkRow } from '@/ui/navigation/link-row';
 import { askConfirmation } from '@/ui/overlay/confirmation';
@@ -42,7 +44,6 @@ export function ProfileScreen() {
   return (
     <Screen
       title="Profile"
-      subtitle={query.data?.email}
       actions={<Button label="Sign out" icon={LogOut} variant="masthead" onPress={signOut} />}
     >
       <QueryBody query={query}>
@@ -73,6 +74,7 @@ export function ProfileScreen() {
             </Section>
             <Section title="Account">
               <RowGroup>
+                <ListRow title="Signed in as" subtitle={profile.email} icon={AtSign} />
                 <LinkRow
                   title="Change password"
                   icon={KeyRound}

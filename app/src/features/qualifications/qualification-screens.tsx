@@ -15,6 +15,7 @@ import { WhenLoaded } from '@/ui/screen/scroll-body';
 import { type Qualification, qualificationEndpoints } from '@scheduling/domain/api/qualifications';
 
 import { useCompanyToday } from '../company/use-company';
+import { useUserName } from '../users/use-user-name';
 
 import { QualificationForm } from './qualification-form';
 
@@ -25,8 +26,9 @@ export function NewQualificationScreen() {
     qualificationEndpoints.addQualification,
     'Qualification recorded',
   );
+  const userName = useUserName(id);
   return (
-    <Screen title={name ? 'Record a renewal' : 'Add qualification'}>
+    <Screen title={name ? 'Record a renewal' : 'Add qualification'} subtitle={userName}>
       <QualificationForm
         defaultValues={{ name, grantedOn: today, validUntil: null }}
         submitLabel="Record"
@@ -40,8 +42,9 @@ export function QualificationScreen() {
   const { id, qualificationId } = useLocalSearchParams<{ id: string; qualificationId: string }>();
   const query = useApiQuery(qualificationEndpoints.listQualifications, { id });
   const qualification = query.data?.find((candidate) => candidate.id === qualificationId);
+  const userName = useUserName(id);
   return (
-    <Screen title="Qualification">
+    <Screen title="Qualification" subtitle={userName}>
       <WhenLoaded query={query}>
         {() => qualification && <EditQualificationForm qualification={qualification} />}
       </WhenLoaded>

@@ -18,6 +18,8 @@ import { Text } from '@/ui/text';
 import { type TimeOff, timeOffEndpoints } from '@scheduling/domain/api/time-off';
 import { formatDateRange } from '@scheduling/domain/time/format';
 
+import { useUserName } from '../users/use-user-name';
+
 import { AffectedShifts } from './affected-shifts';
 import { TimeOffBadge } from './time-off-badge';
 
@@ -38,9 +40,10 @@ export function GrantTimeOffScreen() {
     onSubmit: (input) => save({ id, ...input, releaseShifts: release.isChecked }),
   });
   const dates = useValidValues(form, grantTimeOff.input);
+  const userName = useUserName(id);
 
   return (
-    <Screen title="Enter time off">
+    <Screen title="Enter time off" subtitle={userName}>
       <FormBody form={form} submitLabel="Save and notify">
         <DateRangeFields form={form} />
         <TextField form={form} name="note" label="Note (optional)" hint="The employee sees it." />

@@ -45,6 +45,7 @@ export function OfferButton({ post, chosenIds }: { post: OpenPost; chosenIds: st
     <Row wrap>
       <ActionButton
         label="Release"
+        fill
         endpoint={absenceEndpoints.releaseShift}
         input={{ id, version }}
         confirmation={confirmation}

@@ -19,10 +19,12 @@ export function AffectedShiftsScreen() {
         query={query}
         items={ids && query.data?.filter(({ id }) => ids.has(id))}
         header={
-          <Notice
-            tone="accent"
-            message="Your manager sees these too. If you have renewed, add the new certificate under Documents."
-          />
+          ids?.size ? (
+            <Notice
+              tone="accent"
+              message="Your manager sees these too. If you have renewed, add the new certificate under Documents."
+            />
+          ) : null
         }
         renderItem={(shift) => <ShiftRow shift={shift} />}
         emptyState={<EmptyState icon={ShieldCheck} title="No shift is affected" />}

@@ -24,7 +24,7 @@ export function ShiftRow({ shift, showsDate = true, showsState = true }: ShiftRo
       title={<TimeRange shift={shift} zone={zone} />}
     >
       <Row justify="space-between" wrap gap="xs">
-        <Text variant="small" color="muted">
+        <Text variant="small" color="muted" numberOfLines={3}>
           {shift.site.name}
         </Text>
         {showsState && <ShiftStateBadge state={shift.state} />}

@@ -61,7 +61,7 @@ export function DayShiftsScreen() {
           <EmptyState
             icon={CalendarClock}
             title={state ? 'Everything is confirmed' : 'No shifts on this day'}
-            message={state ? undefined : 'Add one with New shift.'}
+            message={state ? undefined : 'Add one with the + button above.'}
           />
         }
       />

@@ -14,6 +14,7 @@ import { hasEnded } from '@scheduling/domain/shifts/period';
 import { addDays, getDayRange } from '@scheduling/domain/time/calendar';
 
 import { CoverageGapNotices, useAffectedShiftIds } from '../../attention/coverage-gap-notices';
+import { useUserName } from '../../users/use-user-name';
 
 import { ManagedShiftRow } from './managed-shift-row';
 
@@ -51,8 +52,9 @@ export function UserShiftsSection({ userId }: { userId: string }) {
 export function UserShiftsScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { query, shifts } = useFutureShifts(id);
+  const userName = useUserName(id);
   return (
-    <Screen title="Future shifts" subtitle={shifts?.[0]?.user.fullName}>
+    <Screen title="Future shifts" subtitle={userName}>
       <QueryList
         query={query}
         items={shifts}
@@ -67,8 +69,9 @@ export function UserAffectedShiftsScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const ids = useAffectedShiftIds(id);
   const { query, shifts } = useFutureShifts(id, limits.pageSize);
+  const userName = useUserName(id);
   return (
-    <Screen title="Affected shifts" subtitle={shifts?.[0]?.user.fullName}>
+    <Screen title="Affected shifts" subtitle={userName}>
       <QueryList
         query={query}
         items={ids && shifts?.filter((shift) => ids.has(shift.id))}
