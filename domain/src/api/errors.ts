@@ -70,7 +70,7 @@ const errorCatalog = {
   file_missing: { status: 409, message: 'Upload the file first.' },
   too_many_documents: {
     status: 409,
-    message: 'You can keep {limit} documents. Delete a pending or rejected one first.',
+    message: 'You can keep {limit} documents. Delete one, or ask a manager to archive one.',
   },
 
   file_too_large: { status: 413, message: 'The file is too large. The limit is {limit}.' },

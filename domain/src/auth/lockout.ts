@@ -1,4 +1,4 @@
-import { type Instant, MILLISECONDS_PER_MINUTE } from '../time/calendar';
+import { addMilliseconds, type Instant, MILLISECONDS_PER_MINUTE } from '../time/calendar';
 
 export interface AttemptCounter {
   /** Wrong passwords and wrong codes since the last sign-in or the last lock. */
@@ -30,6 +30,6 @@ export function countFailure(
   const wrongCodeCount = counter.wrongCodeCount + (factor === 'code' ? 1 : 0);
   if (failureCount < MAX_FAILURES) return { failureCount, wrongCodeCount, lockedUntil: null };
 
-  const lockedUntil = new Date(now.getTime() + LOCK_MINUTES * MILLISECONDS_PER_MINUTE);
-  return { failureCount: 0, wrongCodeCount, lockedUntil: lockedUntil.toISOString() };
+  const lockedUntil = addMilliseconds(now, LOCK_MINUTES * MILLISECONDS_PER_MINUTE);
+  return { failureCount: 0, wrongCodeCount, lockedUntil };
 }

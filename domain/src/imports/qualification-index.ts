@@ -1,5 +1,5 @@
 import type { Qualification } from '../api/qualifications';
-import { getNameKey } from '../qualifications/validity';
+import { getNameKey } from '../qualifications/name-key';
 
 export type QualificationDates = Pick<Qualification, 'grantedOn' | 'validUntil' | 'withdrawnOn'>;
 

@@ -1,4 +1,4 @@
-import { getNameKey } from '../qualifications/validity';
+import { getNameKey } from '../qualifications/name-key';
 
 import { quoteText, toMultilineText, toText } from './cells';
 import type { RowReader } from './row-reader';

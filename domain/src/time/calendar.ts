@@ -43,6 +43,10 @@ export function getMonthOfDate(date: CalendarDate): CalendarMonth {
   return date.slice(0, 'YYYY-MM'.length);
 }
 
+export function addMilliseconds(time: Date | Instant, milliseconds: number): Instant {
+  return new Date(new Date(time).getTime() + milliseconds).toISOString();
+}
+
 export function addDays(date: CalendarDate, days: number): CalendarDate {
   return toDateTime(date).plus({ days }).toFormat('yyyy-MM-dd');
 }

@@ -56,6 +56,11 @@ export const getDayNumber = memoizeZoneLookup((time: number, zone: string) =>
   toDayNumber(getToday(new Date(time), zone)),
 );
 
+export function getWeekDates(date: CalendarDate): DateRange {
+  const fromDate = addDays(date, 1 - getWeekday(toDayNumber(date)));
+  return { fromDate, untilDate: addDays(fromDate, 6) };
+}
+
 /** Takes a month, or any day in it. */
 export function getMonthDates(monthOrDate: string): DateRange {
   const month = getMonthOfDate(monthOrDate);

@@ -5,9 +5,9 @@ import { ApiError } from '@scheduling/domain/api/errors';
 
 import type { CallerContext, PublicContext, Services, UploadContext } from '../operation';
 
-import { createClientAccess, readBearerCaller } from './credentials';
 import { readInput } from './read-input';
 import { sendOutput } from './send-output';
+import { createClientAccess, readBearerCaller } from './session-token';
 import { readUploadBody } from './upload-body';
 
 export type AnyOperation = (

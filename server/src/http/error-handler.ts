@@ -5,7 +5,7 @@ import { ApiError } from '@scheduling/domain/api/errors';
 import { reportServerError } from '../features/crashes/report-error';
 import type { Services } from '../operation';
 
-import { readBearerCaller } from './credentials';
+import { readBearerCaller } from './session-token';
 
 /** Formats Fastify's own errors, such as malformed JSON, like those of the operations. */
 function toApiError(error: FastifyError | ApiError): ApiError {

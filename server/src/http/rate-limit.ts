@@ -6,7 +6,7 @@ import { limits } from '@scheduling/domain/api/limits';
 
 import type { Services } from '../operation';
 
-import { readBearerCaller } from './credentials';
+import { readBearerCaller } from './session-token';
 
 const TRACKED_CLIENT_COUNT = 20_000;
 

@@ -1,10 +1,10 @@
-import { searchRoster } from '../features/auto-fill/search-roster';
+import { runAutoFillSearch } from '../features/auto-fill/search-task';
 import { planPeopleFile, planSitesFile, readShiftsFile } from '../features/imports/file-tasks';
 import { writeSpreadsheet } from '../spreadsheets/write-spreadsheet';
 
 /** The work that would block the event loop. Inputs and results must be plain data. */
 const tasks = {
-  searchRoster,
+  runAutoFillSearch,
   planPeopleFile,
   planSitesFile,
   readShiftsFile,

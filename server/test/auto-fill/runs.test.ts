@@ -1,6 +1,6 @@
 import { expect, it, vi } from 'vitest';
 
-import { STOP_INDEX } from '../../src/features/auto-fill/search-roster';
+import { STOP_INDEX } from '../../src/features/auto-fill/search-task';
 import { runAutoFill, waitForRun } from '../support/auto-fill';
 import { addNeed, MAY_DATES } from '../support/roster';
 import { setUpServer } from '../support/set-up-server';

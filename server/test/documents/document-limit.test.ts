@@ -61,3 +61,25 @@ it("does not count a colleague's files", async () => {
 
   expect((await uploadFile(guard)).status).toBe(200);
 });
+
+it('does not count a failed upload', async () => {
+  const { guard } = await createCompanyNearLimit();
+  await guard.request('uploadDocumentFile', { id: randomUUID(), fileContent: Buffer.from('text') });
+
+  expect((await uploadFile(guard)).status).toBe(200);
+});
+
+it('does not count an archived document', async () => {
+  const { guard, manager } = await createCompanyNearLimit();
+  await manager.call('archiveDocument', { id: (await addDocument(guard)).id });
+
+  expect((await uploadFile(guard)).status).toBe(200);
+});
+
+it('gives the last place to one of several parallel uploads', async () => {
+  const { guard } = await createCompanyNearLimit();
+
+  const responses = await Promise.all([1, 2, 3, 4].map(() => uploadFile(guard)));
+
+  expect(responses.map(({ status }) => status).sort()).toEqual([200, 409, 409, 409]);
+});

@@ -101,3 +101,19 @@ it('returns the same ranking in pages of one as in a single page', async () => {
   expect(expected).toHaveLength(7);
   expect(pages.flat()).toEqual(expected);
 });
+
+it('starts a short page with an eligible guard when those with the fewest hours are away', async () => {
+  const { manager, addUser, addShift } = await createTestCompany(server);
+  for (const fullName of ['Anton Away', 'Berta Away']) {
+    const { id } = await addUser({ fullName });
+    await manager.call('grantTimeOff', { id, fromDate: '2027-05-15', untilDate: '2027-05-16' });
+  }
+  for (const fullName of ['Clara Free', 'Doris Free']) {
+    const { id } = await addUser({ fullName });
+    await addShift({ userId: id, ...buildPeriod('2027-05-11', '08:00', '16:00') });
+  }
+
+  const page = await manager.call('listShiftCandidates', { id: (await addShift()).id, limit: 1 });
+
+  expect(page).toMatchObject([{ fullName: 'Clara Free', eligible: true }]);
+});

@@ -1,12 +1,7 @@
 import { createSessionScopedStore } from '@/data/session-scoped-store';
 import type { RosterScope } from '@scheduling/domain/api/roster';
-import { addDays, type CalendarDate } from '@scheduling/domain/time/calendar';
-import {
-  type DateRange,
-  getMonthDates,
-  getWeekday,
-  toDayNumber,
-} from '@scheduling/domain/time/day-number';
+import type { CalendarDate } from '@scheduling/domain/time/calendar';
+import { getMonthDates, getWeekDates } from '@scheduling/domain/time/day-number';
 
 import { useCompanyToday } from '../company/use-company';
 import type { SiteOption } from '../sites/site-options';
@@ -30,17 +25,12 @@ export function setBoardView(changes: Partial<BoardView>): void {
   useViewStore.setState(changes);
 }
 
-export function getWeekRange(date: CalendarDate): DateRange {
-  const fromDate = addDays(date, 1 - getWeekday(toDayNumber(date)));
-  return { fromDate, untilDate: addDays(fromDate, 6) };
-}
-
 /** What the plan shows. The tools beside it start from the same period and site. */
 export function useBoardView() {
   const today = useCompanyToday();
   const { date = today, ...view } = useViewStore();
   const scope: RosterScope = {
-    ...(view.span === 'week' ? getWeekRange(date) : getMonthDates(date)),
+    ...(view.span === 'week' ? getWeekDates(date) : getMonthDates(date)),
     siteId: view.site?.id,
   };
   return { ...view, date, scope };

@@ -6,7 +6,7 @@ import { type FieldProps, useField } from '@/ui/form/field';
 import { TextField } from '@/ui/form/text-field';
 import { Column } from '@/ui/layout';
 import { qualificationEndpoints } from '@scheduling/domain/api/qualifications';
-import { getNameKey } from '@scheduling/domain/qualifications/validity';
+import { getNameKey } from '@scheduling/domain/qualifications/name-key';
 
 const MAX_SUGGESTIONS = 6;
 

@@ -11,9 +11,10 @@ import { Screen } from '@/ui/screen/screen';
 import { Text } from '@/ui/text';
 import { rosterEndpoints } from '@scheduling/domain/api/roster';
 import { addDays } from '@scheduling/domain/time/calendar';
+import { getWeekDates } from '@scheduling/domain/time/day-number';
 import { formatDateRange } from '@scheduling/domain/time/format';
 
-import { getWeekRange, useBoardView } from '../board/board-view';
+import { useBoardView } from '../board/board-view';
 
 import { DraftingPreview, showNewDrafts } from './drafting-preview';
 
@@ -45,7 +46,7 @@ export function CopyWeeksScreen() {
   const form = useShapeForm({
     shape: copyWeeks.input,
     defaultValues: {
-      fromDate: getWeekRange(date).fromDate,
+      fromDate: getWeekDates(date).fromDate,
       weekCount: 1,
       repeatCount: 1,
       siteId: site?.id,

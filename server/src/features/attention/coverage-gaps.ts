@@ -2,7 +2,11 @@ import type { CoverageGap } from '@scheduling/domain/api/attention';
 import { groupBy } from '@scheduling/domain/collections/group-by';
 import { toSlot } from '@scheduling/domain/roster/facts';
 import { findBlockers } from '@scheduling/domain/roster/rule-engine';
-import { type Instant, MILLISECONDS_PER_DAY } from '@scheduling/domain/time/calendar';
+import {
+  addMilliseconds,
+  type Instant,
+  MILLISECONDS_PER_DAY,
+} from '@scheduling/domain/time/calendar';
 
 import { anyOf } from '../../db/expressions';
 import { pageArray } from '../../db/page-array';
@@ -26,7 +30,7 @@ export async function listCoverageGaps(
   }
 
   for (const dayCount of SEARCH_HORIZON_DAYS) {
-    const horizon = new Date(now.getTime() + dayCount * MILLISECONDS_PER_DAY).toISOString();
+    const horizon = addMilliseconds(now, dayCount * MILLISECONDS_PER_DAY);
     const userIds = await listPossiblyAffectedUsers(context, { horizon });
     const { items, nextCursor } = pageArray(await findGaps(context, userIds, horizon), page);
     if (nextCursor) return { items: await addLaterShifts(context, items), nextCursor };
@@ -52,7 +56,7 @@ async function findGaps(
     .selectFrom('shifts')
     .select(['id', 'userId', 'siteId', 'startAt', 'endAt', 'notes'])
     .where('userId', '=', anyOf(userIds))
-    .where('startAt', '>', new Date(now.getTime() - MILLISECONDS_PER_DAY).toISOString())
+    .where('startAt', '>', addMilliseconds(now, -MILLISECONDS_PER_DAY))
     .where('startAt', '<', horizon)
     .where('endAt', '>', now.toISOString())
     .where('state', '<>', 'cancelled')

@@ -1,6 +1,10 @@
 import { sql } from 'kysely';
 
-import { type Instant, MILLISECONDS_PER_DAY } from '@scheduling/domain/time/calendar';
+import {
+  addMilliseconds,
+  type Instant,
+  MILLISECONDS_PER_DAY,
+} from '@scheduling/domain/time/calendar';
 
 import type { CallerContext } from '../../operation';
 
@@ -19,7 +23,7 @@ export async function listPossiblyAffectedUsers(
   { db, caller: { companyId }, now }: CallerContext,
   { userId, horizon = 'infinity' }: SearchScope = {},
 ): Promise<string[]> {
-  const earliestStart = sql`${new Date(now.getTime() - MILLISECONDS_PER_DAY).toISOString()}::timestamptz`;
+  const earliestStart = sql`${addMilliseconds(now, -MILLISECONDS_PER_DAY)}::timestamptz`;
   const isInScope = (userColumn: string) =>
     sql`company_id = ${companyId} ${userId ? sql`and ${sql.ref(userColumn)} = ${userId}` : sql``}`;
   // For one person, reading every site would cost more than checking every name.

@@ -1,5 +1,9 @@
 import { instant } from '@scheduling/domain/api/primitives';
-import { type InstantRange, MILLISECONDS_PER_DAY } from '@scheduling/domain/time/calendar';
+import {
+  addMilliseconds,
+  type InstantRange,
+  MILLISECONDS_PER_DAY,
+} from '@scheduling/domain/time/calendar';
 
 import { countRows, matchesEnum } from '../../db/expressions';
 import { selectPage } from '../../db/paging';
@@ -9,9 +13,10 @@ import { listVacancies } from '../vacancies/list-vacancies';
 
 /** The starts of whatever is running now or begins within 48 hours. */
 function getUrgentRange(now: Date): InstantRange {
-  const addDaysToNow = (dayCount: number) =>
-    new Date(now.getTime() + dayCount * MILLISECONDS_PER_DAY).toISOString();
-  return { from: addDaysToNow(-1), to: addDaysToNow(2) };
+  return {
+    from: addMilliseconds(now, -MILLISECONDS_PER_DAY),
+    to: addMilliseconds(now, 2 * MILLISECONDS_PER_DAY),
+  };
 }
 
 export function listUrgentVacancies(context: CallerContext, page: Input<'listUrgentVacancies'>) {

@@ -1,11 +1,11 @@
-import { MILLISECONDS_PER_DAY } from '@scheduling/domain/time/calendar';
+import { addMilliseconds, MILLISECONDS_PER_DAY } from '@scheduling/domain/time/calendar';
 
 import type { Services } from '../../operation';
 
 /** Deletes expired sessions that no device depends on, and forgets day-old failed attempts. */
 export function deleteExpiredSignInData({ database, clock }: Services): Promise<void> {
   const now = clock.now();
-  const oneDayAgo = new Date(now.getTime() - MILLISECONDS_PER_DAY).toISOString();
+  const oneDayAgo = addMilliseconds(now, -MILLISECONDS_PER_DAY);
   return database.runAsSystem(now, async (db) => {
     await db
       .deleteFrom('sessions')

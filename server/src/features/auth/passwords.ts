@@ -3,7 +3,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 
 import { findPasswordProblem } from '@scheduling/domain/auth/password-rules';
-import { MILLISECONDS_PER_DAY } from '@scheduling/domain/time/calendar';
+import { addMilliseconds, MILLISECONDS_PER_DAY } from '@scheduling/domain/time/calendar';
 
 // The library's default algorithm is Argon2id.
 const ARGON2_OPTIONS = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
@@ -39,10 +39,10 @@ function generateTemporaryPassword(): string {
 /** Returns a new temporary password and the `user_secrets` columns that store it. */
 export async function issueTemporaryPassword(now: Date) {
   const temporaryPassword = generateTemporaryPassword();
-  const expiresAt = new Date(now.getTime() + TEMPORARY_PASSWORD_DAYS * MILLISECONDS_PER_DAY);
+  const expiresAt = addMilliseconds(now, TEMPORARY_PASSWORD_DAYS * MILLISECONDS_PER_DAY);
   const secrets = {
     passwordHash: await hashPassword(temporaryPassword),
-    temporaryPasswordExpiresAt: expiresAt.toISOString(),
+    temporaryPasswordExpiresAt: expiresAt,
   };
   return { temporaryPassword, secrets };
 }

@@ -7,7 +7,7 @@ import { enqueueJob } from '../../jobs/enqueue-job';
 import type { Services } from '../../operation';
 
 import { loadProblem } from './load-problem';
-import { PERCENT_INDEX, STOP_INDEX } from './search-roster';
+import { PERCENT_INDEX, STOP_INDEX } from './search-task';
 
 const HEARTBEAT_INTERVAL_MS = 250;
 const RETRY_DELAY_SECONDS = 1;
@@ -82,7 +82,7 @@ async function executeRun(services: Services, run: Selectable<AutoFillRuns>): Pr
     const problem = await services.database.runAsSystem(now, (db) =>
       loadProblem({ db, now, caller, services }, run),
     );
-    const search = services.threads.run('searchRoster', { problem, signals });
+    const search = services.threads.run('runAutoFillSearch', { problem, signals });
     let result;
     while (!(result = await Promise.race([search, sleep(HEARTBEAT_INTERVAL_MS, null)]))) {
       const current = await updateRun(services, run.id, {

@@ -8,8 +8,8 @@ import { anyOf, countRows } from '../../db/expressions';
 import { enqueueJob } from '../../jobs/enqueue-job';
 import type { CallerContext, Input } from '../../operation';
 import { insertValidatedDrafts } from '../roster/create-drafts';
-import { lockUsers } from '../roster/person-facts';
 import { selectSites } from '../sites/read-sites';
+import { lockUsers } from '../users/lock-users';
 
 import { loadProblem } from './load-problem';
 

@@ -21,7 +21,7 @@ export function listBoardRows(
 }
 
 /** With a site, its people; otherwise every active employee, and anybody else who is still booked. */
-function listPeople(
+function listBoardUsers(
   context: CallerContext,
   { siteId, search, limit, cursor, ...range }: BoardQuery,
 ) {
@@ -50,7 +50,7 @@ function listPeople(
 
 async function listPersonRows(context: CallerContext, query: BoardQuery) {
   const { fromDate, untilDate } = query;
-  const { items: people, nextCursor } = await listPeople(context, query);
+  const { items: people, nextCursor } = await listBoardUsers(context, query);
   const userIds = people.map(({ id }) => id);
   const [entries, timeOff] = await Promise.all([
     // At every site, so that a busy day never looks free.

@@ -1,7 +1,7 @@
 import { ICalCalendar, type ICalEventData, ICalEventStatus } from 'ical-generator';
 
 import type { Shift } from '@scheduling/domain/api/shifts';
-import { MILLISECONDS_PER_DAY } from '@scheduling/domain/time/calendar';
+import { addMilliseconds, MILLISECONDS_PER_DAY } from '@scheduling/domain/time/calendar';
 
 import type { Download, Input, PublicContext } from '../../operation';
 import { selectShiftsWithSite } from '../shifts/shift-queries';
@@ -43,7 +43,7 @@ export async function getCalendarFeed(
       .select('userId')
       .where('tokenHash', '=', services.keyring.hash(token))
       .executeTakeFirstOrThrow();
-    const from = new Date(now.getTime() - PAST_DAYS * MILLISECONDS_PER_DAY).toISOString();
+    const from = addMilliseconds(now, -PAST_DAYS * MILLISECONDS_PER_DAY);
     return selectShiftsWithSite(db)
       .where('userId', '=', userId)
       .where('startAt', '>=', from)

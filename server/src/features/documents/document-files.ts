@@ -4,19 +4,14 @@ import { fileTypeFromStream } from 'file-type/node';
 
 import { getFileExtension } from '@scheduling/domain/api/documents';
 import { ApiError } from '@scheduling/domain/api/errors';
-import { limits } from '@scheduling/domain/api/limits';
 
 import { withSystemAccess } from '../../db/database';
-import { countRows } from '../../db/expressions';
 import type { CallerContext, Download, Input, UploadContext } from '../../operation';
+import { lockUsers } from '../users/lock-users';
 
+import { assertRoomForDocument } from './document-limit';
 import { normalizePhoto } from './normalize-photo';
-import {
-  countUnattachedFiles,
-  getFileKey,
-  type MeasuredFile,
-  recordUnattachedFile,
-} from './unattached-files';
+import { getFileKey, type MeasuredFile, recordUnattachedFile } from './unattached-files';
 
 /** No transaction is open while the bytes arrive, so a slow upload holds no database connection. */
 export async function uploadDocumentFile(
@@ -31,12 +26,15 @@ export async function uploadDocumentFile(
     await assertIdIsUnused(transaction, id);
     await recordUnattachedFile(transaction, temporaryKey);
     await recordUnattachedFile(transaction, fileKey);
-    await assertWithinDocumentLimit(transaction);
+    await assertRoomForDocument(transaction, fileKey);
   });
 
   try {
     const file = await receiveFile(context, temporaryKey).catch(rethrowAsApiError);
     await runTransaction(async (transaction) => {
+      // Again, under a lock, because other uploads may have finished meanwhile.
+      await lockUsers(transaction, [caller.userId]);
+      await assertRoomForDocument(transaction, fileKey);
       // In this order: the row lock waits for a `createDocument` that is under way.
       await recordUnattachedFile(transaction, fileKey, file);
       await assertIdIsUnused(transaction, id);
@@ -90,18 +88,6 @@ async function assertIdIsUnused({ db, caller }: CallerContext, id: string): Prom
   // With a deleted document's id, a guard could swap the file that a manager is reviewing. With
   // the id of another record, they could add entries to its history.
   if (document || historyEntry) throw new ApiError('not_found');
-}
-
-async function assertWithinDocumentLimit(context: CallerContext): Promise<void> {
-  const { db, caller } = context;
-  const documentCount = await countRows(
-    db.selectFrom('documents').where('userId', '=', caller.userId),
-  );
-  if (documentCount + (await countUnattachedFiles(context)) > limits.documentsPerPerson) {
-    throw new ApiError('too_many_documents', {
-      values: { limit: String(limits.documentsPerPerson) },
-    });
-  }
 }
 
 function rethrowAsApiError(error: unknown): never {

@@ -2,9 +2,8 @@ import type { Document } from '@scheduling/domain/api/documents';
 import { MILLISECONDS_PER_DAY } from '@scheduling/domain/time/calendar';
 
 import { type Caller, withSystemAccess } from '../../db/database';
-import { countRows } from '../../db/expressions';
 import { enqueueJob } from '../../jobs/enqueue-job';
-import type { CallerContext, Services, Transaction } from '../../operation';
+import type { Services, Transaction } from '../../operation';
 
 export type MeasuredFile = Pick<Document, 'mimeType' | 'sizeBytes'>;
 
@@ -49,14 +48,6 @@ export function recordUnattachedFile(
     new Date(transaction.now.getTime() + MILLISECONDS_PER_DAY),
     file,
   );
-}
-
-export function countUnattachedFiles({ db, now, caller }: CallerContext): Promise<number> {
-  const ownFiles = db
-    .selectFrom('unattachedFiles')
-    .where('fileKey', '^@', getFileKey(caller, ''))
-    .where('deleteAfter', '>', now.toISOString());
-  return withSystemAccess(db, () => countRows(ownFiles));
 }
 
 /** Hands a complete upload over to a document. */

@@ -1,8 +1,6 @@
 import { groupBy } from '@scheduling/domain/collections/group-by';
 
 import { updateRows } from '../../db/expressions';
-import type { CallerContext } from '../../operation';
-import { registerQualificationName } from '../qualifications/qualification-names';
 
 import type { ProgressListener } from './run-import';
 
@@ -24,11 +22,3 @@ export const updatePartialRows: typeof updateRows = async (db, table, rows) => {
   for (const group of groupBy(changedRows, (row) => Object.keys(row).join()).values())
     await updateRows(db, table, group);
 };
-
-/** Returns a function that gives the company's spelling of each of `names`. */
-export async function registerQualificationNames(context: CallerContext, names: string[]) {
-  const spellingByName = new Map<string, string>();
-  for (const name of new Set(names))
-    spellingByName.set(name, await registerQualificationName(context, name));
-  return (name: string) => spellingByName.get(name) ?? name;
-}

@@ -1,6 +1,10 @@
 import type { ImportKind, ImportSummary, PasswordSlip } from '@scheduling/domain/api/import-report';
 import type { ImportRun } from '@scheduling/domain/api/imports';
-import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_MINUTE } from '@scheduling/domain/time/calendar';
+import {
+  addMilliseconds,
+  MILLISECONDS_PER_DAY,
+  MILLISECONDS_PER_MINUTE,
+} from '@scheduling/domain/time/calendar';
 
 import { anyOf } from '../../db/expressions';
 import type { CallerContext, Input, UploadContext } from '../../operation';
@@ -9,9 +13,6 @@ import type { CallerContext, Input, UploadContext } from '../../operation';
 const RESULT_LIFETIME_MS = 7 * MILLISECONDS_PER_DAY;
 /** A save without progress for this long has ended with its process. */
 const STALL_TIMEOUT_MS = 2 * MILLISECONDS_PER_MINUTE;
-
-const subtractTime = (now: Date, milliseconds: number) =>
-  new Date(now.getTime() - milliseconds).toISOString();
 
 export type RunRecorder = ReturnType<typeof createRunRecorder>;
 
@@ -63,7 +64,7 @@ export function createRunRecorder(
         .where((eb) =>
           eb.or([
             eb.and(key).and('summary', 'is', null),
-            eb('updatedAt', '<', subtractTime(now, RESULT_LIFETIME_MS)),
+            eb('updatedAt', '<', addMilliseconds(now, -RESULT_LIFETIME_MS)),
           ]),
         )
         .execute(),
@@ -99,9 +100,9 @@ export async function listImportRuns(context: CallerContext): Promise<ImportRun[
     .selectFrom('importRuns')
     .select(['id', 'kind', 'progress', 'summary', 'encryptedPasswords'])
     .where('startedBy', '=', caller.userId)
-    .where('updatedAt', '>', subtractTime(now, RESULT_LIFETIME_MS))
+    .where('updatedAt', '>', addMilliseconds(now, -RESULT_LIFETIME_MS))
     .where((eb) =>
-      eb('summary', 'is not', null).or('updatedAt', '>', subtractTime(now, STALL_TIMEOUT_MS)),
+      eb('summary', 'is not', null).or('updatedAt', '>', addMilliseconds(now, -STALL_TIMEOUT_MS)),
     )
     .orderBy('updatedAt')
     .$narrowType<Pick<ImportRun, 'kind' | 'summary'>>()

@@ -2,10 +2,11 @@ import type { SiteWrites } from '@scheduling/domain/imports/plan-sites';
 
 import { insertRows } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
+import { registerQualificationNames } from '../qualifications/qualification-names';
 import { updateSite } from '../sites/edit-sites';
 import { selectSites } from '../sites/read-sites';
 
-import { registerQualificationNames, updatePartialRows, writeInBatches } from './batched-writes';
+import { updatePartialRows, writeInBatches } from './batched-writes';
 import { unwrapOutcome } from './file-tasks';
 import { createImportOperation, type ProgressListener } from './run-import';
 

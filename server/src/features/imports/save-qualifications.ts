@@ -2,8 +2,9 @@ import type { QualificationWrites } from '@scheduling/domain/imports/plan-qualif
 
 import { anyOf, insertRows } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
+import { registerQualificationNames } from '../qualifications/qualification-names';
 
-import { registerQualificationNames, updatePartialRows } from './batched-writes';
+import { updatePartialRows } from './batched-writes';
 
 /** The proof of licensing names whoever entered the dates that it shows. */
 function getRecorder({ caller, now }: CallerContext) {

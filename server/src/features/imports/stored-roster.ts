@@ -4,8 +4,8 @@ import { addDays } from '@scheduling/domain/time/calendar';
 
 import { anyOf, matchesCompanyRows } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
-import { lockUsers } from '../roster/person-facts';
 import { getEnclosingRange, selectEntriesInRange } from '../roster/roster-entries';
+import { lockUsers } from '../users/lock-users';
 
 export type StoredRoster = Awaited<ReturnType<typeof loadStoredRoster>>;
 

@@ -1,4 +1,8 @@
-import { MILLISECONDS_PER_DAY, MILLISECONDS_PER_MINUTE } from '@scheduling/domain/time/calendar';
+import {
+  addMilliseconds,
+  MILLISECONDS_PER_DAY,
+  MILLISECONDS_PER_MINUTE,
+} from '@scheduling/domain/time/calendar';
 
 import { anyOf } from '../../db/expressions';
 import type { Services } from '../../operation';
@@ -15,18 +19,16 @@ export async function checkPushReceipts({
   logger,
 }: Services): Promise<void> {
   const now = clock.now();
-  const getInstantBefore = (milliseconds: number) =>
-    new Date(now.getTime() - milliseconds).toISOString();
 
   const dueReceipts = await database.runAsSystem(now, async (db) => {
     await db
       .deleteFrom('pushReceipts')
-      .where('createdAt', '<', getInstantBefore(RECEIPT_LIFETIME_MS))
+      .where('createdAt', '<', addMilliseconds(now, -RECEIPT_LIFETIME_MS))
       .execute();
     return db
       .selectFrom('pushReceipts')
       .selectAll()
-      .where('createdAt', '<=', getInstantBefore(RECEIPT_DELAY_MS))
+      .where('createdAt', '<=', addMilliseconds(now, -RECEIPT_DELAY_MS))
       .execute();
   });
   if (dueReceipts.length === 0 || !notifier.fetchReceipts) return;

@@ -2,6 +2,7 @@ import { ApiError } from '@scheduling/domain/api/errors';
 
 import type { CallerContext, Input, Output } from '../../operation';
 import { applyChanges } from '../roster/apply-changes';
+import { markConfirmed } from '../shifts/confirm-shifts';
 
 import { buildExchangeChanges } from './exchange-changes';
 import { notifyGuardsOfOffer } from './offer-messages';
@@ -31,15 +32,11 @@ export async function decideExchange(
 
 /** The colleague has accepted this shift. The other guard did not choose the return shift. */
 async function confirmOfferedShift(
-  { db, now }: CallerContext,
+  context: CallerContext,
   { id, shiftId }: StoredOffer,
 ): Promise<void> {
   await Promise.all([
-    db
-      .updateTable('shifts')
-      .set({ state: 'confirmed', confirmedAt: now.toISOString() })
-      .where('id', '=', shiftId)
-      .execute(),
-    db.updateTable('offerRecipients').set({ shiftId }).where('offerId', '=', id).execute(),
+    shiftId && markConfirmed(context, [shiftId]),
+    context.db.updateTable('offerRecipients').set({ shiftId }).where('offerId', '=', id).execute(),
   ]);
 }

@@ -1,5 +1,5 @@
 import type { Period } from '@scheduling/domain/shifts/period';
-import { MILLISECONDS_PER_DAY } from '@scheduling/domain/time/calendar';
+import { addMilliseconds, MILLISECONDS_PER_DAY } from '@scheduling/domain/time/calendar';
 
 import type { CallerContext } from '../../operation';
 import { computeCover, type SiteCover } from '../vacancies/compute-cover';
@@ -11,6 +11,6 @@ export function computeNearbyCover(
   context: CallerContext,
   { siteId, startAt, endAt }: SitePeriod,
 ): Promise<SiteCover[]> {
-  const from = new Date(Date.parse(startAt) - MILLISECONDS_PER_DAY).toISOString();
+  const from = addMilliseconds(startAt, -MILLISECONDS_PER_DAY);
   return computeCover(context, { from, to: endAt }, [siteId]);
 }

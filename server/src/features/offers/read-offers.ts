@@ -26,7 +26,7 @@ function listUnendedOffers(context: CallerContext): Promise<StoredOffer[]> {
     .execute();
 }
 
-async function describeOffer(context: CallerContext, offer: StoredOffer) {
+async function buildSharedFields(context: CallerContext, offer: StoredOffer) {
   const { companyId, userId, siteId, shiftId, createdAt, ...shownFields } = offer;
   const [state, colleague] = await Promise.all([
     getCurrentState(context, offer),
@@ -37,25 +37,25 @@ async function describeOffer(context: CallerContext, offer: StoredOffer) {
   return { ...shownFields, state, colleagueName: colleague?.userName ?? null };
 }
 
-async function describeOwnOffer(context: CallerContext, offer: StoredOffer): Promise<OwnOffer> {
-  const description = await describeOffer(context, offer);
+async function buildOwnOffer(context: CallerContext, offer: StoredOffer): Promise<OwnOffer> {
+  const sharedFields = await buildSharedFields(context, offer);
   if (isOwnExchange(context, offer)) {
     const shiftId = offer.state === 'filled' ? (offer.returnShift?.id ?? null) : offer.shiftId;
-    return { ...description, isMadeByCaller: true, answer: null, shiftId };
+    return { ...sharedFields, isMadeByCaller: true, answer: null, shiftId };
   }
   const reply = await selectRecipientsWithShift(context, offer.id)
     .select(['answer', 'shifts.id as shiftId'])
     .where('offerRecipients.userId', '=', context.caller.userId)
     .executeTakeFirstOrThrow();
-  return { ...description, isMadeByCaller: false, ...reply };
+  return { ...sharedFields, isMadeByCaller: false, ...reply };
 }
 
-async function describeManagedOffer(
+async function buildManagedOffer(
   context: CallerContext,
   offer: StoredOffer,
 ): Promise<ManagedOffer> {
-  const [description, { timeZone }, recipientCount, answers] = await Promise.all([
-    describeOffer(context, offer),
+  const [sharedFields, { timeZone }, recipientCount, answers] = await Promise.all([
+    buildSharedFields(context, offer),
     getSite(context, { id: offer.siteId }),
     countRows(selectRecipients(context, offer.id)),
     selectRecipientsWithShift(context, offer.id)
@@ -68,14 +68,14 @@ async function describeManagedOffer(
       .$narrowType<{ answer: NotNull; answeredAt: NotNull }>()
       .execute(),
   ]);
-  return { ...description, site: { id: offer.siteId, timeZone }, recipientCount, answers };
+  return { ...sharedFields, site: { id: offer.siteId, timeZone }, recipientCount, answers };
 }
 
 export async function listOwnOffers(context: CallerContext): Promise<OwnOffer[]> {
   const offers = await listUnendedOffers(context);
   if (offers.length === 0) return [];
   return withSystemAccess(context.db, () =>
-    Promise.all(offers.map((offer) => describeOwnOffer(context, offer))),
+    Promise.all(offers.map((offer) => buildOwnOffer(context, offer))),
   );
 }
 
@@ -84,23 +84,21 @@ export async function getOwnOffer(
   { id }: Input<'getOwnOffer'>,
 ): Promise<OwnOffer> {
   const offer = await getStoredOffer(context, id);
-  return withSystemAccess(context.db, () => describeOwnOffer(context, offer));
+  return withSystemAccess(context.db, () => buildOwnOffer(context, offer));
 }
 
 export async function listManagedOffers(context: CallerContext): Promise<ManagedOffer[]> {
   const isCurrent = (offer: Pick<ManagedOffer, 'kind' | 'state'>) =>
     isUndecided(offer) || (offer.kind === 'call_out' && offer.state === 'filled');
   const offers = (await listUnendedOffers(context)).filter(isCurrent);
-  const descriptions = await Promise.all(
-    offers.map((offer) => describeManagedOffer(context, offer)),
-  );
-  // A description has the current state, which can differ from the stored one.
-  return descriptions.filter(isCurrent);
+  const managedOffers = await Promise.all(offers.map((offer) => buildManagedOffer(context, offer)));
+  // These have the current state, which can differ from the stored one.
+  return managedOffers.filter(isCurrent);
 }
 
 export async function getManagedOffer(
   context: CallerContext,
   { id }: Input<'getManagedOffer'>,
 ): Promise<ManagedOffer> {
-  return describeManagedOffer(context, await getStoredOffer(context, id));
+  return buildManagedOffer(context, await getStoredOffer(context, id));
 }

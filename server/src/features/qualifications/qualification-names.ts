@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { getNameKey } from '@scheduling/domain/qualifications/validity';
+import { getNameKey } from '@scheduling/domain/qualifications/name-key';
 
 import type { CallerContext } from '../../operation';
 
@@ -53,4 +53,12 @@ export async function registerQualificationName(
     .where((eb) => eb.and(key))
     .executeTakeFirstOrThrow();
   return stored.name;
+}
+
+/** Returns a function that gives the company's spelling of each of `names`. */
+export async function registerQualificationNames(context: CallerContext, names: string[]) {
+  const spellingByName = new Map<string, string>();
+  for (const name of new Set(names))
+    spellingByName.set(name, await registerQualificationName(context, name));
+  return (name: string) => spellingByName.get(name) ?? name;
 }

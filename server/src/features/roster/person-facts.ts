@@ -5,7 +5,7 @@ import type { Period } from '@scheduling/domain/shifts/period';
 import type { InstantRange } from '@scheduling/domain/time/calendar';
 import { fromDayNumber, getDayNumber, toInstantRange } from '@scheduling/domain/time/day-number';
 
-import { anyOf, matchesCompanyRows } from '../../db/expressions';
+import { matchesCompanyRows } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
 
 import { loadEntryTimes } from './entry-times';
@@ -92,18 +92,4 @@ export async function loadPeople(
       bookings: bookingsByUser?.get(user.id) ?? [],
     }),
   );
-}
-
-/**
- * Serialises changes to these people's shifts, so that the rules evaluate what is really stored.
- * Row locks, unlike advisory ones, are not limited in number. Lock shifts first, then people.
- */
-export async function lockUsers({ db, caller }: CallerContext, userIds: string[]): Promise<void> {
-  await db
-    .selectFrom('users')
-    .where('companyId', '=', caller.companyId)
-    .where('id', '=', anyOf(userIds))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
 }

@@ -11,8 +11,9 @@ import { anyOf } from '../../db/expressions';
 import type { CallerContext } from '../../operation';
 import { getCompany } from '../company/company';
 import { selectSites } from '../sites/read-sites';
+import { lockUsers } from '../users/lock-users';
 
-import { loadPeople, lockUsers } from './person-facts';
+import { loadPeople } from './person-facts';
 
 export type RosterFacts = Awaited<ReturnType<typeof loadRosterFacts>>;
 

@@ -54,7 +54,7 @@ function lockOwnShifts({ db, caller }: CallerContext, ids: string[]) {
     .forNoKeyUpdate();
 }
 
-async function markConfirmed({ db, now }: CallerContext, ids: string[]): Promise<void> {
+export async function markConfirmed({ db, now }: CallerContext, ids: string[]): Promise<void> {
   await db
     .updateTable('shifts')
     .set({ state: 'confirmed', confirmedAt: now.toISOString() })

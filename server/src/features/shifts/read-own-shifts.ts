@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Shift } from '@scheduling/domain/api/shifts';
-import { MILLISECONDS_PER_DAY } from '@scheduling/domain/time/calendar';
+import { addMilliseconds, MILLISECONDS_PER_DAY } from '@scheduling/domain/time/calendar';
 
 import { selectJsonArray, toSerializedJson } from '../../db/json';
 import { type GetParameter, precompileQuery } from '../../db/precompile-query';
@@ -63,7 +63,7 @@ export async function listOwnShifts(
 }
 
 export function listUpcomingShifts(context: CallerContext) {
-  const from = new Date(context.now.getTime() - UPCOMING_LOOKBACK_MS).toISOString();
+  const from = addMilliseconds(context.now, -UPCOMING_LOOKBACK_MS);
   return listOwnShifts(context, { from, to: 'infinity' });
 }
 

@@ -10,8 +10,8 @@ import type { CallerContext, Input } from '../../operation';
 import { notifyManagers } from '../notifications/notify-managers';
 import { notifyUsers } from '../notifications/notify-users';
 import { applyChanges } from '../roster/apply-changes';
-import { lockUsers } from '../roster/person-facts';
 import { listEntries } from '../roster/roster-entries';
+import { lockUsers } from '../users/lock-users';
 import { getUser } from '../users/read-users';
 
 import { getTimeOff } from './read-time-off';

@@ -1,14 +1,10 @@
 import { sql } from 'kysely';
 
 import type { Site } from '@scheduling/domain/api/sites';
+import { getStartDate } from '@scheduling/domain/shifts/daily-period';
 import type { Period } from '@scheduling/domain/shifts/period';
-import { type InstantRange, MILLISECONDS_PER_HOUR } from '@scheduling/domain/time/calendar';
-import {
-  fromDayNumber,
-  getDayNumber,
-  getWeekday,
-  toInstantRange,
-} from '@scheduling/domain/time/day-number';
+import { addMilliseconds, MILLISECONDS_PER_HOUR } from '@scheduling/domain/time/calendar';
+import { getWeekDates, toInstantRange } from '@scheduling/domain/time/day-number';
 
 import type { CallerContext } from '../../operation';
 import { getCompany } from '../company/company';
@@ -26,13 +22,6 @@ export function selectFormerStaff({ db }: CallerContext, { site, startAt }: Shif
     .where('state', '<>', 'cancelled');
 }
 
-function getWeekRange({ startAt }: Period, zone: string): InstantRange {
-  const day = getDayNumber(Date.parse(startAt), zone);
-  const monday = day - getWeekday(day) + 1;
-  const week = { fromDate: fromDayNumber(monday), untilDate: fromDayNumber(monday + 6) };
-  return toInstantRange(week, zone);
-}
-
 /**
  * The first `count` active employees, ordered as `rankCandidates` orders those without objections.
  * Whoever works within the minimum rest of the shift is sure to get one, and is left out.
@@ -44,9 +33,10 @@ export async function listLikeliestUserIds(
 ): Promise<string[]> {
   const company = await getCompany(context);
   const minRestMs = Math.floor(company.minRestHours * MILLISECONDS_PER_HOUR);
-  const restStart = new Date(Date.parse(shift.startAt) - minRestMs).toISOString();
-  const restEnd = new Date(Date.parse(shift.endAt) + minRestMs).toISOString();
-  const weekTotals = selectEntries(context, getWeekRange(shift, company.timeZone))
+  const restStart = addMilliseconds(shift.startAt, -minRestMs);
+  const restEnd = addMilliseconds(shift.endAt, minRestMs);
+  const week = getWeekDates(getStartDate(shift, company.timeZone));
+  const weekTotals = selectEntries(context, toInstantRange(week, company.timeZone))
     .select(['userId', sql`sum(end_at - start_at)`.as('duration')])
     .select(sql`bool_or(start_at < ${restEnd} and end_at > ${restStart})`.as('isBusy'))
     .groupBy('userId');

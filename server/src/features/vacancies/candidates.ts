@@ -13,9 +13,9 @@ import { getManagedShift } from '../shifts/read-managed-shifts';
 import { listLikeliestUserIds, selectFormerStaff, type ShiftToFill } from './candidate-shortlist';
 import { getVacancy } from './vacancies';
 
-/** A batch of the shortlist holds this many users for each row of the page. */
-const BATCH_SIZE_FACTOR = 1.5;
-const MAX_BATCH_COUNT = 10;
+/** The shortlist's length, and that of its first batch, in users per row of the page. */
+const SHORTLIST_FACTOR = 12;
+const FIRST_BATCH_FACTOR = 1.5;
 
 /**
  * Ranks the active employees, or those among `userIds`, for a shift. Leaves out whoever has it or
@@ -44,17 +44,17 @@ export async function findCandidates(
   );
 }
 
-/** Evaluates the shortlist in batches, until users who break no rule fill the page. */
+/** Evaluates the shortlist in two batches, until users who break no rule fill the page. */
 async function findShortlistPage(context: CallerContext, shift: ShiftToFill, page: PageRequest) {
   if (!page.limit) return undefined;
-  const batchSize = Math.ceil(BATCH_SIZE_FACTOR * page.limit);
-  const userIds = await listLikeliestUserIds(context, shift, MAX_BATCH_COUNT * batchSize);
+  const userIds = await listLikeliestUserIds(context, shift, SHORTLIST_FACTOR * page.limit);
   const canFillPage = pageArray(userIds, page).nextCursor !== null;
   if (!canFillPage) return undefined;
 
+  const splitIndex = Math.ceil(FIRST_BATCH_FACTOR * page.limit);
   const candidates: Candidate[] = [];
-  while (userIds.length > 0) {
-    const batch = await findCandidates(context, shift, userIds.splice(0, batchSize));
+  for (const batchIds of [userIds.slice(0, splitIndex), userIds.slice(splitIndex)]) {
+    const batch = await findCandidates(context, shift, batchIds);
     candidates.push(...batch.filter(({ reasons }) => reasons.length === 0));
     const shortlistPage = pageArray(candidates, page);
     if (shortlistPage.nextCursor) return shortlistPage;

@@ -14,7 +14,7 @@ const MIN_MOVES_PER_VACANCY = 10;
 const MIN_MOVES_PER_PERSON_DAY = 2;
 
 /** Runs in a worker thread. The search never yields, so messages could not reach it. */
-export function searchRoster({
+export function runAutoFillSearch({
   problem,
   signals,
 }: {
