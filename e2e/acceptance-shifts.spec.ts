@@ -5,6 +5,7 @@ import { buildPeriod } from '../domain/test/support/periods';
 import { createEmail } from '../server/test/support/test-company';
 
 import { test } from './support/fixtures';
+import { interceptRequests } from './support/network';
 import { connectPushService } from './support/push-service';
 import {
   fillFields,
@@ -111,9 +112,9 @@ test('Acceptance check 6: overlap rejected', async ({ company, openApp }) => {
 test('Acceptance check 12: directions', async ({ company, openApp }) => {
   await company.addShift(buildPeriod('2027-05-10', '18:00', '02:00'));
   const page = await openApp(company.guard);
-  await page
-    .context()
-    .route('https://www.google.com/**', (route) => route.fulfill({ body: 'Map' }));
+  await interceptRequests(page, 'https://www.google.com/**', (route) =>
+    route.fulfill({ body: 'Map' }),
+  );
 
   const [mapPage] = await Promise.all([
     page.waitForEvent('popup'),

@@ -4,6 +4,7 @@ import { buildPeriod } from '../domain/test/support/periods';
 import { addDraft, addNeed, listMayEntries } from '../server/test/support/roster';
 
 import { test } from './support/fixtures';
+import { interceptRequests } from './support/network';
 import { getButton, getText } from './support/screens';
 
 const tuesday = buildPeriod('2027-05-11', '08:00', '16:00');
@@ -140,7 +141,9 @@ test('edits and an undo made before the server responds apply in order', async (
   const page = await openBoard(company, openApp);
   let releaseRequests;
   const release = new Promise((resolve) => (releaseRequests = resolve));
-  await page.context().route('**/roster/changes', (route) => release.then(() => route.continue()));
+  await interceptRequests(page, '**/roster/changes', (route) =>
+    release.then(() => route.continue()),
+  );
   await getTile(page, 'Draft').click();
 
   const moveRight = ['Control+x', 'ArrowRight', 'Control+v'];

@@ -3,17 +3,15 @@ import { expect, type Page } from '@playwright/test';
 import { buildPeriod } from '../domain/test/support/periods';
 
 import { test } from './support/fixtures';
-import { reopenOffline } from './support/network';
+import { interceptRequests, reopenOffline } from './support/network';
 import { getButton, getText } from './support/screens';
 
 /** Answers with a shift that has no site, which the Dashboard caches and then fails to render. */
 async function crashDashboard(page: Page, company) {
   const shift = await company.addShift(buildPeriod('2027-05-10', '18:00', '02:00'));
-  await page
-    .context()
-    .route('**/api/shifts/upcoming', (route) =>
-      route.fulfill({ json: [{ ...shift, site: null }] }),
-    );
+  await interceptRequests(page, '**/api/shifts/upcoming', (route) =>
+    route.fulfill({ json: [{ ...shift, site: null }] }),
+  );
   await page.reload();
   await expect(getText(page, 'This screen stopped working')).toBeVisible();
   await page.context().unrouteAll();

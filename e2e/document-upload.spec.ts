@@ -4,6 +4,7 @@ import { addDocument } from '../server/test/support/documents';
 
 import { chooseFile, submitSamplePdf, submitUpload } from './support/documents';
 import { test } from './support/fixtures';
+import { interceptRequests } from './support/network';
 import { getButton, getText } from './support/screens';
 
 const path = '/document/new';
@@ -15,7 +16,7 @@ test('a failed upload keeps the form, and a retry gives one document', async ({
   openApp,
 }) => {
   const page = await openApp(company.guard, { path });
-  await page.context().route(FILE_URL, (route) => route.abort(), { times: 1 });
+  await interceptRequests(page, FILE_URL, (route) => route.abort(), { times: 1 });
 
   await submitSamplePdf(page);
   await getButton(page, 'Retry upload').click();
@@ -27,13 +28,11 @@ test('a failed upload keeps the form, and a retry gives one document', async ({
 test('a retry after a lost response gives one document', async ({ company, openApp }) => {
   const page = await openApp(company.guard, { path });
   let postCount = 0;
-  await page
-    .context()
-    .route('**/api/documents', (route) =>
-      route.request().method() === 'POST' && postCount++ === 0
-        ? route.fetch().then(() => route.abort())
-        : route.continue(),
-    );
+  await interceptRequests(page, '**/api/documents', (route) =>
+    route.request().method() === 'POST' && postCount++ === 0
+      ? route.fetch().then(() => route.abort())
+      : route.continue(),
+  );
 
   await submitSamplePdf(page);
   await getButton(page, 'Retry upload').click();
@@ -45,7 +44,7 @@ test('a retry after a lost response gives one document', async ({ company, openA
 test('a cancelled upload creates no document', async ({ company, openApp }) => {
   const page = await openApp(company.guard, { path });
   // The request stays pending.
-  await page.context().route(FILE_URL, () => undefined);
+  await interceptRequests(page, FILE_URL, () => undefined);
 
   await submitSamplePdf(page);
   await expect(page.getByRole('progressbar', { name: 'Uploading' })).toBeVisible();
@@ -57,7 +56,7 @@ test('a cancelled upload creates no document', async ({ company, openApp }) => {
 
 test('going back during an upload asks first', async ({ company, openApp }) => {
   const page = await openApp(company.guard, { path });
-  await page.context().route(FILE_URL, () => undefined);
+  await interceptRequests(page, FILE_URL, () => undefined);
   await submitSamplePdf(page);
   const progressBar = page.getByRole('progressbar', { name: 'Uploading' });
   await expect(progressBar).toBeVisible();

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { test } from './support/fixtures';
+import { interceptRequests } from './support/network';
 import { fillFields, getButton, getText } from './support/screens';
 
 test("an edit form keeps somebody else's change to another field", async ({ company, openApp }) => {
@@ -31,7 +32,7 @@ test('a save that fails after the user has left is reported', async ({ company, 
   const page = await openApp(company.guard, { path: '/profile' });
   await getButton(page, 'Edit details').click();
   await fillFields(page, { Phone: '+49 40 123456' });
-  await page.context().route('**/api/profile', async (route) => {
+  await interceptRequests(page, '**/api/profile', async (route) => {
     if (route.request().method() !== 'PATCH') return route.continue();
     await getButton(page, 'Back').click();
     await expect(getButton(page, 'Save')).toHaveCount(0);

@@ -7,6 +7,7 @@ import { createDateCell, createTimeCell, toCsv, toWorkbook } from '../server/tes
 import { createEmail, signInDirectly } from '../server/test/support/test-company';
 
 import { test } from './support/fixtures';
+import { interceptRequests } from './support/network';
 import { fillFields, getButton, getText, openTab, selectOption } from './support/screens';
 
 const path = '/manage/import';
@@ -151,7 +152,7 @@ test('temporary passwords survive a lost response and a reload', async ({
   const page = await openApp(company.manager, { path });
   const email = createEmail();
   const staffList = toCsv('Name,Email', `Lena Vogt,${email}`);
-  await page.context().route(/runId=/, async (route) => {
+  await interceptRequests(page, /runId=/, async (route) => {
     await route.fetch({ postData: staffList });
     await route.abort();
   });

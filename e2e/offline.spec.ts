@@ -4,7 +4,7 @@ import { buildPeriod } from '../domain/test/support/periods';
 import { addDocument, addQualification } from '../server/test/support/documents';
 
 import { test } from './support/fixtures';
-import { goOffline, reopenOffline, waitForServiceWorker } from './support/network';
+import { goOffline, interceptRequests, reopenOffline } from './support/network';
 import { getButton, getText, openTab, submitCredentials } from './support/screens';
 
 const TONIGHT = buildPeriod('2027-05-10', '18:00', '02:00');
@@ -110,8 +110,7 @@ test('keeps cached shifts and offers a retry after the 10 s timeout', async ({
   const { id } = await company.addShift(TONIGHT);
   const page = await openApp(company.guard);
   await expect(getText(page, 'Assigned')).toBeVisible();
-  await waitForServiceWorker(page);
-  await page.context().route('**/api/**', () => undefined);
+  await interceptRequests(page, '**/api/**', () => undefined);
   await company.guard.call('confirmShift', { id });
   await page.reload();
   await expect(getButton(page, /^Confirm Mon/)).toBeEnabled();
@@ -121,7 +120,7 @@ test('keeps cached shifts and offers a retry after the 10 s timeout', async ({
   await expect(getText(page, OFFLINE_LABEL)).toBeVisible();
   await expect(getText(page, 'Assigned')).toBeVisible();
   // The health probe stays unanswered, so that only the retry can reload the shifts.
-  await page.context().route(/\/api\/(?!health)/, (route) => route.continue());
+  await interceptRequests(page, /\/api\/(?!health)/, (route) => route.continue());
   await getButton(page, 'Retry').click();
   await expect(getText(page, 'Confirmed')).toBeVisible();
 });

@@ -4,6 +4,7 @@ import { buildPeriod } from '../domain/test/support/periods';
 
 import { PHONE } from './support/device';
 import { test } from './support/fixtures';
+import { interceptRequests } from './support/network';
 import { connectPushService } from './support/push-service';
 import {
   fillFields,
@@ -64,7 +65,9 @@ test('the map preview shows the tile that holds the site', async ({ company, ope
   await company.addShift();
   const page = await openApp(company.guard);
   const tile = { contentType: 'image/svg+xml', body: '<svg xmlns="http://www.w3.org/2000/svg"/>' };
-  await page.context().route('https://tile.openstreetmap.org/**', (route) => route.fulfill(tile));
+  await interceptRequests(page, 'https://tile.openstreetmap.org/**', (route) =>
+    route.fulfill(tile),
+  );
 
   await getText(page, 'Harbour Gate').click();
 
@@ -79,9 +82,9 @@ test('a map that fails to load does not move the buttons under it', async ({
   await company.addShift();
   const page = await openApp(company.guard);
   const tileRoutes = [];
-  await page
-    .context()
-    .route('https://tile.openstreetmap.org/**', (route) => tileRoutes.push(route));
+  await interceptRequests(page, 'https://tile.openstreetmap.org/**', (route) =>
+    tileRoutes.push(route),
+  );
   await getText(page, 'Harbour Gate').click();
   await expect.poll(() => tileRoutes.length).toBeGreaterThan(0);
   const boxWhileLoading = await getButton(page, "Can't work").boundingBox();

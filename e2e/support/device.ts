@@ -4,7 +4,7 @@ import type { Browser, BrowserContextOptions } from '@playwright/test';
 
 import type { TestServer } from '../../server/test/support/start-test-server';
 
-import { installFetchCounter, waitForServiceWorker, waitUntilSettled } from './network';
+import { installFetchCounter, waitUntilSettled } from './network';
 
 export const PHONE = { width: 390, height: 844 };
 export const DESK = { width: 1440, height: 900 };
@@ -74,8 +74,6 @@ export async function openDevice(
       consoleErrors.push(message.text());
   });
   await page.goto(path);
-  // A route that is added while the service worker takes control can miss requests.
-  if (!path.startsWith('/api/')) await waitForServiceWorker(page);
   await waitUntilSettled(page);
   return { page, consoleErrors };
 }

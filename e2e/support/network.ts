@@ -40,6 +40,12 @@ export async function waitForServiceWorker(page: Page) {
     .toBe('activated');
 }
 
+/** A route that is added while the service worker takes control can miss requests. */
+export async function interceptRequests(page: Page, ...route: Parameters<BrowserContext['route']>) {
+  await waitForServiceWorker(page);
+  await page.context().route(...route);
+}
+
 /** Waits until the first load is complete, and turns off the network of the page and its worker. */
 export async function goOffline(page: Page) {
   await waitForServiceWorker(page);
