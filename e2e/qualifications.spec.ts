@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { addQualification } from '../server/test/support/documents';
 
 import { test } from './support/fixtures';
-import { fillFields, getButton, getText } from './support/screens';
+import { fillFields, getButton, getField, getText } from './support/screens';
 
 test('a renewal takes a suggested name and marks the old row', async ({ company, openApp }) => {
   await addQualification(company, { validUntil: '2027-05-20' });
@@ -27,4 +27,16 @@ test('a withdrawn qualification stays listed with its date', async ({ company, o
     await getButton(page, label).click();
 
   await expect(getText(page, 'Withdrawn from 10 May 2027')).toBeVisible();
+});
+
+test('a guard starts the upload of a renewal from an expiring qualification', async ({
+  company,
+  openApp,
+}) => {
+  await addQualification(company, { validUntil: '2027-05-20' });
+  const page = await openApp(company.guard, { path: '/profile' });
+
+  await getButton(page, 'Upload renewed Guard licence').click();
+
+  await expect(getField(page, 'Title')).toHaveValue('Guard licence');
 });

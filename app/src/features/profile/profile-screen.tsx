@@ -21,6 +21,7 @@ import { Text } from '@/ui/text';
 
 import { PrivacySection } from '../privacy/privacy-section';
 import { OwnQualifications } from '../qualifications/own-qualifications';
+import { RenewalButtons } from '../qualifications/renewal-buttons';
 import { useRolePath } from '../shell/role-path';
 
 import { PersonalFacts } from './personal-fields';
@@ -53,6 +54,7 @@ export function ProfileScreen() {
             {(profile.role === 'employee' || profile.qualifications.length > 0) && (
               <OwnQualifications qualifications={profile.qualifications} />
             )}
+            {profile.role === 'employee' && <RenewalButtons />}
             {profile.role === 'employee' && (
               <Section title="Your schedule">
                 <RowGroup>

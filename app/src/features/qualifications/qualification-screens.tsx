@@ -20,8 +20,18 @@ import { useUserName } from '../users/use-user-name';
 import { QualificationForm } from './qualification-form';
 
 export function NewQualificationScreen() {
-  const { id, name = '' } = useLocalSearchParams<{ id: string; name?: string }>();
   const today = useCompanyToday();
+  const {
+    id,
+    name = '',
+    grantedOn = today,
+    validUntil = null,
+  } = useLocalSearchParams<{
+    id: string;
+    name?: string;
+    grantedOn?: string;
+    validUntil?: string;
+  }>();
   const addQualification = useSaveAndClose(
     qualificationEndpoints.addQualification,
     'Qualification recorded',
@@ -30,7 +40,7 @@ export function NewQualificationScreen() {
   return (
     <Screen title={name ? 'Record a renewal' : 'Add qualification'} subtitle={userName}>
       <QualificationForm
-        defaultValues={{ name, grantedOn: today, validUntil: null }}
+        defaultValues={{ name, grantedOn, validUntil }}
         submitLabel="Record"
         onSubmit={(input) => addQualification({ id, ...input })}
       />

@@ -5,6 +5,7 @@ import { useApiQuery } from '@/data/use-api-query';
 import { ActionButton } from '@/ui/action-button';
 import { Card } from '@/ui/card';
 import { Row } from '@/ui/layout';
+import { LinkButton } from '@/ui/navigation/link-button';
 import { Screen } from '@/ui/screen/screen';
 import { ScrollBody, WhenLoaded } from '@/ui/screen/scroll-body';
 import { documentEndpoints, type ManagedDocument } from '@scheduling/domain/api/documents';
@@ -35,16 +36,7 @@ function FileWithDetails({ document }: { document: ManagedDocument }) {
       <DocumentFacts document={document} />
       {document.review === 'pending' && <ReviewForm document={document} />}
       {document.review === 'approved' && document.replacedAt === null && (
-        <ActionButton
-          label="Archive"
-          endpoint={documentEndpoints.archiveDocument}
-          input={{ id: document.id }}
-          confirmation={{
-            title: 'Archive this document?',
-            message: 'It stays on file, and no longer warns of its expiry. This cannot be undone.',
-          }}
-          successMessage="Document archived"
-        />
+        <ApprovedActions document={document} />
       )}
     </>
   );
@@ -68,6 +60,33 @@ function FileWithDetails({ document }: { document: ManagedDocument }) {
       </Card>
       {details}
     </ScrollBody>
+  );
+}
+
+function ApprovedActions({ document }: { document: ManagedDocument }) {
+  const { id, type, userId, issuedOn, expiresOn } = document;
+  return (
+    <>
+      {type === 'certificate' && (
+        <LinkButton
+          label="Record a qualification"
+          href={{
+            pathname: `/manage/employee/${userId}/qualification/new`,
+            params: { grantedOn: issuedOn ?? undefined, validUntil: expiresOn ?? undefined },
+          }}
+        />
+      )}
+      <ActionButton
+        label="Archive"
+        endpoint={documentEndpoints.archiveDocument}
+        input={{ id }}
+        confirmation={{
+          title: 'Archive this document?',
+          message: 'It stays on file, and no longer warns of its expiry. This cannot be undone.',
+        }}
+        successMessage="Document archived"
+      />
+    </>
   );
 }
 

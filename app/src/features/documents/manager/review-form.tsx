@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { useDeviceTime } from '@/data/device-time';
 import { useApiMutation } from '@/data/use-api-mutation';
 import { useApiQuery } from '@/data/use-api-query';
 import { usePagedQuery } from '@/data/use-paged-query';
@@ -12,11 +13,28 @@ import { useShapeForm } from '@/ui/form/use-shape-form';
 import { goBack } from '@/ui/navigation/navigate';
 import { Notice } from '@/ui/notice';
 import { showToast } from '@/ui/overlay/toast';
+import { QueryPlaceholder } from '@/ui/screen/query-status';
 import { documentEndpoints, type ManagedDocument } from '@scheduling/domain/api/documents';
+import { type Qualification, qualificationEndpoints } from '@scheduling/domain/api/qualifications';
+import { describeExpiry } from '@scheduling/domain/credentials/expiry';
+import { isDueForRenewal, isRenewalOf } from '@scheduling/domain/qualifications/renewal';
 
 import { QualificationNameField } from '../../qualifications/qualification-name-field';
 
 export function ReviewForm({ document }: { document: ManagedDocument }) {
+  const { today } = useDeviceTime();
+  const query = useApiQuery(qualificationEndpoints.listQualifications, { id: document.userId });
+  if (!query.data) return <QueryPlaceholder query={query} />;
+  const dueQualifications = query.data.filter((held) => isDueForRenewal(held, today));
+  return <ReviewFields document={document} dueQualifications={dueQualifications} />;
+}
+
+interface ReviewFieldsProps {
+  document: ManagedDocument;
+  dueQualifications: Qualification[];
+}
+
+function ReviewFields({ document, dueQualifications }: ReviewFieldsProps) {
   const { id, issuedOn, expiresOn } = document;
   const [isRejecting, setIsRejecting] = useState(false);
   const { data: queue } = usePagedQuery(documentEndpoints.listManagedDocuments, {
@@ -31,9 +49,10 @@ export function ReviewForm({ document }: { document: ManagedDocument }) {
       else goBack();
     },
   });
+  const qualificationName = dueQualifications.find((due) => isRenewalOf(document, due))?.name ?? '';
   const form = useShapeForm({
     shape: documentEndpoints.reviewDocument.input,
-    defaultValues: { review: 'approved', issuedOn, expiresOn, qualificationName: '' },
+    defaultValues: { review: 'approved', issuedOn, expiresOn, qualificationName },
     onSubmit: (input) => review.mutateAsync({ id, ...input }),
   });
 
@@ -43,12 +62,17 @@ export function ReviewForm({ document }: { document: ManagedDocument }) {
       <DateField form={form} name="issuedOn" label="Issue date" isOptional />
       <DateField form={form} name="expiresOn" label="Expiry date" isOptional />
       {document.type === 'certificate' && (
-        <QualificationNameField
-          form={form}
-          name="qualificationName"
-          label="Record as qualification"
-          hint="Optional. It takes the dates above."
-        />
+        <>
+          {dueQualifications.map((due) => (
+            <DueNotice key={due.id} qualification={due} />
+          ))}
+          <QualificationNameField
+            form={form}
+            name="qualificationName"
+            label="Record as qualification"
+            hint="Optional. It takes the dates above."
+          />
+        </>
       )}
       <SubmitButton form={form} label="Approve" />
       <OnlineButton label="Reject" variant="danger" onPress={() => setIsRejecting(true)} />
@@ -62,6 +86,20 @@ export function ReviewForm({ document }: { document: ManagedDocument }) {
         />
       )}
     </>
+  );
+}
+
+function DueNotice({
+  qualification: { name, validUntil, warnDays },
+}: {
+  qualification: Qualification;
+}) {
+  const expiry = describeExpiry({ expiresOn: validUntil, warnDays }, useDeviceTime().today);
+  return (
+    <Notice
+      tone="caution"
+      message={`${name}: ${expiry}. It is renewed only if it is named below.`}
+    />
   );
 }
 

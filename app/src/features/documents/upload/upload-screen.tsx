@@ -25,18 +25,20 @@ import { useDocumentUpload } from './use-document-upload';
 import { useFileChoice } from './use-file-choice';
 
 export function UploadScreen() {
-  const { basedOn } = useLocalSearchParams<{ basedOn?: string }>();
+  const { basedOn, title = '' } = useLocalSearchParams<{ basedOn?: string; title?: string }>();
   const query = useOwnDocuments();
   return (
     <Screen title="Upload document">
       <WhenLoaded query={query}>
-        {(documents) => <UploadForm previous={documents.find(({ id }) => id === basedOn)} />}
+        {(documents) => (
+          <UploadForm previous={documents.find(({ id }) => id === basedOn)} title={title} />
+        )}
       </WhenLoaded>
     </Screen>
   );
 }
 
-function UploadForm({ previous }: { previous: Document | undefined }) {
+function UploadForm({ previous, title }: { previous: Document | undefined; title: string }) {
   // Every retry uses this id, so it can never make a second document.
   const [id] = useState(useServices().createUuid);
   const choice = useFileChoice();
@@ -51,7 +53,7 @@ function UploadForm({ previous }: { previous: Document | undefined }) {
     defaultValues: {
       id,
       type: previous?.type ?? 'certificate',
-      title: previous?.title ?? '',
+      title: previous?.title ?? title,
       issuedOn: null,
       expiresOn: null,
       replacesId: previous && getReplacedId(previous),

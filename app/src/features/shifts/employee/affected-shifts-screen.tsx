@@ -1,11 +1,14 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
+import { usePagedQuery } from '@/data/use-paged-query';
 import { EmptyState } from '@/ui/empty-state';
 import { Notice } from '@/ui/notice';
 import { QueryList } from '@/ui/screen/query-list';
 import { Screen } from '@/ui/screen/screen';
+import { attentionEndpoints } from '@scheduling/domain/api/attention';
 
 import { useAffectedShiftIds } from '../../attention/coverage-gap-notices';
+import { RenewalButtons } from '../../qualifications/renewal-buttons';
 
 import { useUpcomingShifts } from './shift-queries';
 import { ShiftRow } from './shift-row';
@@ -18,17 +21,22 @@ export function AffectedShiftsScreen() {
       <QueryList
         query={query}
         items={ids && query.data?.filter(({ id }) => ids.has(id))}
-        header={
-          ids?.size ? (
-            <Notice
-              tone="accent"
-              message="Your manager sees these too. If you have renewed, add the new certificate under Documents."
-            />
-          ) : null
-        }
+        header={<Causes />}
         renderItem={(shift) => <ShiftRow shift={shift} />}
         emptyState={<EmptyState icon={ShieldCheck} title="No shift is affected" />}
       />
     </Screen>
+  );
+}
+
+function Causes() {
+  const { data: gaps = [] } = usePagedQuery(attentionEndpoints.listCoverageGaps, {});
+  if (gaps.length === 0) return null;
+  const causes = gaps.map(({ cause }) => cause).join('. ');
+  return (
+    <>
+      <Notice tone="critical" message={`${causes}. Your manager sees these shifts too.`} />
+      <RenewalButtons />
+    </>
   );
 }
