@@ -5,6 +5,7 @@ import { dismissConfirmation } from '@/ui/overlay/confirmation';
 import { hideToast } from '@/ui/overlay/toast';
 
 import { useSendCrashes } from '../crashes/use-send-crashes';
+import { useInboxPolling } from '../notifications/use-inbox-polling';
 import { useNotificationEvents } from '../notifications/use-notification-events';
 import { usePushRegistration } from '../notifications/use-push-registration';
 import { useReportTimeZone } from '../profile/use-report-time-zone';
@@ -13,6 +14,7 @@ import { useReportTimeZone } from '../profile/use-report-time-zone';
 export function SignedInLayout() {
   usePushRegistration();
   useNotificationEvents();
+  useInboxPolling();
   useReportTimeZone();
   useSendCrashes();
 
