@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { buildPeriod } from '../domain/test/support/periods';
-import { setReadyForDuty, THURSDAY_PERIOD } from '../server/test/support/offers';
+import { buildCallOut, setReadyForDuty, THURSDAY_PERIOD } from '../server/test/support/offers';
 
 import { PHONE } from './support/device';
 import { test } from './support/fixtures';
@@ -116,6 +116,7 @@ test('shows the answers to a call-out as they come, and ends it', async ({ compa
   await guardPage.getByRole('radio', { name: '15 min' }).click();
   await getButton(guardPage, 'Coming').click();
   await expect(getText(guardPage, 'The shift is yours, and confirmed.')).toBeVisible();
+  await expect(getButton(guardPage, /^Directions/)).toBeVisible();
   await expect(getText(managerPage, 'Coming in 15 min, at about 09:15')).toBeVisible();
 
   const colleaguePage = await openApp(colleague);
@@ -126,6 +127,19 @@ test('shows the answers to a call-out as they come, and ends it', async ({ compa
   await getButton(managerPage, 'End call-out now').click();
   await getButton(managerPage.getByRole('dialog'), 'End call-out now').click();
   await expect(getText(managerPage, /^Ended\./)).toBeVisible();
+});
+
+test('shows a call-out within ten seconds when its push does not arrive', async ({
+  company,
+  openApp,
+}) => {
+  await setReadyForDuty([company.guard]);
+  const page = await openApp(company.guard);
+  await company.manager.call('startCallOut', buildCallOut(company));
+
+  await page.clock.fastForward('00:10');
+
+  await expect(getText(page, 'Can you come now?')).toBeVisible();
 });
 
 test('offers no replacement for a shift that is over', async ({ company, openApp }) => {

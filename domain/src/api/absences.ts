@@ -46,9 +46,14 @@ export const absenceEndpoints = defineEndpoints({
     path: '/shifts/{id}/release',
     access: 'manager',
     summary:
-      'Cancel a shift, or end a running one now, and leave a vacancy for each post that it covered. With `offer`, also offer them to `userIds` or to all who are eligible. Returns the first.',
+      'Cancel a shift, or end a running one now, and leave a vacancy for each post that it covered. With `offer`, also offer them to `userIds` or to all who are eligible. Returns the first. `requiresAbsence` refuses it if the guard has no open "Can\'t work" report.',
     input: object(
-      optionalFields({ version, offer: boolean, userIds: list(uuid, limits.idsPerRequest) }),
+      optionalFields({
+        version,
+        requiresAbsence: boolean,
+        offer: boolean,
+        userIds: list(uuid, limits.idsPerRequest),
+      }),
     ),
     output: object({ vacancyId: uuid, offerId: nullable(uuid) }),
   },

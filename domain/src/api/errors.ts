@@ -46,6 +46,7 @@ const errorCatalog = {
   auto_fill_exists: { status: 409, message: 'Accept or discard the current auto-fill first.' },
   auto_fill_unfinished: { status: 409, message: 'The search has not finished.' },
   too_many_wishes: { status: 409, message: 'Remove some wishes first.' },
+  absence_retracted: { status: 409, message: 'Not released: this guard can work after all.' },
   offer_taken: { status: 409, message: 'Too late: this has been taken.' },
   offer_closed: { status: 409, message: 'This is no longer open.' },
   nobody_eligible: {

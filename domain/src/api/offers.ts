@@ -56,6 +56,8 @@ const managedOffer = object({
       answeredAt: instant,
       minutesToArrival: nullable(minutesToArrival),
       shiftId: nullable(uuid),
+      /** The rest and hours limits that the shift broke when it was saved. */
+      warnings: list(text()),
     }),
   ),
 });

@@ -15,6 +15,7 @@ export const objection = object({
     'short_rest',
     'week_hours',
     'consecutive_days',
+    'absence_reported',
   ),
   message: text(),
   isBlocking: boolean,

@@ -25,6 +25,8 @@ const candidate = object({
 });
 export type Candidate = Infer<typeof candidate>;
 
+const candidateQuery = object({ search: optional(text({ allowEmpty: true })), ...pagingFields });
+
 export const vacancyEndpoints = defineEndpoints({
   listVacancies: {
     method: 'GET',
@@ -65,7 +67,7 @@ export const vacancyEndpoints = defineEndpoints({
     path: '/vacancies/{id}/candidates',
     access: 'manager',
     summary: 'Rank the active employees for a vacancy, best first.',
-    input: object(pagingFields),
+    input: candidateQuery,
     output: list(candidate),
     isPaged: true,
   },
@@ -74,7 +76,7 @@ export const vacancyEndpoints = defineEndpoints({
     path: '/shifts/{id}/candidates',
     access: 'manager',
     summary: 'Rank the employees who could take over a shift, best first.',
-    input: object(pagingFields),
+    input: candidateQuery,
     output: list(candidate),
     isPaged: true,
   },

@@ -10,7 +10,7 @@ import {
   listPushTitles,
   THURSDAY_PERIOD,
 } from '../support/offers';
-import { addNeed, MAY_INSTANTS } from '../support/roster';
+import { addNeed, listMayEntries, MAY_INSTANTS } from '../support/roster';
 import { setUpServer } from '../support/set-up-server';
 import { createTestCompany } from '../support/test-company';
 
@@ -185,4 +185,35 @@ describe('releaseShift', () => {
     expect(await getOwnOfferState(company.guard, earlierOffer)).toBe('filled');
     expect(await listPushTitles(colleagueDevice)).toEqual(['Shift on offer', 'Shift on offer']);
   });
+});
+
+it('refuses a release that relies on a report which the guard has taken back', async () => {
+  const { manager, guard, addShift } = await createTestCompany(server);
+  const { id, version } = await addShift();
+  await guard.call('reportAbsence', { id, reason: 'Fever' });
+  await guard.call('retractAbsence', { id });
+
+  const { body } = await manager.request('releaseShift', { id, version, requiresAbsence: true });
+
+  expect(body.code).toBe('absence_retracted');
+  expect((await guard.call('getOwnShift', { id })).state).toBe('assigned');
+});
+
+it('does not offer a released shift to the guard who had it', async () => {
+  const { manager, guard, addShift, addUser } = await createTestCompany(server);
+  const colleague = await addUser();
+
+  await manager.call('releaseShift', { id: (await addShift()).id, offer: true });
+
+  expect(await colleague.call('listOwnOffers')).toHaveLength(1);
+  expect(await guard.call('listOwnOffers')).toEqual([]);
+});
+
+it('marks a reported shift on the board', async () => {
+  const company = await createTestCompany(server);
+  await company.guard.call('reportAbsence', { id: (await company.addShift()).id, reason: 'Fever' });
+
+  expect(await listMayEntries(company)).toMatchObject([
+    { objections: [{ code: 'absence_reported', isBlocking: true }] },
+  ]);
 });

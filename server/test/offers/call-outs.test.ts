@@ -117,3 +117,14 @@ it('can be ended after a responder was disabled', async () => {
 
   expect((await manager.request('endCallOut', { id: offer.id })).status).toBe(200);
 });
+
+it("shows the manager a responder's short rest beside the answer", async () => {
+  const { manager, guard, addShift, offer } = await createCallOut();
+  await addShift(buildPeriod('2027-05-10', '18:00', '06:00'));
+
+  await acceptOffer(guard, offer, ARRIVAL);
+
+  expect((await manager.call('getManagedOffer', { id: offer.id })).answers).toMatchObject([
+    { warnings: ['Only 5 h of rest after (minimum 11 h)'] },
+  ]);
+});

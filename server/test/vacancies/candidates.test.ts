@@ -117,3 +117,14 @@ it('starts a short page with an eligible guard when those with the fewest hours 
 
   expect(page).toMatchObject([{ fullName: 'Clara Free', eligible: true }]);
 });
+
+it('finds candidates by a part of their name', async () => {
+  const { manager, addUser, addShift } = await createTestCompany(server);
+  await addUser();
+  await addUser({ fullName: 'Tim Müller' });
+  const { id } = await addShift();
+
+  const candidates = await manager.call('listShiftCandidates', { id, search: 'mull', limit: 50 });
+
+  expect(candidates).toMatchObject([{ fullName: 'Tim Müller' }]);
+});

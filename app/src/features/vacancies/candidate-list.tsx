@@ -1,17 +1,18 @@
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 
+import { usePagedQuery } from '@/data/use-paged-query';
 import { ActionButton } from '@/ui/action-button';
 import { Badge } from '@/ui/badge';
 import { Choice, toOptions } from '@/ui/choice';
 import { EmptyState } from '@/ui/empty-state';
 import { toggleItem } from '@/ui/form/multi-choice-field';
+import { SearchInput } from '@/ui/form/search-input';
 import { goBack } from '@/ui/navigation/navigate';
 import { QueryList } from '@/ui/screen/query-list';
-import type { QueryState } from '@/ui/screen/query-status';
 import { ScreenFooter } from '@/ui/screen/screen';
 import { Text } from '@/ui/text';
-import { type Candidate, vacancyEndpoints } from '@scheduling/domain/api/vacancies';
+import { vacancyEndpoints } from '@scheduling/domain/api/vacancies';
 
 import { AbsenceNotice } from '../absences/absence-notice';
 import { itemStateBadges } from '../board/item-state';
@@ -23,17 +24,16 @@ import { ShiftSummary } from '../shifts/shift-summary';
 import { AssignButton, type OpenPost } from './assign-button';
 import { CandidateRow } from './candidate-row';
 
-export function CandidateList({
-  post,
-  candidates,
-}: {
-  post: OpenPost;
-  candidates: QueryState<Candidate[]>;
-}) {
+export function CandidateList({ post }: { post: OpenPost }) {
   const siteZone = useSiteZone(post.site);
   const [mode, setMode] = useState<'assign' | 'draft'>('assign');
   const [chosenIds, setChosenIds] = useState<string[]>([]);
+  const [search, setSearch] = useState('');
   const isShift = 'version' in post;
+  const candidates = usePagedQuery(
+    isShift ? vacancyEndpoints.listShiftCandidates : vacancyEndpoints.listVacancyCandidates,
+    { id: post.id, search },
+  );
 
   const header = (
     <>
@@ -68,6 +68,7 @@ export function CandidateList({
           onChange={setMode}
         />
       )}
+      <SearchInput label="Search candidates" onSearch={setSearch} />
     </>
   );
 
@@ -88,8 +89,8 @@ export function CandidateList({
         emptyState={
           <EmptyState
             icon={Users}
-            title="No other employees"
-            message="Add people under Employees."
+            title={search ? 'Nobody matches' : 'No other employees'}
+            message={search ? undefined : 'Add people under Employees.'}
           />
         }
       />

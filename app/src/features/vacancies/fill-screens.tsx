@@ -3,7 +3,6 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 
 import { useDeviceTime } from '@/data/device-time';
 import { useApiQuery } from '@/data/use-api-query';
-import { usePagedQuery } from '@/data/use-paged-query';
 import { EmptyState } from '@/ui/empty-state';
 import { LinkButton } from '@/ui/navigation/link-button';
 import { Screen } from '@/ui/screen/screen';
@@ -17,12 +16,9 @@ import { CandidateList } from './candidate-list';
 export function VacancyScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery(vacancyEndpoints.getVacancy, { id });
-  const candidates = usePagedQuery(vacancyEndpoints.listVacancyCandidates, { id });
   return (
     <Screen title="Fill a vacancy" subtitle={query.data?.site.name}>
-      <WhenLoaded query={query}>
-        {(vacancy) => <CandidateList post={vacancy} candidates={candidates} />}
-      </WhenLoaded>
+      <WhenLoaded query={query}>{(vacancy) => <CandidateList post={vacancy} />}</WhenLoaded>
     </Screen>
   );
 }
@@ -31,7 +27,6 @@ export function ReplacementScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { now } = useDeviceTime();
   const query = useApiQuery(shiftEndpoints.getManagedShift, { id });
-  const candidates = usePagedQuery(vacancyEndpoints.listShiftCandidates, { id });
   return (
     <Screen title="Find a replacement" subtitle={query.data?.site.name}>
       <WhenLoaded query={query}>
@@ -48,7 +43,7 @@ export function ReplacementScreen() {
               <LinkButton label="Open the shift" href={`/manage/shift/${id}`} />
             </EmptyState>
           ) : (
-            <CandidateList post={shift} candidates={candidates} />
+            <CandidateList post={shift} />
           )
         }
       </WhenLoaded>

@@ -6,15 +6,19 @@ import { EmptyState } from '@/ui/empty-state';
 import { QueryList } from '@/ui/screen/query-list';
 import { Screen } from '@/ui/screen/screen';
 import { vacancyEndpoints } from '@scheduling/domain/api/vacancies';
+import { getDayRange } from '@scheduling/domain/time/calendar';
+
+import { useCompanyToday, useCompanyZone } from '../company/use-company';
 
 import { VacancyRow } from './vacancy-row';
 
 export function VacanciesScreen() {
-  const { from, to, siteId } = useLocalSearchParams<{
-    from: string;
-    to: string;
-    siteId?: string;
-  }>();
+  const today = getDayRange(useCompanyToday(), useCompanyZone());
+  const {
+    from = today.from,
+    to = today.to,
+    siteId,
+  } = useLocalSearchParams<{ from?: string; to?: string; siteId?: string }>();
   const query = usePagedQuery(vacancyEndpoints.listVacancies, { from, to, siteId });
   return (
     <Screen title="Vacancies">

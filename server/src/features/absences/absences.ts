@@ -42,6 +42,12 @@ export function listAbsences(context: CallerContext): Promise<Absence[]> {
   return selectOpenAbsences(context).orderBy('shifts.startAt').execute();
 }
 
+export async function assertAbsenceIsOpen(context: CallerContext, shiftId: string): Promise<void> {
+  await selectOpenAbsences(context)
+    .where('shiftId', '=', shiftId)
+    .executeTakeFirstOrThrow(() => new ApiError('absence_retracted'));
+}
+
 /** Once released, a guard who reported sick is free by the rules, but must not be asked again. */
 export async function listAbsentUserIds(
   { db, caller }: CallerContext,

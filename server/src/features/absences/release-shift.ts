@@ -12,13 +12,18 @@ import { getManagedShift } from '../shifts/read-managed-shifts';
 import { toVacancies } from '../vacancies/compute-cover';
 import { createVacancy, deleteVacancy, lockSiteCover } from '../vacancies/vacancies';
 
+import { assertAbsenceIsOpen } from './absences';
+
 export async function releaseShift(
   context: CallerContext,
-  { id, version, offer, userIds }: Input<'releaseShift'>,
+  { id, version, requiresAbsence, offer, userIds }: Input<'releaseShift'>,
 ): Promise<Output<'releaseShift'>> {
   const shift = await getManagedShift(context, { id });
   if (hasEnded(shift, context.now)) throw new ApiError('shift_ended');
   await lockSiteCover(context, shift.siteId);
+  // A changed shift has no open report either, but gets its own error below.
+  const isUnchanged = shift.state !== 'cancelled' && (version ?? shift.version) === shift.version;
+  if (requiresAbsence && isUnchanged) await assertAbsenceIsOpen(context, id);
 
   const { worked, remaining } = splitAtCurrentMinute(shift, context.now);
   const released = { siteId: shift.siteId, ...remaining };
@@ -36,7 +41,7 @@ export async function releaseShift(
   const sentOffers = [];
   if (offer) {
     for (const vacancy of vacancies)
-      sentOffers.push(await offerVacancy(context, { id: vacancy.id, userIds }, id));
+      sentOffers.push(await offerVacancy(context, { id: vacancy.id, userIds }, shift));
   }
   return { vacancyId: vacancies[0].id, offerId: sentOffers[0]?.id ?? null };
 }

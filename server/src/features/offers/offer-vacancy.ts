@@ -19,19 +19,21 @@ import { selectOffers, type StoredOffer, updateOffer } from './stored-offers';
 export async function offerVacancy(
   context: CallerContext,
   { id, userIds }: Input<'offerVacancy'>,
-  releasedShiftId?: string,
+  releasedShift?: { id: string; userId: string },
 ): Promise<ManagedOffer> {
   const vacancy = await lockVacancy(context, id);
   if (hasEnded(vacancy, context.now)) throw new ApiError('shift_ended');
   const { site, startAt, endAt } = vacancy;
   const details = { kind: 'vacancy' as const, site, startAt, endAt };
   // Equal vacancies reuse ids, so a release's id may be that of an offer for another of them.
-  const openOffer = releasedShiftId ? undefined : await reuseOpenOffer(context, vacancy);
+  const openOffer = releasedShift ? undefined : await reuseOpenOffer(context, vacancy);
   const offer =
     openOffer ??
-    (await insertOffer(context, { ...details, vacancyId: id, shiftId: releasedShiftId }));
+    (await insertOffer(context, { ...details, vacancyId: id, shiftId: releasedShift?.id }));
 
-  await sendOffer(context, offer, await listEligibleRecipients(context, details, userIds));
+  const eligibleUsers = await listEligibleRecipients(context, details, userIds);
+  const recipients = eligibleUsers.filter((user) => user.id !== releasedShift?.userId);
+  await sendOffer(context, offer, recipients);
   return getManagedOffer(context, offer);
 }
 

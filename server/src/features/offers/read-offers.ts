@@ -1,4 +1,4 @@
-import type { NotNull } from 'kysely';
+import { type NotNull, sql } from 'kysely';
 
 import type { ManagedOffer, OwnOffer } from '@scheduling/domain/api/offers';
 import { isExchange, isUndecided } from '@scheduling/domain/offers/offer-kinds';
@@ -17,6 +17,10 @@ import {
   selectRecipientsWithShift,
   type StoredOffer,
 } from './stored-offers';
+
+const recordedWarnings = sql<string[]>`coalesce((select changes -> 'warnings' -> 1 from history
+  where record_id = shifts.id and user_id = shifts.user_id and action = 'warned'
+  order by sequence desc limit 1), '[]')`;
 
 function listUnendedOffers(context: CallerContext): Promise<StoredOffer[]> {
   return selectOffers(context)
@@ -61,7 +65,7 @@ async function buildManagedOffer(
     selectRecipientsWithShift(context, offer.id)
       .innerJoin('users', 'users.id', 'offerRecipients.userId')
       .select(['users.id', 'userName', 'phone', 'answer', 'answeredAt', 'minutesToArrival'])
-      .select('shifts.id as shiftId')
+      .select(['shifts.id as shiftId', recordedWarnings.as('warnings')])
       .where('answer', 'is not', null)
       .orderBy('answer')
       .orderBy('answeredAt')

@@ -5,9 +5,16 @@ import { findObjections, omitBooking } from '@scheduling/domain/roster/rule-engi
 import type { Assignment } from '@scheduling/domain/shifts/assignment';
 
 import type { CallerContext, Input } from '../../operation';
+import { listAbsences } from '../absences/absences';
 
 import { type EntryFilter, getEntry, listEntries } from './roster-entries';
 import { loadRosterFacts, type RosterFacts } from './roster-facts';
+
+const ABSENCE_OBJECTION: Objection = {
+  code: 'absence_reported',
+  message: "Can't work",
+  isBlocking: true,
+};
 
 function evaluateStoredEntry(
   { company, getPerson, getSite }: RosterFacts,
@@ -22,11 +29,18 @@ export async function listEvaluatedEntries(
   filter: EntryFilter,
 ): Promise<BoardEntry[]> {
   const entries = await listEntries(context, filter);
-  const facts = await loadRosterFacts(context, entries);
+  const [facts, absences] = await Promise.all([
+    loadRosterFacts(context, entries),
+    listAbsences(context),
+  ]);
+  const reportedIds = new Set(absences.map(({ shiftId }) => shiftId));
   return entries.map((entry) => ({
     ...entry,
     userName: facts.getPerson(entry.userId).fullName,
-    objections: evaluateStoredEntry(facts, entry),
+    objections: [
+      ...(reportedIds.has(entry.id) ? [ABSENCE_OBJECTION] : []),
+      ...evaluateStoredEntry(facts, entry),
+    ],
   }));
 }
 

@@ -2,6 +2,7 @@ import type { Candidate } from '@scheduling/domain/api/vacancies';
 import { rankCandidates } from '@scheduling/domain/roster/candidates';
 import { toSlot } from '@scheduling/domain/roster/facts';
 
+import { containsText } from '../../db/expressions';
 import { pageArray } from '../../db/page-array';
 import type { PageRequest } from '../../db/paging';
 import type { CallerContext, Input } from '../../operation';
@@ -62,7 +63,25 @@ async function findShortlistPage(context: CallerContext, shift: ShiftToFill, pag
   return undefined;
 }
 
-async function pageCandidates(context: CallerContext, shift: ShiftToFill, page: PageRequest) {
+async function searchUserIds({ db, caller }: CallerContext, search: string): Promise<string[]> {
+  const users = await db
+    .selectFrom('users')
+    .select('id')
+    .where('companyId', '=', caller.companyId)
+    .where(containsText(['fullName', 'guardId'], search))
+    .execute();
+  return users.map(({ id }) => id);
+}
+
+async function pageCandidates(
+  context: CallerContext,
+  shift: ShiftToFill,
+  { search, ...page }: PageRequest & { search?: string },
+) {
+  if (search) {
+    const userIds = await searchUserIds(context, search);
+    return pageArray(await findCandidates(context, shift, userIds), page);
+  }
   const shortlistPage = await findShortlistPage(context, shift, page);
   return shortlistPage ?? pageArray(await findCandidates(context, shift), page);
 }

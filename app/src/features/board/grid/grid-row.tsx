@@ -36,6 +36,7 @@ export const GridRow = memo(function GridRow({
 }: GridRowProps) {
   const colors = useColors();
   const itemsByDate = groupBy(listItems(row), ({ date }) => date);
+  const mayHideVacancies = row.id === VACANCY_ROW_ID && row.vacancies.length > itemsByDate.size;
 
   return (
     <View
@@ -50,6 +51,11 @@ export const GridRow = memo(function GridRow({
         <Text variant="small" color="muted" numberOfLines={1}>
           {describeRow(row)}
         </Text>
+        {mayHideVacancies && (
+          <Text variant="small" color="muted" numberOfLines={1}>
+            Click a date for all
+          </Text>
+        )}
       </NameColumn>
       {dates.map((date) => (
         <BoardCell

@@ -1,6 +1,7 @@
+import OctagonX from 'lucide-react-native/icons/octagon-x';
 import { StyleSheet } from 'react-native';
 
-import { Badge } from '@/ui/badge';
+import { Badge, type BadgeProps } from '@/ui/badge';
 import { Button, OnlineButton } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -13,8 +14,13 @@ import { describeItem } from './board-tile';
 import { useSelectionStore } from './selection-store';
 import type { BoardEdits } from './use-board-edits';
 
+const legend: BadgeProps[] = [
+  ...Object.values(itemStateBadges),
+  { tone: 'critical', icon: OctagonX, label: "Can't work" },
+];
+
 const HINT =
-  'Drag to move, with Alt to copy. Shift selects several. Arrows, Space, Enter, Delete and Ctrl+C, X, V, Z work too.';
+  'Drag to move, with Alt to copy. Shift selects several. Keys: arrows, Enter, Delete, Ctrl+C, X, V, Z.';
 
 /** Describes the selection, and offers as buttons what the mouse and keyboard can do. */
 export function SelectionBar({ edits, onOpen }: { edits: BoardEdits; onOpen: () => void }) {
@@ -26,8 +32,7 @@ export function SelectionBar({ edits, onOpen }: { edits: BoardEdits; onOpen: () 
 
   return (
     <Row gap="xs" style={[styles.bar, { borderColor: colors.border }]}>
-      {!cursor &&
-        Object.values(itemStateBadges).map((badge) => <Badge key={badge.label} {...badge} />)}
+      {!cursor && legend.map((badge) => <Badge key={badge.label} {...badge} />)}
       <Text
         variant="small"
         color={first ? 'text' : 'muted'}

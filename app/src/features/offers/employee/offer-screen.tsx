@@ -10,6 +10,8 @@ import { QueryBody } from '@/ui/screen/scroll-body';
 import { offerEndpoints, type OwnOffer } from '@scheduling/domain/api/offers';
 import { isUndecided } from '@scheduling/domain/offers/offer-kinds';
 
+import { useOwnShift } from '../../shifts/employee/shift-queries';
+import { DirectionsButton } from '../../sites/directions-button';
 import { offerKindBadges, OfferSummary } from '../offer-summary';
 
 import { describeOwnOffer } from './describe-own-offer';
@@ -41,6 +43,7 @@ function OfferDetails({ offer }: { offer: OwnOffer }) {
     <>
       <Notice tone={hasReceivedShift ? 'positive' : 'accent'} message={describeOwnOffer(offer)} />
       <OfferSummary offer={offer} zone={zone} />
+      {hasReceivedShift && offer.kind === 'call_out' && <ShiftDirections shiftId={shiftId} />}
       {hasReceivedShift && (
         <Button
           label="Open the shift"
@@ -58,4 +61,9 @@ function OfferDetails({ offer }: { offer: OwnOffer }) {
       )}
     </>
   );
+}
+
+function ShiftDirections({ shiftId }: { shiftId: string }) {
+  const { data: shift } = useOwnShift(shiftId);
+  return shift && <DirectionsButton site={shift.site} />;
 }

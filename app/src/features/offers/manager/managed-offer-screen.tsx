@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 
+import { useDeviceTime } from '@/data/device-time';
 import { useApiQuery } from '@/data/use-api-query';
 import { Notice } from '@/ui/notice';
 import { PagedSection } from '@/ui/paged-section';
@@ -7,6 +8,7 @@ import { Screen } from '@/ui/screen/screen';
 import { QueryBody } from '@/ui/screen/scroll-body';
 import { type ManagedOffer, offerEndpoints } from '@scheduling/domain/api/offers';
 import { isExchange } from '@scheduling/domain/offers/offer-kinds';
+import { hasEnded } from '@scheduling/domain/shifts/period';
 
 import { useSiteZone } from '../../company/use-company';
 import { offerKindBadges, OfferSummary } from '../offer-summary';
@@ -42,6 +44,8 @@ export function ManagedOfferScreen() {
 
 function OfferDetails({ offer }: { offer: ManagedOffer }) {
   const siteZone = useSiteZone(offer.site);
+  const { now } = useDeviceTime();
+  const isOver = offer.state === 'withdrawn' || hasEnded(offer, now);
   return (
     <>
       <Notice
@@ -54,7 +58,7 @@ function OfferDetails({ offer }: { offer: ManagedOffer }) {
           title="Answers"
           query={{ data: offer.answers }}
           emptyText="None yet."
-          renderItem={(answer) => <AnswerRow reply={answer} />}
+          renderItem={(answer) => <AnswerRow reply={answer} isOver={isOver} />}
         />
       )}
       <OfferActions offer={offer} />

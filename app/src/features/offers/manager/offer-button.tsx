@@ -56,7 +56,7 @@ export function OfferButton({ post, chosenIds }: { post: OpenPost; chosenIds: st
         label={`Release and offer to ${userIds?.length ?? 'all'}`}
         icon={undefined}
         endpoint={absenceEndpoints.releaseShift}
-        input={{ id, version, offer: true, userIds }}
+        input={{ id, version, offer: true, userIds, requiresAbsence: hasReportedAbsence }}
         confirmation={hasReportedAbsence ? undefined : confirmation}
         onSuccess={showResult}
       />
