@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { demoTest as test, signInToDemo } from './support/demo-company';
-import { getButton, getText } from './support/screens';
+import { getButton, getText, selectOption } from './support/screens';
 
 const JUNE_DATES = { fromDate: '2027-06-01', untilDate: '2027-06-30' };
 
@@ -35,4 +35,16 @@ test('a manager fills, reviews and publishes a month of the demo company', async
   expect(rows.flatMap(({ entries }) => entries)).toMatchObject(
     Array(shiftCount).fill({ state: 'assigned', objections: [] }),
   );
+});
+
+test('accepting a run for all sites clears the site filter', async ({ server, openApp }) => {
+  const manager = await signInToDemo(server, 'manager');
+  await manager.call('startAutoFill', { fromDate: '2027-06-07', untilDate: '2027-06-08' });
+  const page = await openApp(manager, { path: '/manage/plan' });
+  await selectOption(page, 'Shown sites', 'Harbour Gate');
+  await getButton(page, 'Auto-fill').click();
+
+  await getButton(page, /^Accept/).click({ timeout: 30_000 });
+
+  await expect(getButton(page, 'Shown sites: All sites')).toBeVisible();
 });

@@ -25,6 +25,14 @@
       #root {
         display: flex;
       }
+      #root:empty::before {
+        content: 'Loading Staff Shifts…';
+        margin: auto;
+        color: white;
+        font:
+          18px system-ui,
+          sans-serif;
+      }
     </style>
   </head>
   <body>

@@ -70,10 +70,21 @@ export function Button({
       onPress={() => void onPress()}
       style={[styles.button, colorStyle, fill && styles.fill]}
     >
-      {isPending && <ActivityIndicator aria-hidden color={colors[content]} />}
+      {isPending && (
+        <ActivityIndicator
+          aria-hidden
+          color={colors[content]}
+          style={!icon && StyleSheet.absoluteFill}
+        />
+      )}
       {!isPending && icon && <Icon glyph={icon} color={content} />}
       {!isIconOnly && (
-        <Text variant="strong" color={content} isCentered>
+        <Text
+          variant="strong"
+          color={content}
+          isCentered
+          style={isPending && !icon && styles.hiddenLabel}
+        >
           {label}
         </Text>
       )}
@@ -102,4 +113,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   fill: { flexGrow: 1 },
+  // Keeps its width under the spinner, so that nothing moves under the thumb.
+  hiddenLabel: { opacity: 0 },
 });

@@ -20,6 +20,8 @@ export type AutoFillSummary = Infer<typeof summary>;
 const run = object({
   id: uuid,
   ...dateRangeFields,
+  /** Null for all sites. */
+  siteIds: nullable(list(uuid)),
   state: oneOf('queued', 'running', 'finished', 'failed'),
   progress: number(0, 1),
   summary: nullable(summary),

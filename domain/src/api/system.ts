@@ -16,6 +16,7 @@ export const systemEndpoints = defineEndpoints({
     access: 'public',
     summary: 'Get the server settings that the app needs.',
     output: object({
+      publicUrl: opaqueString,
       mapTileUrl: opaqueString,
       isMailAvailable: boolean,
       webPushPublicKey: nullable(opaqueString),

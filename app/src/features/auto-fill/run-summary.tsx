@@ -16,14 +16,15 @@ import {
 } from '@scheduling/domain/api/auto-fill';
 import { describeDatedShift } from '@scheduling/domain/shifts/messages';
 import { formatCount } from '@scheduling/domain/text/format-count';
+import { getWeekDates } from '@scheduling/domain/time/day-number';
 
-import { setBoardView } from '../board/board-view';
+import { setBoardView, useBoardView } from '../board/board-view';
 import { showNewDrafts } from '../roster/drafting-preview';
 
 import { getTotalHours, HoursBar } from './hours-bar';
 
 export function RunSummary({
-  run: { id, fromDate },
+  run: { id, fromDate, untilDate, siteIds },
   summary,
 }: {
   run: AutoFillRun;
@@ -36,6 +37,18 @@ export function RunSummary({
       second.addedHours - first.addedHours || getTotalHours(second) - getTotalHours(first),
   );
   const mostHours = Math.max(0, ...people.map(getTotalHours));
+  const view = useBoardView();
+
+  /** Publish takes only what the board shows, so the board widens to the whole run. */
+  function showRunOnBoard() {
+    const isWithinWeek = untilDate <= getWeekDates(fromDate).untilDate;
+    const isWithinSite = siteIds?.every((siteId) => siteId === view.site?.id);
+    setBoardView({
+      date: fromDate,
+      span: isWithinWeek ? view.span : 'month',
+      site: isWithinSite ? view.site : undefined,
+    });
+  }
 
   const header = (
     <>
@@ -83,7 +96,7 @@ export function RunSummary({
             endpoint={autoFillEndpoints.acceptAutoFill}
             input={{ id }}
             onSuccess={(result) => {
-              setBoardView({ date: fromDate });
+              showRunOnBoard();
               showNewDrafts(result);
             }}
           />

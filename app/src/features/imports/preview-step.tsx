@@ -70,7 +70,12 @@ export function PreviewStep({ query, flow, previewed }: PreviewProps & { query: 
         />
       )}
       {columnSection}
-      {rows.length > 0 && <Section title="Preview" action={<RowCounts counts={counts} />} />}
+      {rows.length > 0 && (
+        <Section
+          title={`Preview of ${formatCount(rows.length, 'row')}`}
+          action={<RowCounts counts={counts} />}
+        />
+      )}
     </>
   );
   return (

@@ -2,6 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Printer from 'lucide-react-native/icons/printer';
 
 import { useServices } from '@/data/services';
+import { useServerConfig } from '@/data/use-server-config';
 import { ActionButton, showErrorToast } from '@/ui/action-button';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/card';
@@ -28,14 +29,15 @@ const DISCARD_SLIPS_CONFIRMATION = {
   message: 'These passwords will not be shown again. A lost one can be reset under Employees.',
 };
 
-function renderSlips(slips: PasswordSlip[]): string {
+function renderSlips(slips: PasswordSlip[], publicUrl = 'the Staff Shifts app'): string {
   return renderPrintedTable({
     title: 'Sign-in slips',
     subtitle: 'Cut along the lines, and hand each person their own.',
     columns: [],
     rows: slips.map(({ fullName, email, temporaryPassword }) => [
       fullName,
-      `Sign in within 7 days as\n${email}`,
+      `Open ${publicUrl} within 7 days.\nHave an authenticator app ready.`,
+      `Email\n${email}`,
       `Temporary password\n${temporaryPassword}`,
     ]),
     isCutIntoSlips: true,
@@ -56,6 +58,7 @@ export function ResultStep({
   onClose,
 }: ResultStepProps) {
   const { sharing } = useServices();
+  const publicUrl = useServerConfig()?.publicUrl;
   const hasSlips = slips.length > 0;
   const closeButton = { endpoint: importEndpoints.deleteImportRun, input: { id }, fill: true };
 
@@ -121,7 +124,7 @@ export function ResultStep({
               icon={Printer}
               variant="primary"
               fill
-              onPress={() => sharing.printHtml(renderSlips(slips)).catch(showErrorToast)}
+              onPress={() => sharing.printHtml(renderSlips(slips, publicUrl)).catch(showErrorToast)}
             />
           )}
           {firstDate ? (

@@ -13,7 +13,15 @@ import { lockUsers } from '../users/lock-users';
 
 import { loadProblem } from './load-problem';
 
-const RUN_COLUMNS = ['id', 'fromDate', 'untilDate', 'state', 'progress', 'summary'] as const;
+const RUN_COLUMNS = [
+  'id',
+  'fromDate',
+  'untilDate',
+  'siteIds',
+  'state',
+  'progress',
+  'summary',
+] as const;
 
 export async function startAutoFill(
   context: CallerContext,

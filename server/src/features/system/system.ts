@@ -9,6 +9,7 @@ export async function getHealth({ services, now }: PublicContext): Promise<Outpu
 
 export function getConfig({ services }: PublicContext): Output<'getConfig'> {
   return {
+    publicUrl: services.settings.PUBLIC_URL,
     mapTileUrl: services.settings.MAP_TILE_URL,
     isMailAvailable: services.codeSender !== null,
     webPushPublicKey: services.webPushPublicKey,
