@@ -145,3 +145,14 @@ test('reports that sign-in is unreachable', async ({ openApp }) => {
 
   await expect(getText(page, "Can't reach sign-in, try again")).toBeVisible();
 });
+
+test('a confirmation is still shown after reopening offline', async ({ company, openApp }) => {
+  await company.addShift(buildPeriod('2027-05-10', '18:00', '02:00'));
+  const page = await openApp(company.guard);
+  await getButton(page, /^Confirm Mon/).click();
+  await expect(getText(page, 'Confirmed')).toBeVisible();
+
+  await reopenOffline(page, { path: '/month' });
+
+  await expect(getText(page, 'Confirmed')).toBeVisible();
+});

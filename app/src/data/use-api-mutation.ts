@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationOptions } from '@tanstack/react-query';
+import { type QueryClient, useMutation, type UseMutationOptions } from '@tanstack/react-query';
 
 import type { Endpoint, EndpointInput, EndpointOutput } from '@scheduling/domain/api/endpoint';
 
@@ -9,7 +9,10 @@ import { useIsMounted } from './use-is-mounted';
 export type MutationOptions<E extends Endpoint> = Pick<
   UseMutationOptions<EndpointOutput<E>, Error, EndpointInput<E>>,
   'onSuccess' | 'onError'
->;
+> & {
+  /** Runs in place of the reload after a successful write. */
+  updateCache?: (queryClient: QueryClient, output: EndpointOutput<E>) => void;
+};
 
 /**
  * Writes through an endpoint, then reloads whatever is on screen, so no feature has to list what
@@ -17,16 +20,23 @@ export type MutationOptions<E extends Endpoint> = Pick<
  */
 export function useApiMutation<E extends Endpoint>(
   endpoint: E,
-  { onSuccess, onError }: MutationOptions<E> = {},
+  { onSuccess, onError, updateCache }: MutationOptions<E> = {},
 ) {
   const { api, queryClient } = useServices();
   const isMounted = useIsMounted();
   return useMutation({
     mutationFn: (input: EndpointInput<E>) => api.call(endpoint, input),
-    // It usually navigates, which would close another screen once the user has left this one.
-    onSuccess: (...result) => isMounted() && onSuccess?.(...result),
+    onSuccess(output, ...details) {
+      updateCache?.(queryClient, output);
+      // It usually navigates, which would close another screen once the user has left this one.
+      return isMounted() && onSuccess?.(output, ...details);
+    },
     onError,
-    async onSettled(_output, error) {
+    async onSettled(output, error) {
+      if (updateCache && output) {
+        updateCache(queryClient, output);
+        return;
+      }
       if (hasErrorCode(error, 'unreachable')) return;
       const pathPrefix = error ? '' : (endpoint.affectedPathPrefix ?? '');
       await queryClient.invalidateQueries({

@@ -109,7 +109,6 @@ export const shiftEndpoints = defineEndpoints({
     summary: "Confirm one of the caller's shifts. This works until the shift ends.",
     input: object({ version: optional(version) }),
     output: shift,
-    affectedPathPrefix: '/shifts',
   },
   listManagedShifts: {
     method: 'GET',

@@ -20,6 +20,8 @@ import { readTlsOptions } from './tls-options';
 
 /** A smaller response fits into TCP's first round trip as it is. */
 const MIN_COMPRESSED_BYTES = 14_000;
+/** Up to this size, setting up a stream costs more CPU time than compressing does. */
+const MAX_SYNC_COMPRESSED_BYTES = 131_072;
 const SOCKET_IDLE_TIMEOUT_MS = 120_000;
 
 export async function createHttpServer(services: Services): Promise<FastifyInstance> {
@@ -57,6 +59,7 @@ async function registerApi(api: FastifyInstance, services: Services): Promise<vo
   await api.register(compress, {
     encodings: ['gzip'],
     threshold: MIN_COMPRESSED_BYTES,
+    syncThreshold: MAX_SYNC_COMPRESSED_BYTES,
     // The JSON is so repetitive that higher levels cost CPU time and save few bytes.
     zlibOptions: { level: 1 },
     globalDecompression: false,

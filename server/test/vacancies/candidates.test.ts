@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 
 import { buildPeriod } from '../../../domain/test/support/periods';
 import { addQualification } from '../support/documents';
+import { addVacancy } from '../support/offers';
 import { addNeed, MAY_INSTANTS } from '../support/roster';
 import { setUpServer } from '../support/set-up-server';
 import { createTestCompany } from '../support/test-company';
@@ -127,4 +128,17 @@ it('finds candidates by a part of their name', async () => {
   const candidates = await manager.call('listShiftCandidates', { id, search: 'mull', limit: 50 });
 
   expect(candidates).toMatchObject([{ fullName: 'Tim Müller' }]);
+});
+
+it('fills a short page with guards who hold what the site requires', async () => {
+  const company = await createTestCompany(server);
+  const { manager, site, addUser } = company;
+  await manager.call('updateSite', { id: site.id, requiredQualifications: ['guard LICENCE'] });
+  for (const fullName of ['Yusuf Licensed', 'Zoe Licensed'])
+    await addQualification(company, { id: (await addUser({ fullName })).id });
+  const { id } = await addVacancy(company);
+
+  expect(await manager.call('listVacancyCandidates', { id, limit: 1 })).toMatchObject([
+    { fullName: 'Yusuf Licensed' },
+  ]);
 });

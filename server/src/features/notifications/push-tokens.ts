@@ -16,29 +16,31 @@ export async function registerPushToken(
   const { userId, sessionId } = caller;
   const { token } = pushToken;
   const row = { ...pushToken, userId, sessionId, updatedAt: now.toISOString() };
-  await withSystemAccess(db, async () => {
-    // Serialises two registrations of one session.
-    await db
-      .selectFrom('sessions')
-      .select('id')
-      .where('id', '=', sessionId)
-      .forUpdate()
-      .executeTakeFirstOrThrow(() => new ApiError('session_invalid'));
-    // Deleting, unlike updating, also drops what is still queued for the device's previous user.
-    await db
-      .deleteFrom('pushTokens')
-      .where('token', '=', token)
-      .where('userId', '<>', userId)
-      .execute();
-    await db
-      .deleteFrom('pushTokens')
-      .where('sessionId', '=', sessionId)
-      .where('token', '<>', token)
-      .execute();
-    await db
-      .insertInto('pushTokens')
-      .values(row)
-      .onConflict((conflict) => conflict.column('token').doUpdateSet(row))
-      .execute();
-  });
+  await withSystemAccess(db, () =>
+    Promise.all([
+      // These run in order, in one round trip. The lock serialises two registrations of one session.
+      db
+        .selectFrom('sessions')
+        .select('id')
+        .where('id', '=', sessionId)
+        .forUpdate()
+        .executeTakeFirstOrThrow(() => new ApiError('session_invalid')),
+      // Deleting, unlike updating, also drops what is still queued for the device's previous user.
+      db
+        .deleteFrom('pushTokens')
+        .where('token', '=', token)
+        .where('userId', '<>', userId)
+        .execute(),
+      db
+        .deleteFrom('pushTokens')
+        .where('sessionId', '=', sessionId)
+        .where('token', '<>', token)
+        .execute(),
+      db
+        .insertInto('pushTokens')
+        .values(row)
+        .onConflict((conflict) => conflict.column('token').doUpdateSet(row))
+        .execute(),
+    ]),
+  );
 }

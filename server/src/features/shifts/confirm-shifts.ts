@@ -39,8 +39,11 @@ export async function confirmShift(
   if (reason === 'changed') throw new ApiError('shift_changed');
   if (reason === 'started' && hasEnded(shift, context.now)) throw new ApiError('shift_ended');
 
-  await markConfirmed(context, [id]);
-  return getOwnShift(context, { id });
+  const [, confirmed] = await Promise.all([
+    markConfirmed(context, [id]),
+    getOwnShift(context, { id }),
+  ]);
+  return confirmed;
 }
 
 /** Waits for any edit or cancellation under way. Locking in id order avoids deadlocks. */

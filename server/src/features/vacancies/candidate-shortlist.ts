@@ -24,7 +24,8 @@ export function selectFormerStaff({ db }: CallerContext, { site, startAt }: Shif
 
 /**
  * The first `count` active employees, ordered as `rankCandidates` orders those without objections.
- * Whoever works within the minimum rest of the shift is sure to get one, and is left out.
+ * Whoever works within the shift's minimum rest, or never held a required qualification, is sure to
+ * get one and is left out.
  */
 export async function listLikeliestUserIds(
   context: CallerContext,
@@ -40,7 +41,7 @@ export async function listLikeliestUserIds(
     .select(['userId', sql`sum(end_at - start_at)`.as('duration')])
     .select(sql`bool_or(start_at < ${restEnd} and end_at > ${restStart})`.as('isBusy'))
     .groupBy('userId');
-  const users = await context.db
+  const rankedUsers = context.db
     .selectFrom('users')
     .leftJoin(weekTotals.as('weekTotals'), 'weekTotals.userId', 'users.id')
     .select('id')
@@ -50,6 +51,15 @@ export async function listLikeliestUserIds(
     .orderBy('duration', (order) => order.asc().nullsFirst())
     .orderBy('fullName')
     .orderBy('id')
+    // The offset keeps the check below out of this query, so it runs only until `count` users pass.
+    .offset(sql.lit(0));
+  const users = await context.db
+    .selectFrom(rankedUsers.as('ranked'))
+    .select('id')
+    .where(
+      sql<boolean>`array(select name from qualifications where user_id = ranked.id)
+      @> ${shift.site.requiredQualifications}::text[]`,
+    )
     .limit(count)
     .execute();
   return users.map(({ id }) => id);

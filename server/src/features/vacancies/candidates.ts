@@ -15,7 +15,7 @@ import { listLikeliestUserIds, selectFormerStaff, type ShiftToFill } from './can
 import { getVacancy } from './vacancies';
 
 /** The shortlist's length, and that of its first batch, in users per row of the page. */
-const SHORTLIST_FACTOR = 12;
+const SHORTLIST_FACTOR = 6;
 const FIRST_BATCH_FACTOR = 1.5;
 
 /**
