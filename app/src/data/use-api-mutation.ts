@@ -32,11 +32,8 @@ export function useApiMutation<E extends Endpoint>(
       return isMounted() && onSuccess?.(output, ...details);
     },
     onError,
-    async onSettled(output, error) {
-      if (updateCache && output) {
-        updateCache(queryClient, output);
-        return;
-      }
+    async onSettled(_output, error) {
+      if (updateCache && !error) return;
       if (hasErrorCode(error, 'unreachable')) return;
       const pathPrefix = error ? '' : (endpoint.affectedPathPrefix ?? '');
       await queryClient.invalidateQueries({

@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { NEXT_CURSOR_HEADER } from '@scheduling/domain/api/paging';
 
 import { addDocument, addQualification } from '../support/documents';
+import { buildUpdate } from '../support/roster';
 import { setUpServer } from '../support/set-up-server';
 import { createTestCompany } from '../support/test-company';
 
@@ -143,4 +144,20 @@ it('continues on the next page', async () => {
   });
 
   expect([body, nextPage]).toMatchObject([[{ action: 'unlocked' }], [{ action: 'created' }]]);
+});
+
+it('gives each shift its own change when several are saved together', async () => {
+  const { manager, addShift, addUser, listHistory } = await createCompany();
+  const shifts = [];
+  for (const notes of ['Gate 1', 'Gate 2', 'Gate 3'])
+    shifts.push(await addShift({ userId: (await addUser()).id, notes }));
+
+  await manager.call('changeRoster', {
+    changes: shifts.map((shift) => buildUpdate(shift, { notes: `${shift.notes} is shut` })),
+  });
+
+  for (const { id, notes } of shifts) {
+    const [{ changes }] = await listHistory(id);
+    expect(changes).toEqual([{ field: 'notes', from: notes, to: `${notes} is shut` }]);
+  }
 });
