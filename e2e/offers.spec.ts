@@ -1,10 +1,16 @@
 import { expect } from '@playwright/test';
 
 import { buildPeriod } from '../domain/test/support/periods';
-import { buildCallOut, setReadyForDuty, THURSDAY_PERIOD } from '../server/test/support/offers';
+import {
+  addExchange,
+  buildCallOut,
+  setReadyForDuty,
+  THURSDAY_PERIOD,
+} from '../server/test/support/offers';
 
 import { PHONE } from './support/device';
 import { test } from './support/fixtures';
+import { interceptRequests } from './support/network';
 import { connectPushService } from './support/push-service';
 import { fillFields, getButton, getText, selectOption } from './support/screens';
 
@@ -78,15 +84,43 @@ test('swaps two shifts once the manager approves', async ({ company, openApp }) 
 });
 
 test('lets a colleague accept a hand-over', async ({ company, openApp }) => {
-  const colleague = await company.addUser();
-  const { id } = await company.addShift();
-  await company.guard.call('proposeExchange', { id, kind: 'handover', userId: colleague.id });
+  const { colleague } = await addExchange(company, await company.addShift());
   const page = await openApp(colleague);
 
   await getText(page, /^Amira Haddad asks/).click();
   await getButton(page, 'Take this shift').click();
 
   await expect(getText(page, /^Waiting for a manager/)).toBeVisible();
+});
+
+test('keeps a guard whose sick call was taken back behind an open screen', async ({
+  company,
+  openApp,
+}) => {
+  await company.addUser();
+  const { id } = await company.addShift();
+  await company.guard.call('reportAbsence', { id, reason: 'Fever' });
+  const page = await openApp(company.manager, { path: `/manage/cover/${id}` });
+  await interceptRequests(page, '**/release', async (route) => {
+    await company.guard.call('retractAbsence', { id });
+    await route.continue();
+  });
+
+  await getButton(page, 'Release and offer to all').click();
+
+  await expect(getText(page, 'Not released: this guard can work after all.')).toBeVisible();
+});
+
+test('narrows the candidates by a search', async ({ company, openApp }) => {
+  await company.addUser();
+  await company.addUser({ fullName: 'Lena Vogt' });
+  const { id } = await company.addShift();
+  const page = await openApp(company.manager, { path: `/manage/cover/${id}` });
+
+  await fillFields(page, { 'Search candidates': 'vogt' });
+
+  await expect(getButton(page, /^Assign /)).toHaveCount(1);
+  await expect(getButton(page, 'Assign Lena Vogt')).toBeVisible();
 });
 
 test('lets a guard take back a sick call', async ({ company, openApp }) => {

@@ -11,8 +11,10 @@ export type MutationOptions<E extends Endpoint> = Pick<
   'onSuccess' | 'onError'
 > & {
   /** Runs in place of the reload after a successful write. */
-  updateCache?: (queryClient: QueryClient, output: EndpointOutput<E>) => void;
+  updateCache?: (queryClient: QueryClient, output: EndpointOutput<E>) => unknown;
 };
+
+const reloadQueries = (queryClient: QueryClient) => queryClient.invalidateQueries();
 
 /**
  * Writes through an endpoint, then reloads whatever is on screen, so no feature has to list what
@@ -20,25 +22,18 @@ export type MutationOptions<E extends Endpoint> = Pick<
  */
 export function useApiMutation<E extends Endpoint>(
   endpoint: E,
-  { onSuccess, onError, updateCache }: MutationOptions<E> = {},
+  { onSuccess, onError, updateCache = reloadQueries }: MutationOptions<E> = {},
 ) {
   const { api, queryClient } = useServices();
   const isMounted = useIsMounted();
   return useMutation({
     mutationFn: (input: EndpointInput<E>) => api.call(endpoint, input),
-    onSuccess(output, ...details) {
-      updateCache?.(queryClient, output);
-      // It usually navigates, which would close another screen once the user has left this one.
-      return isMounted() && onSuccess?.(output, ...details);
-    },
+    // It usually navigates, which would close another screen once the user has left this one.
+    onSuccess: (...result) => isMounted() && onSuccess?.(...result),
     onError,
-    async onSettled(_output, error) {
-      if (updateCache && !error) return;
-      if (hasErrorCode(error, 'unreachable')) return;
-      const pathPrefix = error ? '' : (endpoint.affectedPathPrefix ?? '');
-      await queryClient.invalidateQueries({
-        predicate: ({ queryKey: [path] }) => String(path).startsWith(pathPrefix),
-      });
+    async onSettled(output, error) {
+      if (!error) await updateCache(queryClient, output as EndpointOutput<E>);
+      else if (!hasErrorCode(error, 'unreachable')) await reloadQueries(queryClient);
     },
   });
 }

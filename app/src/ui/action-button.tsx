@@ -1,5 +1,5 @@
 import { describeError } from '@/data/request-error';
-import { useApiMutation } from '@/data/use-api-mutation';
+import { type MutationOptions, useApiMutation } from '@/data/use-api-mutation';
 import type { Endpoint, EndpointInput, EndpointOutput } from '@scheduling/domain/api/endpoint';
 
 import { type ButtonProps, OnlineButton } from './button';
@@ -13,6 +13,7 @@ interface ActionButtonProps<E extends Endpoint> extends Omit<ButtonProps, 'onPre
   confirmation?: Pick<Confirmation, 'title' | 'message'>;
   successMessage?: string;
   onSuccess?: (output: EndpointOutput<E>) => void;
+  updateCache?: MutationOptions<E>['updateCache'];
 }
 
 export function showErrorToast(error: unknown): void {
@@ -26,6 +27,7 @@ export function ActionButton<E extends Endpoint>({
   confirmation,
   successMessage,
   onSuccess,
+  updateCache,
   ...button
 }: ActionButtonProps<E>) {
   const mutation = useApiMutation(endpoint, {
@@ -34,6 +36,7 @@ export function ActionButton<E extends Endpoint>({
       onSuccess?.(output);
     },
     onError: showErrorToast,
+    updateCache,
   });
 
   async function runAction() {

@@ -23,8 +23,6 @@ export interface Endpoint {
   isBulk?: true;
   /** A GET that stores what it computes, so its transaction cannot be read-only. */
   fillsCache?: true;
-  /** After this write, the app reloads only the paths with this prefix, and not everything. */
-  affectedPathPrefix?: string;
   /** The app keeps the last response on the device, and shows it while offline. */
   isCachedOffline?: true;
 }

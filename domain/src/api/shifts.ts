@@ -100,7 +100,6 @@ export const shiftEndpoints = defineEndpoints({
       versions: optional(record(uuid, version)),
     }),
     output: confirmationResult,
-    affectedPathPrefix: '/shifts',
   },
   confirmShift: {
     method: 'POST',

@@ -10,14 +10,18 @@ export function describeGap({ cause, shiftIds }: CoverageGap): string {
   return `${cause}; ${formatCount(shiftIds.length, 'booked shift')} ${/ ends \d+ \w+$/.test(cause) ? 'after that' : 'affected'}`;
 }
 
-/** The ids of one person's affected shifts. Without `userId`, the signed-in guard's. */
+/** Without `userId`, the signed-in guard's. */
+export function useCoverageGaps(userId?: string): CoverageGap[] | undefined {
+  return usePagedQuery(attentionEndpoints.listCoverageGaps, { userId }).data;
+}
+
 export function useAffectedShiftIds(userId?: string): Set<string> | undefined {
-  const { data: gaps } = usePagedQuery(attentionEndpoints.listCoverageGaps, { userId });
+  const gaps = useCoverageGaps(userId);
   return gaps && new Set(gaps.flatMap(({ shiftIds }) => shiftIds));
 }
 
 export function CoverageGapNotices({ userId }: { userId?: string }) {
-  const { data: gaps } = usePagedQuery(attentionEndpoints.listCoverageGaps, { userId });
+  const gaps = useCoverageGaps(userId);
   const href = userId ? `/manage/employee/${userId}/affected-shifts` : '/affected-shifts';
   return gaps?.map((gap) => (
     <Notice

@@ -11,8 +11,8 @@ import { TOUCH_TARGET } from '@/ui/theme';
 import { limits } from '@scheduling/domain/api/limits';
 import { type ManagedShift, shiftEndpoints } from '@scheduling/domain/api/shifts';
 import { touchesDates } from '@scheduling/domain/shifts/daily-period';
-import { addDays, getDayRange } from '@scheduling/domain/time/calendar';
-import type { DateRange } from '@scheduling/domain/time/day-number';
+import { addDays } from '@scheduling/domain/time/calendar';
+import { type DateRange, toInstantRange } from '@scheduling/domain/time/day-number';
 
 import { useCompanyZone } from '../company/use-company';
 import { ManagedShiftRow } from '../shifts/manager/managed-shift-row';
@@ -27,8 +27,10 @@ interface AffectedShiftsProps extends DateRange {
 
 export function AffectedShifts({ userId, release, ...dates }: AffectedShiftsProps) {
   const zone = useCompanyZone();
-  const { from } = getDayRange(addDays(dates.fromDate, -2), zone);
-  const { to } = getDayRange(addDays(dates.untilDate, 1), zone);
+  const { from, to } = toInstantRange(
+    { fromDate: addDays(dates.fromDate, -2), untilDate: addDays(dates.untilDate, 1) },
+    zone,
+  );
   const isAffected = (shift: ManagedShift) =>
     shift.state !== 'cancelled' && touchesDates(shift, dates, shift.site.timeZone ?? zone);
   const query = usePagedQuery(shiftEndpoints.listManagedShifts, {

@@ -1,7 +1,6 @@
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 
-import { usePagedQuery } from '@/data/use-paged-query';
 import { ActionButton } from '@/ui/action-button';
 import { Badge } from '@/ui/badge';
 import { Choice, toOptions } from '@/ui/choice';
@@ -23,17 +22,14 @@ import { ShiftSummary } from '../shifts/shift-summary';
 
 import { AssignButton, type OpenPost } from './assign-button';
 import { CandidateRow } from './candidate-row';
+import type { Candidates } from './use-candidates';
 
-export function CandidateList({ post }: { post: OpenPost }) {
+export function CandidateList({ post, candidates }: { post: OpenPost; candidates: Candidates }) {
+  const { query, search, setSearch } = candidates;
   const siteZone = useSiteZone(post.site);
   const [mode, setMode] = useState<'assign' | 'draft'>('assign');
   const [chosenIds, setChosenIds] = useState<string[]>([]);
-  const [search, setSearch] = useState('');
   const isShift = 'version' in post;
-  const candidates = usePagedQuery(
-    isShift ? vacancyEndpoints.listShiftCandidates : vacancyEndpoints.listVacancyCandidates,
-    { id: post.id, search },
-  );
 
   const header = (
     <>
@@ -75,8 +71,8 @@ export function CandidateList({ post }: { post: OpenPost }) {
   return (
     <>
       <QueryList
-        query={candidates}
-        items={candidates.data}
+        query={query}
+        items={query.data}
         header={header}
         renderItem={(candidate) => (
           <CandidateRow

@@ -12,13 +12,17 @@ import { vacancyEndpoints } from '@scheduling/domain/api/vacancies';
 import { hasEnded } from '@scheduling/domain/shifts/period';
 
 import { CandidateList } from './candidate-list';
+import { useCandidates } from './use-candidates';
 
 export function VacancyScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useApiQuery(vacancyEndpoints.getVacancy, { id });
+  const candidates = useCandidates(vacancyEndpoints.listVacancyCandidates, id);
   return (
     <Screen title="Fill a vacancy" subtitle={query.data?.site.name}>
-      <WhenLoaded query={query}>{(vacancy) => <CandidateList post={vacancy} />}</WhenLoaded>
+      <WhenLoaded query={query}>
+        {(vacancy) => <CandidateList post={vacancy} candidates={candidates} />}
+      </WhenLoaded>
     </Screen>
   );
 }
@@ -27,6 +31,7 @@ export function ReplacementScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { now } = useDeviceTime();
   const query = useApiQuery(shiftEndpoints.getManagedShift, { id });
+  const candidates = useCandidates(vacancyEndpoints.listShiftCandidates, id);
   return (
     <Screen title="Find a replacement" subtitle={query.data?.site.name}>
       <WhenLoaded query={query}>
@@ -43,7 +48,7 @@ export function ReplacementScreen() {
               <LinkButton label="Open the shift" href={`/manage/shift/${id}`} />
             </EmptyState>
           ) : (
-            <CandidateList post={shift} />
+            <CandidateList post={shift} candidates={candidates} />
           )
         }
       </WhenLoaded>

@@ -31,8 +31,7 @@ export async function offerVacancy(
     openOffer ??
     (await insertOffer(context, { ...details, vacancyId: id, shiftId: releasedShift?.id }));
 
-  const eligibleUsers = await listEligibleRecipients(context, details, userIds);
-  const recipients = eligibleUsers.filter((user) => user.id !== releasedShift?.userId);
+  const recipients = await listEligibleRecipients(context, details, userIds, releasedShift?.userId);
   await sendOffer(context, offer, recipients);
   return getManagedOffer(context, offer);
 }

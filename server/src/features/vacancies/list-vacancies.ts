@@ -1,5 +1,6 @@
 import { instant } from '@scheduling/domain/api/primitives';
 import {
+  addMilliseconds,
   getCalendarDate,
   type Instant,
   MILLISECONDS_PER_DAY,
@@ -18,9 +19,9 @@ const SEARCH_HORIZON_DAYS = [8, 32, 128];
 
 export async function listVacancies(context: CallerContext, query: VacancyQuery) {
   for (const dayCount of SEARCH_HORIZON_DAYS) {
-    const horizon = new Date(Date.parse(query.from) + dayCount * MILLISECONDS_PER_DAY);
-    if (horizon >= new Date(query.to)) break;
-    const page = await readPage(context, { ...query, to: horizon.toISOString() });
+    const horizon = addMilliseconds(query.from, dayCount * MILLISECONDS_PER_DAY);
+    if (Date.parse(horizon) >= Date.parse(query.to)) break;
+    const page = await readPage(context, { ...query, to: horizon });
     if (page.nextCursor) return page;
   }
   return readPage(context, query);

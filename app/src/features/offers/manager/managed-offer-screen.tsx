@@ -61,7 +61,7 @@ function OfferDetails({ offer }: { offer: ManagedOffer }) {
           renderItem={(answer) => <AnswerRow reply={answer} isOver={isOver} />}
         />
       )}
-      <OfferActions offer={offer} />
+      <OfferActions offer={offer} isOver={isOver} />
     </>
   );
 }

@@ -1,21 +1,18 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useDeviceTime } from '@/data/device-time';
 import { useApiMutation } from '@/data/use-api-mutation';
 import { ActionButton, showErrorToast } from '@/ui/action-button';
 import { OnlineButton } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { LinkButton } from '@/ui/navigation/link-button';
 import { type ManagedOffer, offerEndpoints } from '@scheduling/domain/api/offers';
-import { hasEnded } from '@scheduling/domain/shifts/period';
 
 import { saveUnlessWarned } from '../../roster/save-unless-warned';
 
-export function OfferActions({ offer }: { offer: ManagedOffer }) {
+export function OfferActions({ offer, isOver }: { offer: ManagedOffer; isOver: boolean }) {
   const { id, kind, state, site, startAt, endAt } = offer;
-  const { now } = useDeviceTime();
   if (state === 'awaiting_approval') return <ExchangeDecision id={id} />;
-  if (kind === 'call_out' && state !== 'withdrawn' && !hasEnded(offer, now)) {
+  if (kind === 'call_out' && !isOver) {
     return (
       <ActionButton
         label="End call-out now"

@@ -1,13 +1,11 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
-import { usePagedQuery } from '@/data/use-paged-query';
 import { EmptyState } from '@/ui/empty-state';
 import { Notice } from '@/ui/notice';
 import { QueryList } from '@/ui/screen/query-list';
 import { Screen } from '@/ui/screen/screen';
-import { attentionEndpoints } from '@scheduling/domain/api/attention';
 
-import { useAffectedShiftIds } from '../../attention/coverage-gap-notices';
+import { useAffectedShiftIds, useCoverageGaps } from '../../attention/coverage-gap-notices';
 import { RenewalButtons } from '../../qualifications/renewal-buttons';
 
 import { useUpcomingShifts } from './shift-queries';
@@ -30,7 +28,7 @@ export function AffectedShiftsScreen() {
 }
 
 function Causes() {
-  const { data: gaps = [] } = usePagedQuery(attentionEndpoints.listCoverageGaps, {});
+  const gaps = useCoverageGaps() ?? [];
   if (gaps.length === 0) return null;
   const causes = gaps.map(({ cause }) => cause).join('. ');
   return (

@@ -54,6 +54,10 @@ function ConfirmAllFooter({ shifts }: { shifts: Shift[] }) {
       );
     },
     onError: showErrorToast,
+    updateCache: (queryClient) =>
+      queryClient.invalidateQueries({
+        predicate: ({ queryKey: [path] }) => String(path).startsWith('/shifts'),
+      }),
   });
   const stillListed =
     confirmAll.data?.skipped.filter(({ id }) => shifts.some((shift) => shift.id === id)) ?? [];
