@@ -16,7 +16,7 @@ const STYLE = `
   table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums }
   th, td { padding: 4pt 8pt 4pt 0; text-align: left; vertical-align: top; white-space: pre-line; border-bottom: 0.5pt solid #888 }
   tr { break-inside: avoid }
-  .slips td { padding: 22pt 8pt; font-size: 12pt; border-bottom-style: dashed }`;
+  .slips td { width: 50%; overflow-wrap: anywhere; padding: 22pt 8pt; font-size: 12pt; border-bottom-style: dashed }`;
 
 /** A page for `printHtml`. Its header row repeats on every sheet. */
 export function renderPrintedTable({

@@ -35,10 +35,8 @@ function renderSlips(slips: PasswordSlip[], publicUrl = 'the Staff Shifts app'):
     subtitle: 'Cut along the lines, and hand each person their own.',
     columns: [],
     rows: slips.map(({ fullName, email, temporaryPassword }) => [
-      fullName,
-      `Open ${publicUrl} within 7 days.\nHave an authenticator app ready.`,
-      `Email\n${email}`,
-      `Temporary password\n${temporaryPassword}`,
+      `${fullName}\nSign in within 7 days at\n${publicUrl}\nHave an authenticator app ready.`,
+      `Email\n${email}\nTemporary password\n${temporaryPassword}`,
     ]),
     isCutIntoSlips: true,
   });
